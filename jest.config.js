@@ -1,0 +1,42 @@
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
+/** Name prefixes of the packages that ship ES modules, JSX or Flow. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native(?!/babel-preset)',
+  'expo',
+  '@expo',
+  '@gorhom',
+  'lucide-react-native',
+  'standard-navigation',
+  'property-graph',
+  'three',
+  'uuid',
+];
+
+function createProject(platform, options) {
+  const babelTransform = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE_PATTERN];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    transform: { '\\.mjs$': babelTransform, '\\.glb$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    modulePathIgnorePatterns: ['<rootDir>/artifacts/', '<rootDir>/dist/'],
+    ...options,
+  };
+}
+
+const nativeOptions = {
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
+};
+
+// Tests that render (*.test.tsx) run under both phone presets. Logic tests (*.test.ts) run once.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', { ...nativeOptions, testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'] }),
+    createProject('android', { ...nativeOptions, testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'] }),
+    createProject('node', { testMatch: ['<rootDir>/{scripts,plugins}/**/*.test.ts'] }),
+  ],
+};

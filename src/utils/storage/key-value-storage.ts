@@ -1,0 +1,8 @@
+/** The part of AsyncStorage that the app uses. Every method rejects when the device's storage fails. */
+export interface KeyValueStorage {
+  /** Resolves to null when `key` has no value. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
