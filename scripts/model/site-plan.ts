@@ -1,0 +1,19 @@
+import type { Vector } from '@/utils/vector';
+
+// Dimensions that more than one section of the station depends on. Line 1, T1, BUS-A and BUS-1 lie on the +Z side.
+
+export const SLAB = { minX: -75, maxX: 73, halfWidth: 37, depth: 5 };
+export const FENCE = { minX: -51, maxX: 56, halfWidth: 32 };
+export const CROSS_ROAD = { centerX: 15, width: 5.4 };
+
+export const HV_PHASE_SPACING = 3.6;
+export const MV_PHASE_SPACING = 1.1;
+
+export const TRANSFORMER_POSITIONS: Record<'T1' | 'T2', Vector> = { T1: [23.5, 0, 12], T2: [23.5, 0, -12] };
+
+/** Tips of a transformer's 34.5 kV bushings, relative to its position. */
+export const TRANSFORMER_SECONDARY_TERMINALS: readonly Vector[] = [
+  [0.9, 5.85, -MV_PHASE_SPACING],
+  [0.9, 5.85, 0],
+  [0.9, 5.85, MV_PHASE_SPACING],
+];

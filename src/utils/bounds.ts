@@ -1,0 +1,31 @@
+import { interpolateVectors, type Vector } from './vector';
+
+/** An axis-aligned bounding box. */
+export interface Bounds {
+  min: Vector;
+  max: Vector;
+}
+
+export function getPointBounds(points: Iterable<Vector>): Bounds {
+  const min: [number, number, number] = [Infinity, Infinity, Infinity];
+  const max: [number, number, number] = [-Infinity, -Infinity, -Infinity];
+  for (const point of points) {
+    for (let axis = 0; axis < 3; axis++) {
+      min[axis] = Math.min(min[axis], point[axis]);
+      max[axis] = Math.max(max[axis], point[axis]);
+    }
+  }
+  return { min, max };
+}
+
+export function mergeBounds(boundsList: readonly Bounds[]): Bounds {
+  return getPointBounds(boundsList.flatMap(({ min, max }) => [min, max]));
+}
+
+export function getBoundsCenter({ min, max }: Bounds): Vector {
+  return interpolateVectors(min, max, 0.5);
+}
+
+export function getBoundsCorners({ min, max }: Bounds): Vector[] {
+  return [min, max].flatMap(([x]) => [min, max].flatMap(([, y]) => [min, max].map(([, , z]): Vector => [x, y, z])));
+}
