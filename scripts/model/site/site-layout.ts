@@ -1,0 +1,7 @@
+// Positions that more than one part of the site depends on.
+
+/** Enters from the transmission corridor along Z = 0 and ends in front of the 230 kV tie breaker. */
+export const ACCESS_ROAD = { endX: -16, width: 4.4 };
+
+/** Opens off the +X side of the cross road. */
+export const PARKING_APRON = { maxX: 27, minZ: 21, maxZ: 29 };
