@@ -1,6 +1,7 @@
 import { mergeSections, type StationSection } from './placement';
+import { createSite } from './site/create-site';
 
 /** Returns the whole station: every placement and conductor of the model. */
 export function createStation(): StationSection {
-  return mergeSections([]);
+  return mergeSections([createSite()]);
 }
