@@ -29,3 +29,8 @@ export function getBoundsCenter({ min, max }: Bounds): Vector {
 export function getBoundsCorners({ min, max }: Bounds): Vector[] {
   return [min, max].flatMap(([x]) => [min, max].flatMap(([, y]) => [min, max].map(([, , z]): Vector => [x, y, z])));
 }
+
+/** Whether `point` lies inside the bounds or within `margin` of them. */
+export function containsPoint({ min, max }: Bounds, point: Vector, margin = 0): boolean {
+  return point.every((coordinate, axis) => coordinate >= min[axis] - margin && coordinate <= max[axis] + margin);
+}

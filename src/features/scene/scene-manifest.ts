@@ -19,12 +19,17 @@ export interface PickGroup {
   /** Null for shapes that belong to no device and only obstruct, such as a relay cabinet. */
   tag: string | null;
   layer: Layer;
+  /** True for chain-link fabric, which a tap passes through like a translucent layer. */
+  isOpenMesh: boolean;
   bounds: Bounds;
   /** Six numbers per box: minimum x, y, z, then maximum x, y, z. */
   boxes: number[];
   /** Seven numbers per cylinder: start x, y, z, end x, y, z, then radius. */
   cylinders: number[];
 }
+
+export const BOX_STRIDE = 6;
+export const CYLINDER_STRIDE = 7;
 
 export interface ViewDirection {
   /** Camera position around its target, turning from +X toward +Z. */

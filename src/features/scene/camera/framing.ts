@@ -1,4 +1,4 @@
-import { getBoundsCenter, getBoundsCorners, getPointBounds } from '@/utils/bounds';
+import { getBoundsCenter, getBoundsCorners, getPointBounds, type Bounds } from '@/utils/bounds';
 import { getDotProduct, subtractVectors, type Vector } from '@/utils/vector';
 
 import { getSceneDevices, type SceneManifest, type ViewDirection } from '../scene-manifest';
@@ -60,14 +60,17 @@ function fitPoints(
   return clampPose({ target, ...direction, distance: Math.max(minDistance, ...distances) });
 }
 
+export function fitBounds(boundsList: readonly Bounds[], direction: ViewDirection, viewport: Viewport): CameraPose {
+  const points = boundsList.flatMap(getBoundsCorners);
+  return fitPoints({ target: getBoundsCenter(getPointBounds(points)), direction, points }, viewport, DEVICE_FILL_RATIO);
+}
+
 export function getFramingPose(manifest: SceneManifest, framing: Framing, viewport: Viewport): CameraPose {
   const sceneDevices = getSceneDevices(manifest, framing.tags);
   if (sceneDevices.length === 0) {
     const { width, height } = getUncoveredRect(viewport);
-    return fitPoints(height > width * 1.15 ? TALL_OVERVIEW : WIDE_OVERVIEW, viewport, 1);
+    return fitPoints(height > width ? TALL_OVERVIEW : WIDE_OVERVIEW, viewport, 1);
   }
-  const points = sceneDevices.flatMap((device) => getBoundsCorners(device.focusBounds));
-  const target = getBoundsCenter(getPointBounds(points));
-  const direction = framing.direction ?? sceneDevices[0].viewDirection;
-  return fitPoints({ target, direction, points }, viewport, DEVICE_FILL_RATIO);
+  const boundsList = sceneDevices.map((device) => device.focusBounds);
+  return fitBounds(boundsList, framing.direction ?? sceneDevices[0].viewDirection, viewport);
 }

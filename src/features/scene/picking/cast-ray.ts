@@ -1,0 +1,39 @@
+import type { Vector } from '@/utils/vector';
+
+import type { PickGroup } from '../scene-manifest';
+import { visitVolumes } from './pick-groups';
+import { getRayDistance, intersectBox, intersectCylinder, type Ray } from './ray';
+
+export interface RayHit {
+  tag: string | null;
+  distance: number;
+}
+
+/** A device and a world position on it. */
+export interface DevicePoint {
+  tag: string;
+  point: Vector;
+}
+
+/** Returns the nearest hit. A miss has a null `tag` and an infinite `distance`. */
+export function castRay(groups: readonly PickGroup[], ray: Ray): RayHit {
+  let nearestHit: RayHit = { tag: null, distance: Infinity };
+  for (const group of groups) {
+    if (intersectBox(ray, group.bounds.min, group.bounds.max) >= nearestHit.distance) continue;
+    const recordHit = (distance: number): void => {
+      // At distance 0 the near plane has cut the volume open, so it hides nothing.
+      if (distance > 0 && distance < nearestHit.distance) nearestHit = { tag: group.tag, distance };
+    };
+    visitVolumes(group, {
+      visitBox: (min, max) => recordHit(intersectBox(ray, min, max)),
+      visitCylinder: (start, end, radius) => recordHit(intersectCylinder(ray, start, end, radius)),
+    });
+  }
+  return nearestHit;
+}
+
+/** Whether `ray`, aimed at `point`, first meets something other than the device. */
+export function isObstructed(groups: readonly PickGroup[], ray: Ray, { tag, point }: DevicePoint): boolean {
+  const hit = castRay(groups, ray);
+  return hit.tag !== tag && hit.distance < getRayDistance(ray, point);
+}
