@@ -3,9 +3,11 @@ import {
   CatmullRomCurve3,
   CylinderGeometry,
   Euler,
+  ExtrudeGeometry,
   LatheGeometry,
   Matrix4,
   PlaneGeometry,
+  Shape,
   TorusGeometry,
   TubeGeometry,
   Vector2,
@@ -18,6 +20,8 @@ import { toRadians } from '@/utils/math';
 import { addVectors, getDistance, type Vector } from '@/utils/vector';
 
 import type { Material, Part, Shapes, Tube } from '../model-types';
+import { createRevolvedGeometry, type ProfilePoint } from './revolve';
+import { getConsecutivePairs } from './spacing';
 
 export const MAIN_SLOT = 'main';
 
@@ -118,11 +122,15 @@ export class ShapeBuilder {
     this.withAxis(from, to).addGeometry(geometry.translate(0, length / 2, 0), material, pickTube);
   }
 
-  /** Revolves a smooth `profile`, listed from bottom to top, about the Y axis. */
-  addLathe(options: RoundOptions & { profile: readonly (readonly [radius: number, y: number])[] }): void {
+  /** Revolves `profile`, listed from bottom to top, about the Y axis. It is shaded smooth unless `hasSharpEdges`. */
+  addLathe(options: RoundOptions & { profile: readonly ProfilePoint[]; hasSharpEdges?: boolean }): void {
     const points = options.profile.map(([radius, y]) => new Vector2(radius, y));
     const radius = Math.max(...points.map((point) => point.x));
-    const geometry = new LatheGeometry(points, options.sideCount ?? this.getSideCount(radius));
+    const sideCount = options.sideCount ?? this.getSideCount(radius);
+    const bands = getConsecutivePairs(options.profile).map(([start, end]) => ({ start, end }));
+    const geometry = options.hasSharpEdges
+      ? createRevolvedGeometry(bands, sideCount)
+      : new LatheGeometry(points, sideCount);
     const ends = [points[0], points[points.length - 1]].map(({ y }): Vector => [0, y, 0]);
     this.addGeometry(geometry, options.material, { points: ends, radius });
   }
@@ -144,6 +152,24 @@ export class ShapeBuilder {
   /** Use for wires, lattice members, braces and rods: a solid thinner than a pixel breaks up without multisampling. */
   addRibbon({ material, ...tube }: Tube & { material: Material }): void {
     this.shapes.ribbons.push({ ...this.transformTube(tube), material, part: this.part });
+  }
+
+  /** Adds a straight thin member: a ribbon at the coarse level and a cylinder at the detailed level. */
+  addRod(options: RoundOptions & { from: Vector; to: Vector; radius: number }): void {
+    const { from, to, radius, material, sideCount = radius < 0.04 ? 6 : 8 } = options;
+    if (this.isDetailed) this.addCylinder({ ...options, sideCount });
+    else this.addRibbon({ points: [from, to], radius, material });
+  }
+
+  /** Adds a flat plate whose `outline` lies in the XY plane, centered on Z = 0. */
+  addPlate(options: {
+    outline: readonly (readonly [x: number, y: number])[];
+    thickness: number;
+    material: Material;
+  }): void {
+    const shape = new Shape(options.outline.map(([x, y]) => new Vector2(x, y)));
+    const geometry = new ExtrudeGeometry(shape, { depth: options.thickness, bevelEnabled: false });
+    this.addGeometry(geometry.translate(0, 0, -options.thickness / 2), options.material);
   }
 
   private withMatrix(localMatrix: Matrix4): ShapeBuilder {
