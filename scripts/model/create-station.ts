@@ -1,7 +1,8 @@
+import { createMvYard } from './mv-yard/create-mv-yard';
 import { mergeSections, type StationSection } from './placement';
 import { createSite } from './site/create-site';
 
 /** Returns the whole station: every placement and conductor of the model. */
 export function createStation(): StationSection {
-  return mergeSections([createSite()]);
+  return mergeSections([createMvYard(), createSite()]);
 }

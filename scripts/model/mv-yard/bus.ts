@@ -36,7 +36,7 @@ function addBusClamp(clamp: ShapeBuilder): void {
 /** Carries three tubes that run along X. */
 const busSupport: Prototype = {
   name: 'mv-bus-support',
-  triangleBudget: { coarse: 160, detailed: 1400 },
+  triangleBudget: { coarse: 160, detailed: 1500 },
   addShapes(builder) {
     addTrussedFrame(builder, FRAME_TOP_Y);
     PHASE_ZS.forEach((z, phaseIndex) => {

@@ -3,7 +3,7 @@ import { getDistance, type Vector } from '@/utils/vector';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getPhaseOffsets, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
-import { addBolt, addBoltCircle } from '../parts/bolts';
+import { addBolt } from '../parts/bolts';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../parts/control-cabinet';
 import { addGroundPigtail } from '../parts/footing';
 import { addInsulator } from '../parts/insulator';
@@ -204,7 +204,6 @@ function addCurrentTransformer(axial: ShapeBuilder): void {
     hasSharpEdges: true,
     material: materials.darkPaint,
   });
-  addBoltCircle(housing, { center: [0, topY, 0], radius: radius - 0.065, count: 4, headRadius: 0.014 });
 }
 
 function addBushing(builder: ShapeBuilder, root: Vector, tip: Vector): void {
