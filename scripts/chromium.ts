@@ -19,6 +19,6 @@ function findChromiumOnPath(): string | undefined {
 export function getChromiumLaunchOptions(extraArguments: string[] = []): LaunchOptions {
   return {
     executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath(),
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', ...extraArguments],
+    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--font-render-hinting=none', ...extraArguments],
   };
 }

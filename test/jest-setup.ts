@@ -1,6 +1,18 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { format } from 'node:util';
+import { AppState } from 'react-native';
+
+// Without initial metrics, SafeAreaProvider renders nothing until a native layout event, which Jest never sends.
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 0, height: 0 },
+    insets: { top: 0, left: 0, right: 0, bottom: 0 },
+  },
+}));
+
+AppState.currentState = 'active';
 
 // A test that expects an error log replaces the implementation: jest.spyOn(console, 'error').mockImplementation().
 let errorMessages: string[] = [];

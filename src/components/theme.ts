@@ -69,20 +69,20 @@ export const sizes = {
   listRow: 56,
   thumbnail: 56,
   header: 52,
-  tabBar: 52,
+  tabBar: 56,
   multilineField: 132,
   switchTrackWidth: 46,
   switchTrackHeight: 28,
   switchThumb: 22,
   maxTabWidth: 120,
-  maxMessageWidth: 340,
+  maxMessageWidth: 320,
   sidePanelWidth: 400,
   maxDialogWidth: 440,
   maxTextWidth: 680,
   maxContentWidth: 1240,
 } as const;
 
-export const iconSizes = { sm: 16, md: 20, lg: 24, xl: 32 } as const;
+export const iconSizes = { sm: 16, button: 18, md: 20, lg: 24, xl: 32 } as const;
 
 export const iconStrokeWidth = 1.75;
 
@@ -105,6 +105,7 @@ export const typography = {
   heading: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   bodyMedium: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 22 },
+  bodySemibold: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 22 },
   primaryButton: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   button: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },

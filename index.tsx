@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+import '@/features/startup/polyfills';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+
+import { AppProviders } from '@/features/startup/app-providers';
+
+// Fast Refresh updates the route context only if this component is exported.
+export function App(): ReactElement {
+  return (
+    <AppProviders storage={AsyncStorage}>
+      <ExpoRoot context={require.context('./src/app')} />
+    </AppProviders>
+  );
+}
+
+void SplashScreen.preventAutoHideAsync();
+registerRootComponent(App);

@@ -1,0 +1,24 @@
+import { DarkTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+
+import { colors } from '@/components/theme';
+
+export { RouteErrorScreen as ErrorBoundary } from '@/features/startup/route-error-screen';
+
+/** The tabs lie under a route opened from a cold start, so Back always has a destination. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.background, card: colors.surface },
+};
+
+export default function RootLayout(): ReactElement {
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <StatusBar style="light" />
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}

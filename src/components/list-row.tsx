@@ -1,0 +1,78 @@
+import { Image, type ImageProps } from 'expo-image';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconComponent } from './icon';
+import { IconTile } from './icon-tile';
+import { PressableSurface, type PressableSurfaceProps } from './pressable-surface';
+import { Text } from './text';
+import { colors, radii, sizes, spacing } from './theme';
+
+interface ListRowProps extends Omit<PressableSurfaceProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  /** Defaults to 2. */
+  subtitleLineCount?: number;
+  image?: ImageProps['source'];
+  icon?: IconComponent;
+  iconColor?: string;
+  /** Leading content other than an image or icon. */
+  leading?: ReactNode;
+  /** Defaults to a chevron; null shows nothing. */
+  trailing?: ReactNode;
+  /** Marks the row whose detail is shown beside the list. */
+  isSelected?: boolean;
+}
+
+/** A pressable row. Its content aligns with the parent's padding; the selection highlight extends beyond it. */
+export function ListRow({
+  title,
+  subtitle,
+  subtitleLineCount = 2,
+  image,
+  icon,
+  iconColor,
+  leading,
+  trailing = <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />,
+  isSelected,
+  style,
+  ...props
+}: ListRowProps): ReactElement {
+  return (
+    <PressableSurface aria-selected={isSelected} style={[styles.row, isSelected && styles.selected, style]} {...props}>
+      {image !== undefined && <Image source={image} alt="" style={styles.image} />}
+      {icon && <IconTile icon={icon} color={iconColor} />}
+      {leading}
+      <View style={styles.text}>
+        <Text variant="bodyMedium">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color={colors.textTertiary} numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.listRow,
+    marginHorizontal: -spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.button,
+  },
+  selected: { backgroundColor: colors.surfaceRaised },
+  image: {
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceRaised,
+  },
+  text: { flex: 1 },
+});

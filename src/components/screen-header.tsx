@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { sizes, spacing } from './theme';
+
+const LEADING_BUTTONS = {
+  back: { icon: ChevronLeft, label: 'Go back' },
+  close: { icon: X, label: 'Close' },
+};
+
+export interface ScreenHeaderProps {
+  title?: string;
+  leadingButton?: keyof typeof LEADING_BUTTONS;
+  /** Defaults to `router.back`. */
+  onBack?: () => void;
+  /** Shown at the end of the row. */
+  action?: ReactNode;
+}
+
+/** A transparent header row. It applies no safe-area inset, so it can also be placed over a scene. */
+export function ScreenHeader({
+  title,
+  leadingButton = 'back',
+  onBack = router.back,
+  action,
+}: ScreenHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={() => onBack()} />
+      {title !== undefined && (
+        <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  title: { flex: 1, textAlign: 'center' },
+  action: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', minWidth: sizes.touchTarget },
+});

@@ -1,0 +1,57 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { Button } from '../button';
+import { Icon } from '../icon';
+import { STATUS_TONES } from '../status-badge';
+import { Text } from '../text';
+import { colors, durationsMs, radii, sizes, spacing } from '../theme';
+import { useAnnouncement } from '../use-announcement';
+import { useToast, type Toast } from './toast-store';
+
+/** The timeout starts on mount, so a queued toast keeps its action until it has been shown. */
+export function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): ReactElement {
+  const { dismissToast } = useToast();
+  useAnnouncement(action ? `${message}. ${action.label} available.` : message);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => dismissToast(id), durationsMs.toast);
+    return () => clearTimeout(timeoutId);
+  }, [dismissToast, id]);
+
+  function runAction(): void {
+    dismissToast(id);
+    action?.onPress();
+  }
+
+  return (
+    <Animated.View entering={FadeIn.duration(durationsMs.control)} style={[styles.toast, !action && styles.passive]}>
+      {tone && <Icon {...STATUS_TONES[tone]} />}
+      <Text role="alert" variant="button" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button label={action.label} variant="ghost" color={colors.accent} onPress={runAction} style={styles.action} />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: sizes.sidePanelWidth,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    borderWidth: sizes.border,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.border,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { marginRight: -spacing.lg },
+});
