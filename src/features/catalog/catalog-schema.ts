@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 // Tests validate the bundled content against these schemas. The app imports only the types, so launch parses nothing.
 
-const textSchema = z.string().trim().min(1);
+export const textSchema = z.string().trim().min(1);
 
 export const standardsBodySchema = z.enum(['IEEE', 'IEC', 'NFPA', 'NERC', 'OSHA', 'EPA', 'NETA', 'ANSI']);
 

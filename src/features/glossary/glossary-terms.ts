@@ -1,0 +1,21 @@
+import type { CatalogComponent } from '@/features/catalog/catalog-schema';
+import { components } from '@/features/catalog/components';
+import { createLookup } from '@/utils/create-lookup';
+
+import termRecords from './content/terms.json';
+import type { GlossaryTerm } from './glossary-schema';
+
+/** In alphabetical order. */
+export const glossaryTerms: readonly GlossaryTerm[] = termRecords;
+
+export const { find: findTerm, get: getTerm } = createLookup(glossaryTerms, (term) => term.id, 'glossary term id');
+
+/** Returns the components whose cards link to the term. */
+export function getTermComponents(termId: string): CatalogComponent[] {
+  return components.filter((component) => component.glossaryIds.includes(termId));
+}
+
+/** Returns the first sentence of the definition. */
+export function getTermSummary({ definition }: GlossaryTerm): string {
+  return definition.slice(0, definition.indexOf('. ') + 1);
+}
