@@ -18,6 +18,7 @@ export const materials = {
   porcelain: { color: '#6C3F26', gloss: 1, finish: 'paint' },
   polymer: { color: '#8597A8', gloss: 0.6, finish: 'paint' },
   glass: { color: '#7CC9BC', gloss: 1, finish: 'paint' },
+  oil: { color: '#E08A1E', gloss: 1, finish: 'paint' },
   reactorCoating: { color: '#6F9088', gloss: 0.45, finish: 'paint' },
   concrete: { color: '#979895', gloss: 0.1, finish: 'concrete' },
   wood: { color: '#8A5A34', gloss: 0.15, finish: 'wood' },

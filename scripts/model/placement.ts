@@ -29,6 +29,8 @@ export interface Placement {
   tags: Record<string, string>;
 }
 
+export type PlacementTransform = Pick<Placement, 'position' | 'rotationDeg'>;
+
 /** One area of the station, in world coordinates. */
 export interface StationSection {
   placements: Placement[];
@@ -44,16 +46,20 @@ export function buildShapes(prototype: Prototype, level: DetailLevel): Shapes {
   return shapes;
 }
 
-export function getPlacementMatrix({ position, rotationDeg = 0 }: Placement): Matrix4 {
+export function getPlacementMatrix({ position, rotationDeg = 0 }: PlacementTransform): Matrix4 {
   return new Matrix4().makeRotationY(toRadians(rotationDeg)).setPosition(...position);
+}
+
+export function toWorldPoints(transform: PlacementTransform, points: readonly Vector[]): Vector[] {
+  const matrix = getPlacementMatrix(transform);
+  return points.map((point) => transformPoint(point, matrix));
 }
 
 /** Returns the world position of each phase of a terminal. */
 export function getTerminalPoints(placement: Placement, terminalName: string): Vector[] {
   const terminal = placement.prototype.terminals?.[terminalName];
   if (!terminal) throw new Error(`Prototype "${placement.prototype.name}" has no terminal "${terminalName}"`);
-  const matrix = getPlacementMatrix(placement);
-  return terminal.points.map((point) => transformPoint(point, matrix));
+  return toWorldPoints(placement, terminal.points);
 }
 
 export function mergeSections(sections: readonly StationSection[]): StationSection {

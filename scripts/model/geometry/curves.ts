@@ -1,4 +1,4 @@
-import { addVectors, interpolateVectors, type Vector } from '@/utils/vector';
+import { addVectors, getDistance, interpolateVectors, type Vector } from '@/utils/vector';
 
 import { getConsecutivePairs, getSpacedValues } from './spacing';
 
@@ -29,6 +29,17 @@ export function createArchPath(from: Vector, to: Vector, rise: number, segmentCo
   return createBezierPath([from, ...controlPoints, to], segmentCount);
 }
 
+/** Rounds each corner of a polyline, starting `bendLength` before it, as in bent tubing. */
+export function createBentPath(points: readonly Vector[], bendLength: number): Vector[] {
+  return points.flatMap((corner, index) => {
+    if (index === 0 || index === points.length - 1) return [corner];
+    const [bendStart, bendEnd] = [points[index - 1], points[index + 1]].map((neighbor) =>
+      interpolateVectors(corner, neighbor, Math.min(bendLength / getDistance(corner, neighbor), 0.45)),
+    );
+    return createBezierPath([bendStart, corner, bendEnd], 3);
+  });
+}
+
 /** Returns a closed horizontal circle: its last point repeats its first. */
 export function createCirclePath(center: Vector, radius: number, segmentCount: number): Vector[] {
   return getSpacedValues(0, 2 * Math.PI, segmentCount + 1).map((angle) =>
@@ -39,4 +50,9 @@ export function createCirclePath(center: Vector, radius: number, segmentCount: n
 /** Returns `count` points evenly spaced around a horizontal circle. */
 export function getCirclePoints(center: Vector, radius: number, count: number): Vector[] {
   return createCirclePath(center, radius, count).slice(1);
+}
+
+/** Concatenates paths that each start where the previous one ends. */
+export function joinPaths(paths: readonly (readonly Vector[])[]): Vector[] {
+  return paths.flatMap((path, index) => (index === 0 ? path : path.slice(1)));
 }

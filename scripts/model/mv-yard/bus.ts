@@ -9,7 +9,7 @@ import type { Prototype, StationSection } from '../placement';
 import { TRANSFORMER_POSITIONS, TRANSFORMER_SECONDARY_TERMINALS } from '../site-plan';
 import { createElbowPath, createOffsetPath, createReverseElbowPath, wires } from './conductors';
 import { addStationPost, POST_LENGTH } from './insulators';
-import { addLabel } from './labels';
+import { addLabel } from '../parts/labels';
 import { BUS, SECONDARY_BUS_SUPPORT_X, type BusSection } from './layout';
 import { PHASE_ZS } from './phases';
 import { addTrussedFrame, FRAME_MEMBER_WIDTH } from './steel-frame';

@@ -8,7 +8,7 @@ import { addSteelColumn, addWideFlangeBeam } from '../parts/steel-column';
 import { getTerminalPoints, type Placement, type Prototype, type StationSection } from '../placement';
 import { createOffsetPath, createReverseElbowPath, wires } from './conductors';
 import { addSlenderInsulator, addStationPost, POST_LENGTH } from './insulators';
-import { addLabel } from './labels';
+import { addLabel } from '../parts/labels';
 import { CAPACITOR_RACK_POSITIONS, NEUTRAL_VT_POSITION } from './layout';
 import { neutralVoltageTransformer } from './voltage-transformer';
 

@@ -10,7 +10,7 @@ import type { Prototype } from '../placement';
 import { MV_PHASE_SPACING } from '../site-plan';
 import { addHookstickMount, addPullRing, HOOKSTICK_CONTACT } from './hookstick-mount';
 import { addDeadEndInsulator } from './insulators';
-import { addLabel } from './labels';
+import { addLabel } from '../parts/labels';
 import { getPhasePoints, PHASE_ZS } from './phases';
 import { addCrossarm, addWoodPole, CROSSARM_FACE_X, getNeutralPoint } from './wood-pole';
 

@@ -12,7 +12,7 @@ import { addGroundPigtail } from '../parts/footing';
 import type { Prototype } from '../placement';
 import { addCableTermination, addConduitGuard, CABLE, TERMINATION } from './cable-termination';
 import { addFuseLead } from './fused-disconnect';
-import { addDangerLabel, addLabel } from './labels';
+import { addDangerLabel, addLabel } from '../parts/labels';
 import { PHASE_ZS } from './phases';
 import { addFrameRail } from './steel-frame';
 

@@ -10,7 +10,7 @@ import { SLAB } from '../site-plan';
 import { addCableTermination, addConduitGuard, CABLE, TERMINATION } from './cable-termination';
 import { wires } from './conductors';
 import { addDuctBank, DUCT, DUCT_Y, DUCT_ZS, spliceVault, VAULT_HALF_LENGTH } from './duct-bank';
-import { addDangerLabel } from './labels';
+import { addDangerLabel } from '../parts/labels';
 import { BAY_Z, FEEDER_EXIT_X, SPLICE_VAULT_X } from './layout';
 import { getPhasePoints, PHASE_ZS } from './phases';
 import { addFrameRail, addPortalFrame, FRAME_COLUMN_Z, FRAME_MEMBER_WIDTH } from './steel-frame';

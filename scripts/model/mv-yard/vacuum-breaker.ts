@@ -9,7 +9,7 @@ import { addGroundPigtail } from '../parts/footing';
 import { addInsulator } from '../parts/insulator';
 import { addText } from '../parts/text';
 import type { Prototype } from '../placement';
-import { addDangerLabel, addLabel } from './labels';
+import { addDangerLabel, addLabel } from '../parts/labels';
 
 const PAD_SIZE: Vector = [1.9, 0.18, 2.5];
 const PAD_TOP_Y = PAD_SIZE[1];

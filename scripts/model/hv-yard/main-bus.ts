@@ -1,0 +1,93 @@
+import { getPointBounds } from '@/utils/bounds';
+import { addVectors, type Vector } from '@/utils/vector';
+
+import { createBezierPath } from '../geometry/curves';
+import { createJumper, getTerminal, type JumperEnd } from '../parts/jumper';
+import { toWorldPoints, type Placement, type StationSection } from '../placement';
+import { materials } from '../materials';
+import { busSupport } from './bus-support';
+import { busTapsByLongPhaseSide, getBusTapPaths, MAIN_BUS_RADIUS } from './bus-tap';
+import { ccvtSet } from './ccvt';
+import { MAIN_BUS, MAIN_BUS_HEIGHT } from './layout';
+import { PHASE_ZS } from './phases';
+import { STRANDED_WIRE } from './switchgear';
+import type { YardHalf } from './yard-half';
+
+/** Returns the three tubes of a bus section, in ascending X, at `distanceZ` from the center of the yard. */
+export function getBusPoints({ busLetter, side }: YardHalf, distanceZ: number): JumperEnd {
+  return {
+    tag: `BUS-${busLetter}`,
+    points: PHASE_ZS.map((offset) => [MAIN_BUS.centerX + offset, MAIN_BUS_HEIGHT, side * distanceZ]),
+  };
+}
+
+/** Returns a flexible drop between a bus tube and a terminal below it, which bows along Z by `bowZ`. */
+export function createDropPath(from: Vector, to: Vector, bowZ: number): Vector[] {
+  const thirdOfRise = (to[1] - from[1]) / 3;
+  return createBezierPath([
+    from,
+    addVectors(from, [0, thirdOfRise, bowZ]),
+    addVectors(to, [0, -thirdOfRise, bowZ]),
+    to,
+  ]);
+}
+
+/** Returns the rigid connection between a bus section and the switch of a line bay (-X) or transformer bay (+X). */
+export function createBusTap({ busLetter, side }: YardHalf, baySwitch: Placement): StationSection {
+  const [busTag, switchTag] = [`BUS-${busLetter}`, baySwitch.tags.main];
+  const [switchX, , bayZ] = baySwitch.position;
+  const isIncoming = switchX < MAIN_BUS.centerX;
+  // A line bay and a transformer bay share one Z. This pairing of prototype and rotation gives it one phase in both.
+  const longPhaseSide = isIncoming === side > 0 ? 1 : -1;
+  const placement: Placement = {
+    prototype: busTapsByLongPhaseSide[longPhaseSide],
+    position: [MAIN_BUS.centerX, 0, bayZ],
+    rotationDeg: isIncoming ? 0 : 180,
+    tags: { main: busTag },
+  };
+  const paths = getBusTapPaths(longPhaseSide).map((path) => toWorldPoints(placement, path));
+  const jumper = isIncoming
+    ? { fromTag: switchTag, toTag: busTag, paths }
+    : { fromTag: busTag, toTag: switchTag, paths: paths.map((path) => path.reverse()) };
+  return { placements: [placement], jumpers: [{ ...jumper, ownerTag: busTag }], runs: [] };
+}
+
+/** Returns one section of the rigid main bus, with its supports and CCVTs. */
+export function createMainBus(half: YardHalf): StationSection {
+  const { busLetter, side } = half;
+  const { tag, points: outerEnds } = getBusPoints(half, MAIN_BUS.outerEndZ);
+  const innerEnds = getBusPoints(half, MAIN_BUS.innerEndZ).points;
+  const supports = MAIN_BUS.supportZs.map((z): Placement => ({
+    prototype: busSupport,
+    position: [MAIN_BUS.centerX, 0, side * z],
+    rotationDeg: 90,
+    tags: { main: tag },
+  }));
+  const ccvts: Placement = {
+    prototype: ccvtSet,
+    position: [MAIN_BUS.centerX, 0, side * MAIN_BUS.ccvtZ],
+    rotationDeg: side > 0 ? 270 : 90,
+    tags: { main: `CCVT-${busLetter}` },
+  };
+  const ccvtTerminal = getTerminal(ccvts, 'input');
+  const ccvtDrops = createJumper({
+    from: { tag, points: ccvtTerminal.points.map(([x]) => [x, MAIN_BUS_HEIGHT, side * (MAIN_BUS.ccvtZ - 0.1)]) },
+    to: ccvtTerminal,
+    wire: STRANDED_WIRE,
+    createPath: (from, to) => createDropPath(from, to, -side * 0.15),
+  });
+  const paths = outerEnds.map((outerEnd, phaseIndex) => [outerEnd, innerEnds[phaseIndex]]);
+
+  return {
+    placements: [...supports, ccvts],
+    runs: [{ tag, paths, wire: { radius: MAIN_BUS_RADIUS, material: materials.aluminum } }],
+    jumpers: [ccvtDrops],
+    viewHintsByTag: {
+      [tag]: {
+        direction: { azimuthDeg: 62, elevationDeg: 26 },
+        focusBounds: getPointBounds([...outerEnds, ...innerEnds.map(([x, , z]): Vector => [x, 3, z])]),
+      },
+      [ccvts.tags.main]: { direction: { azimuthDeg: side > 0 ? 104 : -70, elevationDeg: 16 } },
+    },
+  };
+}
