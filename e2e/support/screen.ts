@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+
+import { maxBarFontScale } from '@/components/theme';
+import { SCREEN_SIZES, type ScreenSizeName } from '@test/screen-sizes';
+
+const SAFE_AREA_INSETS = {
+  small: { top: 20, bottom: 0, left: 0, right: 0 },
+  phone: { top: 47, bottom: 34, left: 0, right: 0 },
+  phoneLandscape: { top: 0, bottom: 21, left: 47, right: 47 },
+  tablet: { top: 24, bottom: 20, left: 0, right: 0 },
+  tabletLandscape: { top: 24, bottom: 20, left: 0, right: 0 },
+};
+
+/** Sets the window size and the safe-area insets of a device. On a loaded page this is a rotation. */
+export async function emulateScreen(page: Page, sizeName: ScreenSizeName) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS[sizeName] });
+  await page.setViewportSize(SCREEN_SIZES[sizeName]);
+}
+
+/**
+ * Enlarges the text now on the page as the system text size would. react-native-web has no font scale, so
+ * `useWindowDimensions().fontScale` stays 1, and of the `maxFontSizeMultiplier` limits only the tab bar's is applied.
+ */
+export async function emulateFontScale(page: Page, fontScale: number) {
+  await page.locator('[dir="auto"], [dir="auto"] span, input, textarea').evaluateAll(
+    (elements, scales) => {
+      const unscaledTexts = elements
+        .filter((element) => element.dataset.scaled === undefined)
+        .map((element) => {
+          const { fontSize, lineHeight } = getComputedStyle(element);
+          return { element, fontSize, lineHeight };
+        });
+      for (const { element, fontSize, lineHeight } of unscaledTexts) {
+        const scale = element.closest('[role="tablist"][aria-label="Main"]') ? scales.tabBar : scales.content;
+        element.dataset.scaled = '';
+        element.style.fontSize = `calc(${fontSize} * ${scale})`;
+        element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+      }
+    },
+    { content: fontScale, tabBar: Math.min(fontScale, maxBarFontScale) },
+  );
+}

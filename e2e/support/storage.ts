@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+/**
+ * Stores `items` before the app first loads; a reload does not store them again. A string is stored as given and any
+ * other value as JSON. In a browser, AsyncStorage is `localStorage`.
+ */
+export async function seedStorage(page: Page, items: Record<string, unknown>) {
+  await page.addInitScript((entries) => {
+    for (const [key, value] of entries) {
+      if (sessionStorage.getItem(key) !== null) continue;
+      sessionStorage.setItem(key, 'seeded');
+      localStorage.setItem(key, typeof value === 'string' ? value : JSON.stringify(value));
+    }
+  }, Object.entries(items));
+}

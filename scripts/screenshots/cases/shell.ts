@@ -1,0 +1,3 @@
+import type { ScreenshotCase } from '../screenshot-case';
+
+export const cases: ScreenshotCase[] = [{ name: 'not-found', route: '/unknown' }];
