@@ -1,0 +1,16 @@
+import type { Calculation, Values } from './calculation';
+
+type Inputs = Values<'capacityAh' | 'depthOfDischargePercent' | 'loadA' | 'requiredHours'>;
+type ResultKey = 'backupHours' | 'usableAh' | 'utilizationPercent';
+
+/** Constant-load estimate, with no correction for discharge rate or temperature. */
+export function computeBatteryBackup({
+  capacityAh,
+  depthOfDischargePercent,
+  loadA,
+  requiredHours,
+}: Inputs): Calculation<ResultKey> {
+  const usableAh = (capacityAh * depthOfDischargePercent) / 100;
+  const backupHours = usableAh / loadA;
+  return { isValid: true, results: { backupHours, usableAh, utilizationPercent: (100 * requiredHours) / backupHours } };
+}
