@@ -1,9 +1,12 @@
+import { createControlBuilding } from './control-building/create-control-building';
 import { createHvYard } from './hv-yard/create-hv-yard';
 import { createMvYard } from './mv-yard/create-mv-yard';
 import { mergeSections, type StationSection } from './placement';
 import { createSite } from './site/create-site';
+import { createGroundGrid } from './site/ground-grid';
 
 /** Returns the whole station: every placement and conductor of the model. */
 export function createStation(): StationSection {
-  return mergeSections([createHvYard(), createMvYard(), createSite()]);
+  const aboveGrade = mergeSections([createHvYard(), createMvYard(), createSite(), createControlBuilding()]);
+  return mergeSections([aboveGrade, createGroundGrid(aboveGrade.placements)]);
 }

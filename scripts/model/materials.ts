@@ -25,4 +25,5 @@ export const materials = {
   redLamp: { color: '#FF4A3D', gloss: 0.8, finish: 'emissive' },
   greenLamp: { color: '#35D07F', gloss: 0.8, finish: 'emissive' },
   amberLamp: { color: '#FFB020', gloss: 0.8, finish: 'emissive' },
+  whiteLamp: { color: '#FFF1D0', gloss: 0.8, finish: 'emissive' },
 } satisfies Record<string, Material>;

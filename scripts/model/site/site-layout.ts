@@ -1,5 +1,7 @@
 // Positions that more than one part of the site depends on.
 
+export type PlanPoint = readonly [x: number, z: number];
+
 /** Enters from the transmission corridor along Z = 0 and ends in front of the 230 kV tie breaker. */
 export const ACCESS_ROAD = { endX: -16, width: 4.4 };
 

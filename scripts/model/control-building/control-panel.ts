@@ -1,0 +1,67 @@
+import { STATION_NAME } from '@/features/station/devices';
+
+import { materials } from '../materials';
+import { getGridPoints, type FaceBuilder, type FaceSize } from '../parts/face-builder';
+import { addNameplate } from '../parts/signs';
+import type { Prototype } from '../placement';
+import { FRONT_VIEW_DIRECTION } from './building-layout';
+import { addControlSwitch, addIndicatingLamp, addSwitchboardMeter } from './faceplate-parts';
+import { interiorMaterials } from './interior-materials';
+import { addMimicBus, getMimicBreakers, type MimicBreaker } from './mimic-bus';
+import { addPanelCabinet } from './panel-cabinet';
+
+export const CONTROL_PANEL_WIDTH = 1.5;
+
+const MIMIC_SIZE: FaceSize = [1.38, 1.26];
+const ALARM_LEGENDS = ['L1', 'L2', 'T1', 'T2', 'SF6', '86', 'AC', 'DC'];
+
+/** Adds a dark annunciator: no alarm is standing. */
+function addAnnunciator(face: FaceBuilder): void {
+  const bezel = face.addBlock({ size: [0.56, 0.24, 0.03], material: materials.black });
+  getGridPoints({ center: [0, 0.026], columnCount: 4, rowCount: 2, pitch: [0.132, 0.084] }).forEach((center, index) => {
+    bezel
+      .addDecal({ center, size: [0.122, 0.074], material: interiorMaterials.ivory })
+      .addText({ text: ALARM_LEGENDS[index], height: 0.03, material: materials.black });
+  });
+  if (!face.isDetailed) return;
+  const buttonMaterials = [materials.yellow, materials.white, materials.blue];
+  getGridPoints({ center: [0, -0.088], columnCount: 3, pitch: [0.07, 0] }).forEach((center, index) => {
+    bezel.addCone({ center, radius: 0.015, sideCount: 8, material: buttonMaterials[index] });
+  });
+}
+
+/** Adds a control switch with its flag, below a green lamp for open and a red lamp for closed. */
+function addBreakerControl(mimic: FaceBuilder, { tag, center, isOpen }: MimicBreaker): void {
+  const control = mimic.withOrigin(center, 0.003);
+  addControlSwitch(control, [0, 0]).addDecal({
+    center: [0, 0.026],
+    size: [0.02, 0.01],
+    material: isOpen ? materials.green : materials.red,
+  });
+  addIndicatingLamp(control, [-0.03, 0.058], isOpen ? materials.greenLamp : interiorMaterials.unlitGreenLens);
+  addIndicatingLamp(control, [0.03, 0.058], isOpen ? interiorMaterials.unlitRedLens : materials.redLamp);
+  addNameplate(control, { text: tag, center: [0, 0.102], textHeight: 0.024 });
+}
+
+export const controlPanel: Prototype = {
+  name: 'control-panel',
+  triangleBudget: { coarse: 300, detailed: 3600 },
+  viewHintsBySlot: { main: { direction: FRONT_VIEW_DIRECTION } },
+  addShapes(builder) {
+    const door = addPanelCabinet(builder, { width: CONTROL_PANEL_WIDTH, title: STATION_NAME.toUpperCase() });
+    const instrumentY = 1.98;
+    addAnnunciator(door.withOrigin([0, instrumentY]));
+    for (const [label, x] of Object.entries({ 'BUS A': -0.6, 'BUS 1': -0.41, 'BUS 2': 0.41, 'BUS B': 0.6 })) {
+      addSwitchboardMeter(door, { center: [x, instrumentY + 0.03], label, reading: 0.72 });
+    }
+    const mimic = door.withOrigin([0, 1.14]);
+    addMimicBus(mimic, {
+      size: MIMIC_SIZE,
+      lineWidth: 0.016,
+      highVoltageMaterial: materials.yellow,
+      mediumVoltageMaterial: interiorMaterials.relayBlue,
+    });
+    if (!builder.isDetailed) return;
+    for (const breaker of getMimicBreakers(MIMIC_SIZE)) addBreakerControl(mimic, breaker);
+  },
+};
