@@ -4,11 +4,11 @@ import type { ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { createJumper, getTerminal, type JumperEnd } from '../parts/jumper';
+import { addLabel } from '../parts/labels';
 import { addSteelColumn, addWideFlangeBeam } from '../parts/steel-column';
 import { getTerminalPoints, type Placement, type Prototype, type StationSection } from '../placement';
 import { createOffsetPath, createReverseElbowPath, wires } from './conductors';
 import { addSlenderInsulator, addStationPost, POST_LENGTH } from './insulators';
-import { addLabel } from '../parts/labels';
 import { CAPACITOR_RACK_POSITIONS, NEUTRAL_VT_POSITION } from './layout';
 import { neutralVoltageTransformer } from './voltage-transformer';
 

@@ -16,11 +16,6 @@ export const wires = {
 /** Length of an S-curve's Bézier handles, as a fraction of its extent along its axis. */
 const OFFSET_HANDLE_RATIO = 0.75;
 
-/** Concatenates paths, each of which starts where the previous one ends. */
-export function joinPaths(paths: readonly (readonly Vector[])[]): Vector[] {
-  return paths.flatMap((path, index) => path.slice(index === 0 ? 0 : 1));
-}
-
 /** Returns a curve that leaves `from` vertically and reaches `to` horizontally. */
 export function createElbowPath(from: Vector, to: Vector): Vector[] {
   return createBezierPath([from, [from[0], to[1], from[2]], to]);

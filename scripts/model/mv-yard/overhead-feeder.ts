@@ -1,19 +1,12 @@
 import type { Vector } from '@/utils/vector';
 
-import { createSagPath } from '../geometry/curves';
+import { createSagPath, joinPaths } from '../geometry/curves';
 import { getConsecutivePairs } from '../geometry/spacing';
 import type { Jumper, ViewHint } from '../model-types';
 import { createJumper, getTerminal, type JumperEnd, type JumperOptions } from '../parts/jumper';
 import { getTerminalPoints, mergeSections, type Placement, type StationSection } from '../placement';
 import { SLAB } from '../site-plan';
-import {
-  createElbowPath,
-  createReverseElbowPath,
-  createTerminalRun,
-  joinPaths,
-  placeNeutralConductor,
-  wires,
-} from './conductors';
+import { createElbowPath, createReverseElbowPath, createTerminalRun, placeNeutralConductor, wires } from './conductors';
 import { BAY_Z, FEEDER_EXIT_X, POLE_X } from './layout';
 import { recloserPole } from './recloser-pole';
 import { takeOffFrame } from './take-off-frame';

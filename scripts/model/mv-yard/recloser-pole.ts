@@ -6,11 +6,11 @@ import { materials } from '../materials';
 import type { Hinge } from '../model-types';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../parts/control-cabinet';
 import { addInsulator } from '../parts/insulator';
+import { addLabel } from '../parts/labels';
 import type { Prototype } from '../placement';
 import { MV_PHASE_SPACING } from '../site-plan';
 import { addHookstickMount, addPullRing, HOOKSTICK_CONTACT } from './hookstick-mount';
 import { addDeadEndInsulator } from './insulators';
-import { addLabel } from '../parts/labels';
 import { getPhasePoints, PHASE_ZS } from './phases';
 import { addCrossarm, addWoodPole, CROSSARM_FACE_X, getNeutralPoint } from './wood-pole';
 

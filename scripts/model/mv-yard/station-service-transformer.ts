@@ -9,10 +9,10 @@ import { addBoltCircle } from '../parts/bolts';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../parts/control-cabinet';
 import { addDialGauge } from '../parts/dial-gauge';
 import { addGroundPigtail } from '../parts/footing';
+import { addDangerLabel, addLabel } from '../parts/labels';
 import type { Prototype } from '../placement';
 import { addCableTermination, addConduitGuard, CABLE, TERMINATION } from './cable-termination';
 import { addFuseLead } from './fused-disconnect';
-import { addDangerLabel, addLabel } from '../parts/labels';
 import { PHASE_ZS } from './phases';
 import { addFrameRail } from './steel-frame';
 

@@ -1,16 +1,16 @@
-import { addVectors, type Vector } from '@/utils/vector';
+import type { Vector } from '@/utils/vector';
 
 import { createArchPath, createBezierPath } from '../geometry/curves';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { materials } from '../materials';
 import { addInsulator } from '../parts/insulator';
 import { createJumper, getTerminal, type JumperEnd } from '../parts/jumper';
-import type { Placement, Prototype, StationSection } from '../placement';
+import { addDangerLabel } from '../parts/labels';
+import { toWorldPoints, type Placement, type Prototype, type StationSection } from '../placement';
 import { SLAB } from '../site-plan';
 import { addCableTermination, addConduitGuard, CABLE, TERMINATION } from './cable-termination';
 import { wires } from './conductors';
 import { addDuctBank, DUCT, DUCT_Y, DUCT_ZS, spliceVault, VAULT_HALF_LENGTH } from './duct-bank';
-import { addDangerLabel } from '../parts/labels';
 import { BAY_Z, FEEDER_EXIT_X, SPLICE_VAULT_X } from './layout';
 import { getPhasePoints, PHASE_ZS } from './phases';
 import { addFrameRail, addPortalFrame, FRAME_COLUMN_Z, FRAME_MEMBER_WIDTH } from './steel-frame';
@@ -89,9 +89,7 @@ export function createUndergroundFeeder(source: JumperEnd): StationSection {
   const riser: Placement = { prototype: cableRiser, position: [FEEDER_EXIT_X, 0, BAY_Z.F4], tags };
   const paths = PHASE_ZS.map((z, phaseIndex) => {
     const slabEdge: Vector = [SLAB.maxX - FEEDER_EXIT_X, DUCT_Y, DUCT_ZS[phaseIndex]];
-    return [...createLugLeadPath(z), ...createSweepPath(phaseIndex), slabEdge].map((point) =>
-      addVectors(riser.position, point),
-    );
+    return toWorldPoints(riser, [...createLugLeadPath(z), ...createSweepPath(phaseIndex), slabEdge]);
   });
   return {
     placements: [riser, { prototype: spliceVault, position: [SPLICE_VAULT_X, 0, BAY_Z.F4], tags }],

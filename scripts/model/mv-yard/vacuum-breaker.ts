@@ -5,11 +5,13 @@ import { CORNERS, getPhaseOffsets, getSpacedValues, SIDES } from '../geometry/sp
 import { materials } from '../materials';
 import { addBolt } from '../parts/bolts';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../parts/control-cabinet';
+import { DECAL_LIFT, FaceBuilder } from '../parts/face-builder';
 import { addGroundPigtail } from '../parts/footing';
 import { addInsulator } from '../parts/insulator';
+import { addDangerLabel, addLabel } from '../parts/labels';
+import { addLouver } from '../parts/louver';
 import { addText } from '../parts/text';
 import type { Prototype } from '../placement';
-import { addDangerLabel, addLabel } from '../parts/labels';
 
 const PAD_SIZE: Vector = [1.9, 0.18, 2.5];
 const PAD_TOP_Y = PAD_SIZE[1];
@@ -63,14 +65,9 @@ function addStand(builder: ShapeBuilder): void {
   ]);
 }
 
-function addLouver(face: ShapeBuilder, center: Vector): void {
-  const louver = face.withTransform(center);
-  louver.addQuad({ center: [0, 0, 0.006], width: 0.34, height: 0.2, material: materials.black });
-  for (const y of getSpacedValues(-0.075, 0.085, 4)) {
-    louver
-      .withTransform([0, y, 0.016], [-35, 0, 0])
-      .addBox({ center: [0, 0, 0], size: [0.36, 0.04, 0.008], material: materials.tankPaint });
-  }
+function addVent(wall: ShapeBuilder, center: Vector): void {
+  const face = new FaceBuilder(wall.withTransform(center), DECAL_LIFT.outdoor);
+  addLouver(face, { center: [0, 0], size: [0.34, 0.22], bladeCount: 5, material: materials.tankPaint });
 }
 
 /** Adds the rating plate, operations counter, emergency trip handle and vent to the +Z face. */
@@ -105,7 +102,7 @@ function addMechanismFittings(face: ShapeBuilder): void {
     material: materials.red,
   });
   addLabel(face, { text: 'PULL TO TRIP', center: [0.26, -0.19, 0], textHeight: 0.028 });
-  addLouver(face, [-0.22, -0.2, 0]);
+  addVent(face, [-0.22, -0.2, 0]);
 }
 
 function addMechanismHousing(builder: ShapeBuilder): void {
@@ -136,7 +133,7 @@ function addAccessPanel(face: ShapeBuilder): void {
   for (const x of getSpacedValues(-0.81, 0.81, 6)) {
     for (const side of SIDES) addBolt(boltPlane, [x, 0, side * 0.22], 0.016);
   }
-  for (const side of SIDES) addLouver(face, [side * 0.6, 0, 0.016]);
+  for (const side of SIDES) addVent(face, [side * 0.6, 0, 0.016]);
 }
 
 function addInterrupterHousing(builder: ShapeBuilder): void {
