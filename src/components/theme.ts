@@ -34,6 +34,8 @@ export const colors = {
   danger: '#FF6B63',
   fault: '#FF6B63',
   selection: '#B3E3FF',
+  /** Center of the scene's backdrop, which fades to `background`. */
+  sceneGlow: '#253850',
   transparent: 'transparent',
 } as const;
 

@@ -1,0 +1,47 @@
+import { colors } from '@/components/theme';
+
+import { formatColor, PRECISION_GLSL, type ShaderSource } from './glsl';
+
+const vertexShader = /* glsl */ `
+${PRECISION_GLSL}
+in vec3 position;
+
+uniform mat4 projectionMatrix;
+uniform mat4 viewMatrix;
+uniform float focalLength;
+uniform vec4 arc;
+
+out vec2 vOffset;
+
+void main() {
+  vec4 center = viewMatrix * vec4(arc.xyz, 1.0);
+  float radius = (1.0 - 44.0 * center.z / focalLength) * arc.w;
+  vOffset = 2.0 * position.xy - 1.0;
+  gl_Position = projectionMatrix * (center + vec4(vOffset * radius, 0.0, 0.0));
+}
+`;
+
+const fragmentShader = /* glsl */ `
+${PRECISION_GLSL}
+in vec2 vOffset;
+
+out vec4 fragmentColor;
+
+float getRay(vec2 direction, float rayLength) {
+  float along = max(1.0 - abs(dot(vOffset, direction)) / rayLength, 0.0);
+  return along * along * max(1.0 - 36.0 * abs(dot(vOffset, vec2(-direction.y, direction.x))), 0.0);
+}
+
+void main() {
+  float radius = length(vOffset);
+  float falloff = max(1.0 - radius, 0.0);
+  float rays = getRay(vec2(0.97, 0.26), 1.0) + getRay(vec2(-0.26, 0.97), 0.85)
+    + getRay(vec2(0.5, 0.87), 0.5) + getRay(vec2(-0.87, 0.5), 0.55);
+  float core = 1.0 - smoothstep(0.05, 0.24, radius);
+  vec3 halo = ${formatColor(colors.fault)} * 1.3 * falloff * falloff * falloff;
+  fragmentColor = vec4(halo + vec3(1.0, 0.95, 0.9) * (core + rays), 0.3 * falloff * falloff);
+}
+`;
+
+/** The flash at a fault, in premultiplied color. */
+export const arcShader: ShaderSource = { vertexShader, fragmentShader };

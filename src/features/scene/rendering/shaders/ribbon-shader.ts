@@ -1,0 +1,108 @@
+import { colors } from '@/components/theme';
+
+import { MAX_RIBBON_RADIUS } from '../../model/model-format';
+import { CULLED_POSITION_GLSL, formatColor, PRECISION_GLSL, type ShaderSource } from './glsl';
+import { PART_GLSL } from './part-glsl';
+import { BACKGROUND_GLSL, FADE_GLSL, LIGHTING_GLSL } from './shading-glsl';
+import { XRAY_OPACITY } from './solid-shader';
+import { STRIP_GLSL } from './strip-glsl';
+
+const vertexShader = /* glsl */ `
+${PRECISION_GLSL}
+${PART_GLSL}
+${STRIP_GLSL}
+/** The radius is in segmentStart.w. */
+in vec4 segmentStart;
+in vec4 segmentEnd;
+
+uniform float outlineWidth;
+
+out vec3 vPosition;
+out vec3 vTangent;
+out vec4 vAlbedoAndGloss;
+/** Sky visibility, sun visibility, extra fill, metalness. */
+out vec4 vLighting;
+/** In pixels: length, half width multiplied by depth, outline width. */
+out vec3 vShape;
+/** Opacity, translucency, highlight, emphasis. */
+out vec4 vState;
+
+void main() {
+  gl_Position = ${CULLED_POSITION_GLSL};
+  Part part = getPart();
+  vec4 frame = getQuantizationFrame();
+  vec3 start = frame.xyz + rotateToWorld(part, segmentStart.xyz * frame.w);
+  vec3 end = frame.xyz + rotateToWorld(part, segmentEnd.xyz * frame.w);
+  Strip strip = projectSegment(start, end);
+  if (!part.isVisible || !strip.isInFront) return;
+
+  // A ribbon that lies on a solid sees little sky, and leaves the outline to that solid.
+  float highlight = part.highlight * step(0.8, part.skyVisibility);
+  float trueWidth = 2.0 * segmentStart.w * ${MAX_RIBBON_RADIUS.toFixed(2)} * focalLength / strip.depth;
+  // Below one point, width shrinks more slowly than distance grows, so that wires stay visible in the overview.
+  float width = max(max(trueWidth, pow(trueWidth, 0.62)), 0.7 * highlight) * pixelRatio;
+  float halfWidth = 0.5 * max(width, 1.0);
+  float outline = highlight * outlineWidth * pixelRatio * smoothstep(0.5, 5.0, trueWidth);
+  // Round caps close the joints of wide ribbons. On thin ones they would show as dots.
+  float capLength = halfWidth > 1.0 && part.translucency == 0.0 ? halfWidth + 0.5 : 0.0;
+  emitStripVertex(strip, halfWidth + outline + 0.5, capLength, segmentStart.w * ${MAX_RIBBON_RADIUS.toFixed(2)});
+
+  float opacity = min(width, 1.0) * part.presence * mix(1.0, ${XRAY_OPACITY} + 0.5 * part.highlight, part.translucency);
+  vPosition = mix(start, end, strip.fraction);
+  vTangent = normalize(end - start + vec3(0.0, 0.000001, 0.0));
+  vAlbedoAndGloss = getAlbedoAndGloss(part);
+  vLighting = vec4(part.skyVisibility, part.sunVisibility, getExtraFill(part, strip.depth), getMaterialTexel(part, 2).x);
+  vShape = vec3(strip.pixelLength, halfWidth * gl_Position.w, outline);
+  vState = vec4(opacity, part.translucency, highlight * min(outlineWidth, 1.0), part.emphasis);
+}
+`;
+
+const fragmentShader = /* glsl */ `
+${PRECISION_GLSL}
+${BACKGROUND_GLSL}
+${FADE_GLSL}
+${LIGHTING_GLSL}
+const vec3 SELECTION_COLOR = ${formatColor(colors.selection)};
+
+uniform vec3 cameraPosition;
+
+in vec2 vStripPoint;
+in vec3 vPosition;
+in vec3 vTangent;
+in vec4 vAlbedoAndGloss;
+in vec4 vLighting;
+in vec3 vShape;
+in vec4 vState;
+
+out vec4 fragmentColor;
+
+/** Shades a cylinder at sine, from -1 to 1, across its width. */
+vec3 shadeCylinder(float sine) {
+  vec3 viewDirection = normalize(cameraPosition - vPosition);
+  vec3 side = normalize(cross(viewDirection, vTangent));
+  vec3 normal = side * sine + cross(vTangent, side) * sqrt(1.0 - sine * sine);
+  Surface surface = Surface(vAlbedoAndGloss.rgb, vAlbedoAndGloss.a, vLighting.w, vLighting.x, vLighting.y, vLighting.z);
+  return applyXrayTint(applyToneCurve(getRadiance(surface, normal, viewDirection)), vState.y);
+}
+
+void main() {
+  vec2 point = vStripPoint * gl_FragCoord.w;
+  float halfWidth = vShape.y * gl_FragCoord.w;
+  float overshoot = point.x - clamp(point.x, 0.0, vShape.x);
+  float edgeDistance = halfWidth + 0.5 - length(vec2(overshoot, point.y));
+  float coverage = clamp(edgeDistance, 0.0, 1.0);
+  float roundness = smoothstep(0.6, 2.5, halfWidth);
+  vec3 color = shadeCylinder(clamp(point.y / halfWidth, -0.95, 0.95) * roundness);
+
+  // Ribbons write no depth. A thin one fades by opacity, so that it cannot cut a dark line through a nearer one.
+  float fade = getFade(vPosition, vState.w);
+  color = mix(color, getBackgroundColor(), fade * roundness);
+  float opacity = vState.x * (1.0 - fade * (1.0 - roundness) / (1.0 - fade * roundness));
+
+  float outlineCoverage = overshoot == 0.0 ? clamp(edgeDistance + vShape.z, 0.0, 1.0) : coverage;
+  color = mix(color, SELECTION_COLOR, vState.z * max(1.0 - coverage, 0.7 - 0.7 * roundness));
+  fragmentColor = vec4(color, outlineCoverage * opacity);
+}
+`;
+
+export const ribbonShader: ShaderSource = { vertexShader, fragmentShader };

@@ -1,0 +1,99 @@
+import { CULLED_POSITION_GLSL, PRECISION_GLSL, type ShaderSource } from './glsl';
+import { PART_GLSL } from './part-glsl';
+import { BACKGROUND_GLSL, FADE_GLSL, GROUND_MASK_GLSL, LIGHTING_GLSL } from './shading-glsl';
+
+// The terrain covers most pixels, so it has its own matte shader with per-vertex light directions.
+
+const vertexShader = /* glsl */ `
+${PRECISION_GLSL}
+${PART_GLSL}
+${LIGHTING_GLSL}
+in vec3 position;
+in vec3 normal;
+
+uniform mat4 projectionMatrix;
+uniform mat4 viewMatrix;
+uniform vec4 maskFrame;
+
+out vec3 vPosition;
+out vec3 vSunRadiance;
+out vec3 vSkyRadiance;
+/** Texture coordinates in the pattern, then in the ground masks. */
+out vec4 vUvs;
+out vec3 vPatternContrast;
+/** Translucency, and 1 on the sides of the slab. */
+out vec2 vState;
+
+void main() {
+  gl_Position = ${CULLED_POSITION_GLSL};
+  Part part = getPart();
+  if (!part.isVisible) return;
+  vec4 frame = getQuantizationFrame();
+  vPosition = frame.xyz + rotateToWorld(part, position * frame.w);
+  gl_Position = projectionMatrix * (viewMatrix * vec4(vPosition, 1.0));
+
+  vec3 worldNormal = rotateToWorld(part, normal);
+  bool isSide = worldNormal.y < 0.7;
+  vec3 albedo = getMaterialTexel(part, 0).rgb;
+  vec4 pattern = getMaterialTexel(part, 1);
+  vec2 sidePosition = vec2(vPosition.x - 0.7 * vPosition.z, (vPosition.y - 0.1) * getMaterialTexel(part, 2).w);
+  vSunRadiance = albedo * SUN_COLOR * max(dot(worldNormal, SUN_DIRECTION), 0.2);
+  vSkyRadiance = albedo * (mix(GROUND_COLOR, SKY_COLOR, 0.5 + 0.5 * worldNormal.y) + 0.5 * FILL_COLOR);
+  vUvs = vec4((isSide ? sidePosition : vPosition.xz) * pattern.w, (vPosition.xz - maskFrame.xy) / maskFrame.zw);
+  vPatternContrast = pattern.xyz;
+  vState = vec2(part.translucency, float(isSide));
+}
+`;
+
+const fragmentShader = /* glsl */ `
+${PRECISION_GLSL}
+${BACKGROUND_GLSL}
+${FADE_GLSL}
+${LIGHTING_GLSL}
+${GROUND_MASK_GLSL}
+uniform sampler2D patternTexture;
+uniform float slabDepth;
+uniform float pixelRatio;
+uniform vec4 arc;
+
+in vec3 vPosition;
+in vec3 vSunRadiance;
+in vec3 vSkyRadiance;
+in vec4 vUvs;
+in vec3 vPatternContrast;
+in vec2 vState;
+
+out vec4 fragmentColor;
+
+vec3 getTerrainRadiance() {
+  vec3 pattern = texture(patternTexture, vUvs.xy, -0.6).rgb;
+  float patchiness = textureLod(patternTexture, vPosition.xz * 0.011, 0.0).g;
+  float variation = (1.0 + dot(pattern - 0.5, vPatternContrast)) * (0.84 + 0.32 * patchiness);
+  vec2 visibility = mix(getGroundVisibility(vUvs.zw, vUvs.zw, 1.0), vec2(1.0), vState.y);
+  vec2 centerOffset = vUvs.zw - 0.5;
+  float sunFalloff = 1.25 - 1.3 * dot(centerOffset, centerOffset);
+  vec2 arcOffset = vPosition.xz - arc.xz;
+  float arcGlow = arc.w / (1.0 + dot(arcOffset, arcOffset) / 130.0);
+  vec3 radiance = vSunRadiance * sunFalloff * visibility.x * (0.4 + 0.6 * visibility.y) + vSkyRadiance * visibility.y;
+  return (radiance + vec3(0.34, 0.0, 0.012) * arcGlow * arcGlow) * variation;
+}
+
+/** Returns the strength of the line along the slab's upper edge, and of the fainter one along its lower edge. */
+float getEdgeLine() {
+  float pixelsPerMeter = 1.0 / max(length(vec2(dFdx(vPosition.y), dFdy(vPosition.y))), 0.00001);
+  vec2 pixelDistances = vec2(-vPosition.y, vPosition.y + slabDepth) * pixelsPerMeter;
+  return vState.y * dot(clamp(0.8 * pixelRatio + 1.0 - pixelDistances, 0.0, 1.0), vec2(0.75, 0.25));
+}
+
+void main() {
+  vec3 color = applyToneCurve(getTerrainRadiance());
+  vec4 tint = vec4(vec3(0.02, 0.05, 0.09) + vec3(0.17, 0.3, 0.44) * (color.g + 0.3 * vState.y), 0.45);
+  vec4 translucentColor = mix(tint, vec4(0.42, 0.64, 0.88, 0.95), getEdgeLine());
+  vec4 blendedColor = mix(vec4(color, 1.0), translucentColor, vState.x);
+  fragmentColor = vec4(mix(blendedColor.rgb, getBackgroundColor(), getFade(vPosition, 0.0)), blendedColor.a);
+  // The opaque pass does not blend, and its alpha clears the selection mask.
+  if (vState.x == 0.0) fragmentColor.a = 0.0;
+}
+`;
+
+export const terrainShader: ShaderSource = { vertexShader, fragmentShader };
