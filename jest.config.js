@@ -27,7 +27,7 @@ function createProject(platform, options) {
 }
 
 const nativeOptions = {
-  resolver: 'react-native-worklets/jest/resolver',
+  resolver: '<rootDir>/test/jest-resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
 };
 
