@@ -36,8 +36,8 @@ export interface PersistedCollection<Item extends StoredRecord> extends Omit<
   /** Applies `update` to the record as all earlier operations have left it. Fails if no record has `id`. */
   updateRecord: (id: string, update: (record: Item) => Item) => Promise<SaveResult>;
   deleteRecord: (id: string) => Promise<SaveResult>;
-  /** Puts deleted records back. Exempt from `MAX_COLLECTION_BYTES`, since a refused undo would lose them. */
-  restoreRecords: (records: readonly Item[]) => Promise<SaveResult>;
+  /** Puts a deleted record back. Exempt from `MAX_COLLECTION_BYTES`, since a refused undo would lose the record. */
+  restoreRecord: (record: Item) => Promise<SaveResult>;
   /** Reports whether `saveRecord(record)` would be accepted, and writes nothing. */
   checkCapacity: (record: Item) => Promise<SaveResult>;
   /** Reads the stored value again if the status is `unread`. */
@@ -107,10 +107,7 @@ export async function createPersistedCollection<Item extends StoredRecord>(
         return writeRecord(records, update(record));
       }),
     deleteRecord: (id) => enqueueOperation((records) => writeRecords(records.filter((record) => record.id !== id))),
-    restoreRecords: (deletedRecords) =>
-      enqueueOperation((records) =>
-        writeRecords(deletedRecords.reduce((result, record) => upsertRecord(result, record, definition), records)),
-      ),
+    restoreRecord: (record) => enqueueOperation((records) => writeRecords(upsertRecord(records, record, definition))),
     checkCapacity: (record) =>
       enqueueOperation(async (records) => {
         const text = serializeRecords(upsertRecord(records, record, definition));

@@ -1,0 +1,32 @@
+import version1Values from './fixtures/storage-v1.json';
+import type { InMemoryStorage } from './in-memory-storage';
+
+export const BOOKMARKS_KEY = 'switchyard.bookmarks';
+export const NOTES_KEY = 'switchyard.notes';
+
+/** The storage of a device that has used format version 1. Every later release must open it. */
+export const VERSION_1_ITEMS: Record<string, string> = Object.fromEntries(
+  Object.entries(version1Values).map(([key, value]) => [key, JSON.stringify(value)]),
+);
+
+export function createCollectionItem(storageKey: string, records: unknown[], version = 1): Record<string, string> {
+  return { [storageKey]: JSON.stringify({ version, records }) };
+}
+
+/** Creates notes on the power transformer, oldest first and one minute apart. */
+export function createNotes(noteCount: number, getBody = (index: number) => `Note ${index}`) {
+  return Array.from({ length: noteCount }, (_, index) => {
+    const createdAt = new Date(Date.UTC(2026, 2, 1, 12, index)).toISOString();
+    return {
+      id: `note-${index}`,
+      componentId: 'power-transformer',
+      body: getBody(index),
+      createdAt,
+      updatedAt: createdAt,
+    };
+  });
+}
+
+export function getStoredRecords(storage: InMemoryStorage, storageKey: string) {
+  return JSON.parse(storage.items.get(storageKey)!).records;
+}
