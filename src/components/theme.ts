@@ -73,6 +73,7 @@ export const sizes = {
   header: 52,
   tabBar: 56,
   multilineField: 132,
+  tallMultilineField: 172,
   switchTrackWidth: 46,
   switchTrackHeight: 28,
   switchThumb: 22,

@@ -4,17 +4,17 @@ import { IBMPlexSans_500Medium } from '@expo-google-fonts/ibm-plex-sans/500Mediu
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { colors, fonts } from '@/components/theme';
 import { ToastHost } from '@/components/toast/toast-host';
-import type { StoreProvider } from '@/utils/create-store-context';
+import { NoteEditorHost } from '@/features/notes/note-editor';
 import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 
-import { createAppStores } from './create-app-stores';
+import { useStoreProviders } from './use-store-providers';
 
 const FONT_ASSETS = {
   [fonts.regular]: IBMPlexSans_400Regular,
@@ -26,12 +26,8 @@ const FONT_ASSETS = {
 /** Renders `children`, and hides the splash screen, once the fonts have loaded and the stores have hydrated. */
 export function AppProviders({ storage, children }: { storage: KeyValueStorage; children: ReactNode }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const [storeProviders, setStoreProviders] = useState<StoreProvider[]>();
+  const storeProviders = useStoreProviders(storage);
   const isReady = storeProviders !== undefined && (areFontsLoaded || fontError !== null);
-
-  useEffect(() => {
-    void createAppStores(storage).then(setStoreProviders);
-  }, [storage]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -40,6 +36,7 @@ export function AppProviders({ storage, children }: { storage: KeyValueStorage; 
   const content = (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {children}
+      <NoteEditorHost />
       <ToastHost />
     </SafeAreaProvider>
   );

@@ -1,11 +1,20 @@
 import { createToastStore, provideToastStore } from '@/components/toast/toast-store';
+import { createBookmarkStore, provideBookmarkStore } from '@/features/bookmarks/bookmark-store';
+import { createNoteDraftStore, provideNoteDraftStore } from '@/features/notes/note-draft-store';
+import { createNoteStore, provideNoteStore } from '@/features/notes/note-store';
 import type { StoreProvider } from '@/utils/create-store-context';
 import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 
-/** Creates every store, and resolves to their providers once all have hydrated from `storage`. */
+/**
+ * Creates every store, and resolves to their providers once all have hydrated from `storage`. It runs again when the
+ * user deletes all data, so a store keeps no module-level state, uses no other storage and writes nothing on creation.
+ */
 export function createAppStores(storage: KeyValueStorage): Promise<StoreProvider[]> {
   return Promise.all([
     // Stores that depend on each other are created above this list.
     provideToastStore(createToastStore()),
+    provideBookmarkStore(createBookmarkStore(storage)),
+    provideNoteStore(createNoteStore(storage)),
+    provideNoteDraftStore(createNoteDraftStore()),
   ]);
 }

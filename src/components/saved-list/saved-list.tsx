@@ -1,0 +1,127 @@
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { StoredRecord } from '@/utils/storage/collection-format';
+import type { PersistedCollection } from '@/utils/storage/persisted-collection';
+import { useRecords } from '@/utils/storage/use-records';
+
+import { useBreakpoints } from '../breakpoints';
+import { Button } from '../button';
+import { useScrollProps } from '../scroll-content';
+import { Text } from '../text';
+import { colors, spacing } from '../theme';
+import { CollectionNotice } from './collection-notice';
+import { DeleteDialog, type DeleteConfirmation } from './delete-dialog';
+import { SavedRow, type SavedRowContent } from './saved-row';
+import { useUndoableDeletion } from './use-undoable-deletion';
+
+/** In viewport heights. Each mounted row holds gesture handlers and animated styles, so the default of 21 is costly. */
+const RENDER_WINDOW_SIZE = 5;
+
+// The assertion restores the type parameter that `memo` drops.
+const MemoizedSavedRow = memo(SavedRow) as typeof SavedRow;
+
+interface SavedListProps<Item extends StoredRecord> {
+  collection: PersistedCollection<Item>;
+  /** Must keep its identity between renders. */
+  getRowContent: (record: Item) => SavedRowContent;
+  /** Starts the undo toast, as in "Note deleted". The row's title follows. */
+  deletedMessage: string;
+  /** Makes deletion ask first. */
+  confirmation?: DeleteConfirmation;
+  emptyState: ReactElement;
+}
+
+/** A virtualized list of a collection's records, newest first, in two columns on wide layouts. */
+export function SavedList<Item extends StoredRecord>({
+  collection,
+  getRowContent,
+  deletedMessage,
+  confirmation,
+  emptyState,
+}: SavedListProps<Item>): ReactElement {
+  const records = useRecords(collection);
+  const deleteWithUndo = useUndoableDeletion(collection);
+  const [isEditing, setIsEditing] = useState(false);
+  const [recordToConfirm, setRecordToConfirm] = useState<Item>();
+  const scrollProps = useScrollProps({ isWide: true });
+  const { isWide } = useBreakpoints();
+  const columnCount = isWide ? 2 : 1;
+
+  if (isEditing && records.length === 0) setIsEditing(false);
+
+  const deleteRecord = useCallback(
+    (record: Item) => deleteWithUndo(record, `${deletedMessage}: ${getRowContent(record).title}`),
+    [deleteWithUndo, deletedMessage, getRowContent],
+  );
+
+  const requestDeletion = useCallback(
+    async (record: Item) => (confirmation ? setRecordToConfirm(record) : deleteRecord(record)),
+    [confirmation, deleteRecord],
+  );
+
+  const header = (
+    <>
+      <CollectionNotice collection={collection} />
+      {records.length > 0 && (
+        <View style={styles.toolbar}>
+          <Text variant="caption" color={colors.textTertiary} style={styles.summary}>
+            {`${records.length} saved · Swipe left to delete`}
+          </Text>
+          <Button
+            label={isEditing ? 'Done' : 'Edit'}
+            variant="ghost"
+            color={colors.textPrimary}
+            onPress={() => setIsEditing(!isEditing)}
+            style={styles.editButton}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <FlatList
+        {...scrollProps}
+        // A mounted FlatList cannot change numColumns.
+        key={columnCount}
+        numColumns={columnCount}
+        columnWrapperStyle={isWide ? styles.columns : undefined}
+        data={records}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, isWide && styles.halfCell]}>
+            <MemoizedSavedRow
+              record={item}
+              getContent={getRowContent}
+              hasDeleteButton={isEditing}
+              onDelete={requestDeletion}
+            />
+          </View>
+        )}
+        windowSize={RENDER_WINDOW_SIZE}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
+      />
+      {confirmation && (
+        <DeleteDialog
+          {...confirmation}
+          record={recordToConfirm}
+          onDelete={deleteRecord}
+          onClose={() => setRecordToConfirm(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
+  editButton: { marginRight: -spacing.md },
+  columns: { marginHorizontal: -spacing.xs },
+  cell: { paddingBottom: spacing.sm },
+  halfCell: { width: '50%', paddingHorizontal: spacing.xs },
+  // The empty state brings its own padding.
+  emptyState: { flexGrow: 1, marginHorizontal: -spacing.screen, marginBottom: -spacing.screen },
+});

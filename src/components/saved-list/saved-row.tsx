@@ -1,0 +1,155 @@
+import { Image, type ImageProps } from 'expo-image';
+import { router, type Href } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { formatTimestamp } from '@/utils/format-timestamp';
+
+import { Icon, type IconComponent } from '../icon';
+import { IconButton } from '../icon-button';
+import { PressableSurface } from '../pressable-surface';
+import { Text } from '../text';
+import { applyOpacity, colors, opacities, radii, sizes, spacing } from '../theme';
+
+const EXCERPT_LINE_COUNT = 3;
+const DELETE_DISTANCE = 2 * sizes.touchTarget;
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+export interface SavedRowContent {
+  title: string;
+  subtitle?: string;
+  /** The user's own text. It is shortened to an excerpt when `href` leads to the whole. */
+  body?: string;
+  image?: ImageProps['source'];
+  /** Shown when there is no `image`. */
+  icon?: IconComponent;
+  iconColor?: string;
+  /** A result or score at the end of the row. */
+  trailing?: ReactNode;
+  /** ISO 8601. */
+  timestamp: string;
+  /** The record's source. Omitted when this release lacks the content that the record refers to. */
+  href?: Href;
+}
+
+interface SavedRowProps<Item> {
+  record: Item;
+  getContent: (record: Item) => SavedRowContent;
+  hasDeleteButton: boolean;
+  /** A swiped row slides back if it is still mounted when this resolves. */
+  onDelete: (record: Item) => Promise<void>;
+}
+
+/** A dated row that opens its source on a press, and is deleted by a swipe, an accessibility action or a button. */
+export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }: SavedRowProps<Item>): ReactElement {
+  const content = getContent(record);
+  const { title, subtitle, body, trailing, timestamp, href } = content;
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
+
+  function openSource(): void {
+    if (href !== undefined && !isSwipedRef.current) router.navigate(href);
+  }
+
+  async function completeSwipe(): Promise<void> {
+    await onDelete(record);
+    swipeableRef.current?.close();
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      rightThreshold={DELETE_DISTANCE}
+      overshootRight={false}
+      renderRightActions={renderDeleteUnderlay}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
+      onSwipeableWillOpen={completeSwipe}
+      containerStyle={styles.swipeable}
+      childrenContainerStyle={styles.card}
+    >
+      <PressableSurface
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={() => onDelete(record)}
+        onPress={openSource}
+        style={styles.content}
+      >
+        <View style={styles.summary}>
+          <RowPicture {...content} />
+          <View style={styles.text}>
+            <Text variant="bodyMedium">{title}</Text>
+            {subtitle !== undefined && (
+              <Text variant="caption" color={colors.textSecondary}>
+                {subtitle}
+              </Text>
+            )}
+            <Text variant="caption" color={colors.textTertiary}>
+              {formatTimestamp(timestamp)}
+            </Text>
+          </View>
+          {trailing}
+          {href !== undefined && !hasDeleteButton && <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />}
+        </View>
+        {body !== undefined && (
+          <Text color={colors.textSecondary} numberOfLines={href === undefined ? undefined : EXCERPT_LINE_COUNT}>
+            {body}
+          </Text>
+        )}
+      </PressableSurface>
+      {hasDeleteButton && (
+        <IconButton
+          icon={Trash}
+          label={`Delete ${title}`}
+          variant="filled"
+          color={colors.danger}
+          onPress={() => onDelete(record)}
+          style={styles.deleteButton}
+        />
+      )}
+    </ReanimatedSwipeable>
+  );
+}
+
+function RowPicture({ image, icon, iconColor = colors.accent }: SavedRowContent): ReactElement {
+  if (image !== undefined) return <Image source={image} alt="" style={styles.picture} />;
+  return (
+    <View style={[styles.picture, { backgroundColor: applyOpacity(iconColor, opacities.tint) }]}>
+      {icon && <Icon icon={icon} size="lg" color={iconColor} />}
+    </View>
+  );
+}
+
+function renderDeleteUnderlay(): ReactElement {
+  return (
+    <View aria-hidden style={styles.underlay}>
+      <Icon icon={Trash} size="lg" color={colors.background} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  swipeable: { flexGrow: 1, borderRadius: radii.card },
+  card: { flexGrow: 1, flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.surface },
+  content: { flex: 1, gap: spacing.md, padding: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  picture: {
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceRaised,
+  },
+  text: { flex: 1 },
+  deleteButton: { alignSelf: 'center', marginRight: spacing.xs },
+  underlay: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { countCharacters } from '@/utils/count-characters';
+import { createStoreContext } from '@/utils/create-store-context';
+import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
+import { createPersistedCollection, type PersistedCollection } from '@/utils/storage/persisted-collection';
+
+export const MAX_NOTE_LENGTH = 2000;
+
+/** Outer white space is not saved, so it does not count. */
+export function getNoteLength(body: string): number {
+  return countCharacters(body.trim());
+}
+
+/** Returns the message that tells the user why `body` cannot be saved, or undefined if it is valid. */
+export function getNoteBodyError(body: string): string | undefined {
+  const length = getNoteLength(body);
+  if (length === 0) return 'Write something before saving.';
+  const excessLength = length - MAX_NOTE_LENGTH;
+  if (excessLength <= 0) return undefined;
+  return `Too long. Remove ${excessLength} ${excessLength === 1 ? 'character' : 'characters'} to save.`;
+}
+
+const noteSchema = z.object({
+  id: z.string().min(1),
+  componentId: z.string().min(1),
+  body: z.string().refine((body) => getNoteBodyError(body) === undefined),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+export type Note = z.infer<typeof noteSchema>;
+export type NoteStore = PersistedCollection<Note>;
+
+export function createNoteStore(storage: KeyValueStorage): Promise<NoteStore> {
+  return createPersistedCollection(storage, {
+    storageKey: 'switchyard.notes',
+    pluralName: 'notes',
+    recordSchema: noteSchema,
+    getTimestamp: (note) => note.createdAt,
+  });
+}
+
+export const [useNoteStore, provideNoteStore] = createStoreContext<NoteStore>('notes');

@@ -1,0 +1,172 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { InMemoryStorage } from '@test/in-memory-storage';
+import { advanceTime, renderWithProviders, setScreenSize } from '@test/render';
+import { createCollectionItem, createNotes, getStoredRecords, NOTES_KEY } from '@test/stored-items';
+import { pressButton } from '@test/user-actions';
+
+import { AddNoteButton } from './add-note-button';
+import { ComponentNotes } from './component-notes';
+
+function renderCard(notes = []) {
+  return renderWithProviders(
+    <>
+      <AddNoteButton componentId="power-transformer" />
+      <ComponentNotes componentId="power-transformer" />
+    </>,
+    new InMemoryStorage(createCollectionItem(NOTES_KEY, notes)),
+  );
+}
+
+function queryInput() {
+  return screen.queryByLabelText(/^Note on /);
+}
+
+async function writeNote(body) {
+  await pressButton('Add note');
+  await userEvent.paste(queryInput(), body);
+}
+
+describe('the editor', () => {
+  test('a saved note appears on the card, without its outer white space', async () => {
+    const { storage } = await renderCard();
+    await writeNote('  Oil at 25 °C <b>\n');
+
+    await pressButton('Save');
+
+    expect(queryInput()).not.toBeOnTheScreen();
+    expect(screen.getByText('Oil at 25 °C <b>')).toBeOnTheScreen();
+    expect(getStoredRecords(storage, NOTES_KEY)).toMatchObject([
+      { componentId: 'power-transformer', body: 'Oil at 25 °C <b>' },
+    ]);
+  });
+
+  test('a double press on Save creates one note', async () => {
+    const { storage } = await renderCard();
+    await writeNote('Once');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await advanceTime(0);
+
+    expect(getStoredRecords(storage, NOTES_KEY)).toHaveLength(1);
+  });
+
+  test('a blank note is refused', async () => {
+    const { storage } = await renderCard();
+    await writeNote(' \n ');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Write something before saving.');
+    expect(getStoredRecords(storage, NOTES_KEY)).toEqual([]);
+  });
+
+  test('2000 characters are accepted, and an emoji counts as one', async () => {
+    const { storage } = await renderCard();
+    await writeNote('🔌'.repeat(2000));
+    expect(screen.getByText('2000 / 2000')).toBeOnTheScreen();
+
+    await pressButton('Save');
+
+    expect(getStoredRecords(storage, NOTES_KEY)).toHaveLength(1);
+  });
+
+  test('pasted text above the limit is refused but not truncated', async () => {
+    const { storage } = await renderCard();
+    await writeNote('x'.repeat(2012));
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Too long. Remove 12 characters to save.');
+    expect(queryInput()).toHaveDisplayValue('x'.repeat(2012));
+    expect(getStoredRecords(storage, NOTES_KEY)).toEqual([]);
+  });
+
+  test('full storage says what to delete and keeps the draft', async () => {
+    await renderCard(createNotes(500, () => 'x'.repeat(2000)));
+    await writeNote('One too many');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Delete some notes in Saved/);
+    expect(queryInput()).toHaveDisplayValue('One too many');
+  });
+
+  test('the draft survives rotation and dismissal', async () => {
+    await renderCard();
+    await writeNote('Half a thought');
+
+    setScreenSize('phoneLandscape');
+    expect(queryInput()).toHaveDisplayValue('Half a thought');
+
+    await pressButton('Cancel');
+    await pressButton('Add note');
+    expect(queryInput()).toHaveDisplayValue('Half a thought');
+  });
+
+  test('discarding a resumed draft returns to the saved text', async () => {
+    await renderCard(createNotes(1));
+    await pressButton('Edit note');
+    await userEvent.paste(queryInput(), 'Mistake');
+    await pressButton('Cancel');
+    await pressButton('Edit note');
+
+    await pressButton('Discard');
+
+    expect(queryInput()).toHaveDisplayValue('Note 0');
+  });
+
+  test('an edit changes only the body and the update time', async () => {
+    const [note] = createNotes(1);
+    const { storage } = await renderCard([note]);
+    await pressButton('Edit note');
+    await userEvent.paste(queryInput(), 'Corrected');
+
+    await pressButton('Save');
+
+    expect(getStoredRecords(storage, NOTES_KEY)).toEqual([
+      { ...note, body: 'Corrected', updatedAt: expect.not.stringMatching(note.updatedAt) },
+    ]);
+  });
+});
+
+describe("the card's section", () => {
+  test('it is absent when only other components have notes', async () => {
+    await renderCard([{ ...createNotes(1)[0], componentId: 'recloser' }]);
+
+    expect(screen.queryByRole('heading', { name: 'Your notes' })).not.toBeOnTheScreen();
+  });
+
+  test('older notes are shown on request', async () => {
+    await renderCard(createNotes(5));
+    expect(screen.queryByText('Note 0')).not.toBeOnTheScreen();
+
+    await pressButton('Show older notes (2)');
+
+    expect(screen.getByText('Note 0')).toBeOnTheScreen();
+  });
+
+  test('deleting asks first and can be undone', async () => {
+    const { storage } = await renderCard(createNotes(1));
+
+    await pressButton('Delete note');
+    expect(getStoredRecords(storage, NOTES_KEY)).toHaveLength(1);
+    await pressButton('Delete');
+    expect(getStoredRecords(storage, NOTES_KEY)).toEqual([]);
+    await pressButton('Undo');
+
+    expect(getStoredRecords(storage, NOTES_KEY)).toEqual(createNotes(1));
+  });
+
+  test('Undo is offered for 5 seconds', async () => {
+    await renderCard(createNotes(1));
+    await pressButton('Delete note');
+    await pressButton('Delete');
+
+    await advanceTime(4800);
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    await advanceTime(200);
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+});

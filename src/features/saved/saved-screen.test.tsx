@@ -1,0 +1,173 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { InMemoryStorage } from '@test/in-memory-storage';
+import { advanceTime, renderRoute, setScreenSize } from '@test/render';
+import { createCollectionItem, createNotes, NOTES_KEY, VERSION_1_ITEMS } from '@test/stored-items';
+import { pressButton } from '@test/user-actions';
+
+import { getComponent } from '@/features/catalog/components';
+
+const [BATTERY, BREAKER, TRANSFORMER] = ['station-battery', 'hv-circuit-breaker', 'power-transformer'].map(
+  (componentId) => getComponent(componentId).name,
+);
+
+function renderSaved(segment, items = VERSION_1_ITEMS) {
+  return renderRoute(`/saved?segment=${segment}`, new InMemoryStorage(items));
+}
+
+function getListedComponentNames() {
+  const namePattern = new RegExp(`^(${[BATTERY, BREAKER, TRANSFORMER].join('|')})$`);
+  return screen.queryAllByText(namePattern).map(({ props }) => props.children);
+}
+
+async function runDeleteAction(name) {
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await advanceTime(0);
+}
+
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockClear().mockImplementation();
+});
+
+test.each([
+  ['Bookmarks', /Tap Bookmark/],
+  ['Notes', /Tap Note/],
+  ['Scenarios', /Tap Save scenario/],
+  ['Quiz history', /quiz attempt/],
+])('the empty %s segment has its own hint', async (name, expectedHint) => {
+  await renderRoute('/saved');
+
+  await userEvent.press(screen.getByRole('tab', { name }));
+
+  expect(screen.getByRole('heading', { name: 'Nothing saved yet' })).toBeOnTheScreen();
+  expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+});
+
+test('the segment stays selected across a rotation and a tab switch', async () => {
+  await renderSaved('notes');
+
+  setScreenSize('phoneLandscape');
+  await userEvent.press(screen.getByRole('tab', { name: 'Tools' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'Saved' }));
+
+  expect(screen.getByRole('tab', { name: 'Notes' })).toBeSelected();
+});
+
+describe('the version 1 fixture', () => {
+  test('every record is valid, and opening it changes nothing', async () => {
+    const { storage } = await renderSaved('bookmarks');
+
+    expect(console.warn).not.toHaveBeenCalled();
+    expect(Object.fromEntries(storage.items)).toEqual(VERSION_1_ITEMS);
+  });
+
+  test.each([
+    ['bookmarks', BREAKER, '/components/hv-circuit-breaker'],
+    ['notes', /Acetylene in the oil/, '/components/power-transformer'],
+  ])('in %s, the row of %s is dated and opens %s', async (segment, name, expectedPathname) => {
+    const app = await renderSaved(segment);
+    expect(screen.getByRole('button', { name })).toHaveTextContent(/Mar \d, 2026, \d+:\d\d [AP]M/);
+
+    await pressButton(name);
+
+    expect(app.getPathname()).toBe(expectedPathname);
+  });
+});
+
+test('2,000 notes are listed newest first, and only the first rows are mounted', async () => {
+  await renderSaved('notes', createCollectionItem(NOTES_KEY, createNotes(2000)));
+
+  const bodies = screen.getAllByText(/^Note \d+$/);
+
+  expect(bodies[0]).toHaveTextContent('Note 1999');
+  expect(bodies.length).toBeLessThan(50);
+});
+
+describe('deleting', () => {
+  test('several quick deletions can each be undone, in any order', async () => {
+    const { storage } = await renderSaved('bookmarks');
+    for (const name of [BREAKER, BATTERY, TRANSFORMER]) await runDeleteAction(name);
+    expect(getListedComponentNames()).toEqual([]);
+
+    for (const toastIndex of [1, 1, 0]) {
+      fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[toastIndex]);
+      await advanceTime(0);
+    }
+
+    expect(getListedComponentNames()).toEqual([BATTERY, BREAKER, TRANSFORMER]);
+    expect(Object.fromEntries(storage.items)).toEqual(VERSION_1_ITEMS);
+  });
+
+  test('Edit gives each row a delete button', async () => {
+    await renderSaved('bookmarks');
+
+    await pressButton('Edit');
+    await pressButton(`Delete ${BREAKER}`);
+
+    expect(getListedComponentNames()).toEqual([BATTERY, TRANSFORMER]);
+  });
+
+  test.each([
+    ['Cancel', [BATTERY, TRANSFORMER]],
+    ['Delete', [TRANSFORMER]],
+  ])('a note asks first, and %s leaves %j', async (buttonName, expectedNames) => {
+    await renderSaved('notes');
+
+    await runDeleteAction(BATTERY);
+    await pressButton(buttonName);
+
+    expect(getListedComponentNames()).toEqual(expectedNames);
+  });
+
+  test('a failed deletion is reported and keeps the row', async () => {
+    const { storage } = await renderSaved('bookmarks');
+    storage.shouldFailWrites = true;
+
+    await runDeleteAction(BREAKER);
+
+    expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save, try again");
+    expect(getListedComponentNames()).toContain(BREAKER);
+  });
+
+  test('a failed undo is reported and can be repeated', async () => {
+    const { storage } = await renderSaved('bookmarks');
+    await runDeleteAction(BREAKER);
+
+    storage.shouldFailWrites = true;
+    await pressButton('Undo');
+    expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save, try again");
+
+    storage.shouldFailWrites = false;
+    await pressButton('Undo');
+    expect(getListedComponentNames()).toContain(BREAKER);
+  });
+});
+
+describe('stored data that cannot be used', () => {
+  test('a failed read is reported and can be retried', async () => {
+    const storage = Object.assign(new InMemoryStorage(VERSION_1_ITEMS), { shouldFailReads: true });
+    await renderRoute('/saved', storage);
+    expect(screen.getByRole('heading', { name: "Couldn't load your bookmarks" })).toBeOnTheScreen();
+
+    storage.shouldFailReads = false;
+    await pressButton('Try again');
+
+    expect(getListedComponentNames()).toEqual([BATTERY, BREAKER, TRANSFORMER]);
+  });
+
+  test.each([
+    ["Some notes can't be read", createCollectionItem(NOTES_KEY, [{ id: 'no other field' }, ...createNotes(1)])],
+    ['Update needed', createCollectionItem(NOTES_KEY, createNotes(1), 2)],
+  ])('the valid records are listed below "%s"', async (name, items) => {
+    await renderSaved('notes', items);
+
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+    expect(screen.getByText('Note 0')).toBeOnTheScreen();
+  });
+
+  test('a note on an unknown component stays readable', async () => {
+    await renderSaved('notes', createCollectionItem(NOTES_KEY, [{ ...createNotes(1)[0], componentId: 'statcom' }]));
+
+    expect(screen.getByRole('button', { name: 'Note 0' })).toHaveTextContent(/Not in this version/);
+  });
+});
