@@ -13,9 +13,9 @@ export function formatCitation({ body, ref }: StandardKey): string {
   return `${body} ${ref}`;
 }
 
-const standardsByCitation = createLookup<Standard>(standards, formatCitation, 'standard');
+export const { get: getStandardByCitation } = createLookup<Standard>(standards, formatCitation, 'standard');
 
 /** Returns the register entry of a code reference. Throws if the register lacks it. */
 export function getStandard(key: StandardKey): Standard {
-  return standardsByCitation.get(formatCitation(key));
+  return getStandardByCitation(formatCitation(key));
 }
