@@ -1,8 +1,8 @@
 import { findComponent } from '@/features/catalog/components';
 import { formatCitation, standards } from '@/features/catalog/standards';
 
-import { violationSchema } from './violation-schema';
-import { violations } from './violations';
+import { drawingSchema, violationSchema } from './violation-schema';
+import { getDrawing, violations } from './violations';
 
 test('lists 12 violations with unique ids', () => {
   expect(violations).toHaveLength(12);
@@ -12,6 +12,10 @@ test('lists 12 violations with unique ids', () => {
 describe.each(violations)('$id', (violation) => {
   test('matches the schema', () => {
     expect(violationSchema.parse(violation)).toEqual(violation);
+  });
+
+  test('has a drawing that matches the schema', () => {
+    expect(drawingSchema.parse(getDrawing(violation.id))).toEqual(getDrawing(violation.id));
   });
 
   test('cites a registered standard', () => {
