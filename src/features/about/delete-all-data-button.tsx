@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/components/use-announcement';
 import { useDeleteAllData } from './delete-all-data-context';
 
 const OUTCOMES = {
-  succeeded: { tone: 'success', title: 'All data deleted', message: 'Switchyard is back to how it was installed.' },
+  succeeded: { tone: 'success', title: 'All data deleted', message: 'Nothing you saved is left in Switchyard.' },
   failed: { tone: 'danger', title: "Couldn't delete, try again", message: 'Some data is still on this device.' },
 } as const;
 

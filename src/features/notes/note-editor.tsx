@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useBreakpoints } from '@/components/breakpoints';
@@ -51,14 +51,19 @@ function NoteEditor({ draft }: { draft: NoteDraft }): ReactElement {
     showToast({ message: 'Not saved. Your draft is kept until you close the app.' });
   }
 
+  function showSaveError(message: string): void {
+    // On a small or landscape screen, the keyboard leaves no room for the message below the field.
+    Keyboard.dismiss();
+    setSaveError(message);
+  }
+
   async function saveNote(): Promise<void> {
     const bodyError = getNoteBodyError(body);
-    setSaveError(bodyError);
-    if (bodyError) return;
+    if (bodyError) return showSaveError(bodyError);
     if (!hasChanges) return removeDraft(noteId);
 
     const result = await store.saveRecord(createNote(draft));
-    if (!result.ok) return setSaveError(result.message);
+    if (!result.ok) return showSaveError(result.message);
     removeDraft(noteId);
     showToast({ message: 'Note saved', tone: 'success' });
   }

@@ -1,10 +1,11 @@
-import Box from 'lucide-react-native/icons/box';
 import Unplug from 'lucide-react-native/icons/unplug';
 
 import type { SavedRowContent } from '@/components/saved-list/saved-row';
 import { colors } from '@/components/theme';
 import { getCategory } from '@/features/catalog/categories';
 import { findComponent } from '@/features/catalog/components';
+import { getCardHref } from '@/features/catalog/get-card-href';
+import { getComponentThumbnail } from '@/features/catalog/thumbnails';
 
 /** The part of a row that describes the content which a record refers to. */
 export type RowSource = Omit<SavedRowContent, 'timestamp'>;
@@ -20,7 +21,7 @@ export function getComponentSource(componentId: string): RowSource {
   return {
     title: component.name,
     subtitle: getCategory(component.categoryId).name,
-    icon: Box,
-    href: `/components/${component.id}`,
+    image: getComponentThumbnail(component.id),
+    href: getCardHref(component.id),
   };
 }
