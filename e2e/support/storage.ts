@@ -13,3 +13,12 @@ export async function seedStorage(page: Page, items: Record<string, unknown>) {
     }
   }, Object.entries(items));
 }
+
+/** Makes every write fail until the page reloads. */
+export async function failStorageWrites(page: Page) {
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Simulated failure of setItem', 'QuotaExceededError');
+    };
+  });
+}

@@ -1,0 +1,15 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { dragFinger, getCenter } from './touch';
+
+/** Drags a row of a Saved list to the left. The default `distance` is enough to delete it. */
+export async function swipeRow(row: Locator, distance = 140) {
+  const center = await getCenter(row);
+  await dragFinger(row.page(), center, { x: center.x - distance, y: center.y });
+}
+
+/** Opens the editor from the component card on the page and enters `body`, without saving. */
+export async function writeNote(page: Page, body: string) {
+  await page.getByRole('button', { name: 'Add note' }).click();
+  await page.getByRole('textbox', { name: /^Note on/ }).fill(body);
+}
