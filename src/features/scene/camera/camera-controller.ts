@@ -1,7 +1,7 @@
 import { orbitPose } from './camera-moves';
 import type { CameraPose } from './camera-pose';
 import { stepDamper, type Damper } from './damper';
-import type { ScreenPoint, Viewport, ViewportInsets } from './viewport';
+import type { ScreenPoint, Viewport } from './viewport';
 
 const GESTURE_DECAY_SECONDS = 0.022;
 const INERTIA_DECAY_SECONDS = 0.2;
@@ -35,19 +35,28 @@ function toChannels({ pose, viewport: { insets } }: CameraView): Channel[] {
   ];
 }
 
-function fromChannelValues(values: readonly number[]): { pose: CameraPose; insets: ViewportInsets } {
-  const [x, y, z, distance, azimuthDeg, elevationDeg, top, right, bottom, left] = values;
-  return { pose: { target: [x, y, z], distance, azimuthDeg, elevationDeg }, insets: { top, right, bottom, left } };
+function toView(dampers: readonly Damper[], { width, height }: Viewport): CameraView {
+  const [x, y, z, distance, azimuthDeg, elevationDeg, top, right, bottom, left] = dampers.map(({ value }) => value);
+  return {
+    pose: { target: [x, y, z], distance, azimuthDeg, elevationDeg },
+    viewport: { width, height, insets: { top, right, bottom, left } },
+  };
+}
+
+function createRestingDampers(view: CameraView): Damper[] {
+  return toChannels(view).map(({ value }) => ({ value, velocity: 0 }));
 }
 
 /** Holds the camera outside the GL surface, and damps the drawn view toward the one that gestures and framings set. */
 export class CameraController {
+  private view: CameraView;
   private dampers: Damper[];
   private decaySeconds = FLIGHT_DECAY_SECONDS;
   private readonly listeners = new Set<() => void>();
 
   constructor(private targetView: CameraView) {
-    this.dampers = toChannels(targetView).map(({ value }) => ({ value, velocity: 0 }));
+    this.view = targetView;
+    this.dampers = createRestingDampers(targetView);
   }
 
   /** Calls `listener` whenever the camera needs a frame. Returns the function that unsubscribes. */
@@ -56,10 +65,9 @@ export class CameraController {
     return () => this.listeners.delete(listener);
   }
 
-  /** Returns the view as drawn. */
+  /** Returns the view as drawn. It stays the same object while the camera rests. */
   getView(): CameraView {
-    const { pose, insets } = fromChannelValues(this.dampers.map((damper) => damper.value));
-    return { pose, viewport: { ...this.targetView.viewport, insets } };
+    return this.view;
   }
 
   /** Keeps the pose. A new size applies at once, and new insets slide the picture. */
@@ -87,14 +95,23 @@ export class CameraController {
     this.setTargetView({ ...this.targetView, pose: orbitPose(this.targetView.pose, offset) }, INERTIA_DECAY_SECONDS);
   }
 
+  /** Jumps to the end of the current motion. */
+  finishMotion(): void {
+    this.view = this.targetView;
+    this.dampers = createRestingDampers(this.targetView);
+  }
+
   /** Returns whether the camera is still moving afterwards. */
   advanceTime(elapsedSeconds: number): boolean {
+    if (this.view === this.targetView) return false;
     const { decaySeconds } = this;
     const channels = toChannels(this.targetView);
     this.dampers = channels.map(({ value, tolerance }, index) =>
       stepDamper(this.dampers[index], value, { elapsedSeconds, decaySeconds, tolerance }),
     );
-    return channels.some(({ value }, index) => this.dampers[index].value !== value);
+    const isMoving = channels.some(({ value }, index) => this.dampers[index].value !== value);
+    this.view = isMoving ? toView(this.dampers, this.targetView.viewport) : this.targetView;
+    return isMoving;
   }
 
   private setTargetView(view: CameraView, decaySeconds: number): void {

@@ -12,6 +12,8 @@ export interface Framing {
   tags: readonly string[];
   /** Defaults to the located view direction of the first device. */
   direction?: ViewDirection;
+  /** Where the user tapped the first device. The camera then keeps as much of the user's view as it can. */
+  tappedPoint?: Vector;
 }
 
 export const OVERVIEW_FRAMING: Framing = { tags: [] };
