@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ColorDot } from '@/components/color-dot';
+import { TagChip } from '@/components/tag-chip';
+import { Text } from '@/components/text';
+import { colors, sizes, spacing } from '@/components/theme';
+import { getCategory } from '@/features/catalog/categories';
+import { getComponent } from '@/features/catalog/components';
+import { getCategoryColor } from '@/features/catalog/get-category-color';
+import { getComponentDevices, type Device } from '@/features/station/devices';
+
+/** A component with more devices shows only the selected tag here, and all of them further down. */
+const MAX_TAG_COUNT = 2;
+
+export interface DeviceSelection {
+  device: Device;
+  onSelectDevice: (tag: string) => void;
+}
+
+export function DeviceTags({ device, onSelectDevice }: DeviceSelection): ReactElement[] {
+  return getComponentDevices(device.componentId).map(({ tag }) => (
+    <TagChip
+      key={tag}
+      label={tag}
+      color={tag === device.tag ? colors.selection : undefined}
+      isSelected={tag === device.tag}
+      onPress={() => onSelectDevice(tag)}
+    />
+  ));
+}
+
+export function CardHeading({ trailing, ...selection }: DeviceSelection & { trailing?: ReactNode }): ReactElement {
+  const { componentId, tag } = selection.device;
+  const { name, categoryId } = getComponent(componentId);
+  return (
+    <View>
+      <View style={styles.topRow}>
+        <View style={styles.identity}>
+          <ColorDot color={getCategoryColor(categoryId)} />
+          <Text variant="caption" color={colors.textSecondary} style={styles.category}>
+            {getCategory(categoryId).name}
+          </Text>
+          {getComponentDevices(componentId).length === MAX_TAG_COUNT ? (
+            <DeviceTags {...selection} />
+          ) : (
+            <TagChip label={tag} color={colors.selection} />
+          )}
+        </View>
+        {trailing}
+      </View>
+      <Text role="heading" variant="title">
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  topRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
+  category: { paddingHorizontal: spacing.xs },
+});

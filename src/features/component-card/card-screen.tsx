@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useBreakpoints } from '@/components/breakpoints';
+import { NotFoundScreen } from '@/components/not-found-screen';
+import { StackScreen } from '@/components/stack-screen';
+import { findComponent } from '@/features/catalog/components';
+import { getComponentDevices } from '@/features/station/devices';
+
+import { CardPage } from './card-page';
+
+export function CardScreen(): ReactElement {
+  const { id, deviceTag } = useLocalSearchParams<{ id: string; deviceTag?: string }>();
+  const { isWide, isLandscape } = useBreakpoints();
+  const component = findComponent(id);
+  if (!component) return <NotFoundScreen subject="component" />;
+  const { tag } = getComponentDevices(id).find((device) => device.tag === deviceTag) ?? component;
+  return (
+    <StackScreen title="Reference card">
+      <CardPage key={tag} initialTag={tag} hasPicturePane={isWide && isLandscape} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,105 @@
+import { useRef, useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+  type ScrollViewProps,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { sizes, spacing } from '@/components/theme';
+
+import { SectionBar } from './section-bar';
+
+/** A section becomes the active one when its top is within this many points of the top of the view. */
+const ACTIVE_SECTION_MARGIN = 96;
+
+export type ScrollComponent = ComponentType<
+  Pick<ScrollViewProps, 'onScroll' | 'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'indicatorStyle'> & {
+    ref: Ref<ScrollView>;
+    children: ReactNode;
+  }
+>;
+
+/** What differs between the sheet and the full screen. */
+export interface SectionScrollerHost {
+  scrollComponent: ScrollComponent;
+  bottomInset: number;
+}
+
+interface SectionScrollerProps extends SectionScrollerHost {
+  header: ReactNode;
+  sections: readonly { label: string; content: ReactNode }[];
+  footer: ReactNode;
+}
+
+/** A scrolling column of sections, with a bar that follows the scroll position and jumps to a section. */
+export function SectionScroller({
+  scrollComponent: Scroller,
+  bottomInset,
+  header,
+  sections,
+  footer,
+}: SectionScrollerProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const scrollView = useRef<ScrollView>(null);
+  const sectionHeights = useRef<number[]>([]);
+  const headerHeight = useRef(0);
+  const [activeIndex, setActiveIndex] = useState(0);
+
+  function getSectionOffset(index: number): number {
+    return sectionHeights.current.slice(0, index).reduce((sum, height) => sum + height, headerHeight.current);
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const readingOffset = nativeEvent.contentOffset.y + ACTIVE_SECTION_MARGIN;
+    setActiveIndex(sections.findLastIndex((_, index) => index === 0 || getSectionOffset(index) <= readingOffset));
+  }
+
+  function scrollToSection(index: number): void {
+    scrollView.current?.scrollTo({ y: getSectionOffset(index), animated: !isMotionReduced });
+  }
+
+  return (
+    <>
+      <Scroller
+        ref={scrollView}
+        onScroll={handleScroll}
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+        contentContainerStyle={styles.content}
+      >
+        <View onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}>{header}</View>
+        {sections.map(({ label, content }, index) => (
+          <View
+            key={label}
+            onLayout={({ nativeEvent }) => (sectionHeights.current[index] = nativeEvent.layout.height)}
+            style={styles.section}
+          >
+            {content}
+          </View>
+        ))}
+        {footer}
+      </Scroller>
+      <SectionBar
+        labels={sections.map(({ label }) => label)}
+        activeIndex={activeIndex}
+        onSelect={scrollToSection}
+        bottomInset={bottomInset}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: sizes.maxTextWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.xl,
+  },
+  section: { gap: spacing.sm, paddingVertical: spacing.sm },
+});
