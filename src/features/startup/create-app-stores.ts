@@ -1,7 +1,9 @@
 import { createToastStore, provideToastStore } from '@/components/toast/toast-store';
 import { createBookmarkStore, provideBookmarkStore } from '@/features/bookmarks/bookmark-store';
+import { createViewStore, provideViewStore } from '@/features/explore/view-store';
 import { createNoteDraftStore, provideNoteDraftStore } from '@/features/notes/note-draft-store';
 import { createNoteStore, provideNoteStore } from '@/features/notes/note-store';
+import { createSceneStatusStore, provideSceneStatusStore } from '@/features/scene/scene-status-store';
 import type { StoreProvider } from '@/utils/create-store-context';
 import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 
@@ -13,6 +15,8 @@ export function createAppStores(storage: KeyValueStorage): Promise<StoreProvider
   return Promise.all([
     // Stores that depend on each other are created above this list.
     provideToastStore(createToastStore()),
+    provideSceneStatusStore(createSceneStatusStore(storage)),
+    provideViewStore(createViewStore(storage)),
     provideBookmarkStore(createBookmarkStore(storage)),
     provideNoteStore(createNoteStore(storage)),
     provideNoteDraftStore(createNoteDraftStore()),

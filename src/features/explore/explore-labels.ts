@@ -1,0 +1,16 @@
+import type { SceneLabel } from '@/features/scene/labels/scene-label';
+import { onSiteDevices } from '@/features/station/devices';
+
+const AREAS: Pick<SceneLabel, 'tag' | 'text' | 'position'>[] = [
+  { tag: 'T2', text: 'Transformers', position: [23.5, 8, -12] },
+  { tag: 'BLDG-1', text: 'Control building' },
+  { tag: 'BUS-A', text: '230 kV bus', position: [-9, 9, 9] },
+  { tag: 'L1', text: 'Line 1', position: [-62, 23, 19.2] },
+  { tag: 'L2', text: 'Line 2', position: [-62, 23, -19.2] },
+  { tag: 'F3', text: 'Feeders' },
+];
+
+export const EXPLORE_LABELS: readonly SceneLabel[] = [
+  ...AREAS.map((area): SceneLabel => ({ ...area, id: area.text, kind: 'area' })),
+  ...onSiteDevices.map(({ tag, name }): SceneLabel => ({ id: tag, tag, tagText: tag, text: name, kind: 'device' })),
+];

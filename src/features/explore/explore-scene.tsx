@@ -1,0 +1,108 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBreakpoints } from '@/components/breakpoints';
+import { EmptyState } from '@/components/empty-state';
+import { GradientScrim } from '@/components/gradient-scrim';
+import { colors, opacities, sizes, spacing } from '@/components/theme';
+import { components } from '@/features/catalog/components';
+import type { SceneLabel } from '@/features/scene/labels/scene-label';
+import { NORMAL_RENDER_STATE, type SceneRenderState } from '@/features/scene/scene-render-state';
+import { SubstationScene } from '@/features/scene/substation-scene';
+import { computePowerFlow } from '@/features/station/compute-power-flow';
+import { normallyOpenTags } from '@/features/station/devices';
+import { VoltageLegend } from '@/features/station/voltage-legend';
+
+import { ExploreHeader } from './explore-header';
+import { EXPLORE_LABELS } from './explore-labels';
+import type { ExploreLayout } from './explore-layout';
+import { GestureHint } from './gesture-hint';
+import { Toolbar, type ToolbarProps } from './toolbar';
+import type { Selection } from './use-selection';
+import { useViewState } from './view-store';
+
+const NORMAL_FLOW = computePowerFlow(normallyOpenTags);
+const NO_LABELS: readonly SceneLabel[] = [];
+
+interface ExploreSceneProps extends Omit<ToolbarProps, 'onResetCamera'> {
+  selection: Selection;
+  layout: ExploreLayout;
+}
+
+/** The 3D view with the controls that float over it. */
+export function ExploreScene({ selection, layout, ...filterProps }: ExploreSceneProps): ReactElement {
+  const { device, framing, selectDevice, clearSelection, resetCamera } = selection;
+  const { coveredInsets, hasToolbar } = layout;
+  const { hiddenComponentIds, xray, energized, isHintDismissed, setAllVisible } = useViewState((state) => state);
+  const { isTablet } = useBreakpoints();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const isEverythingHidden = hiddenComponentIds.length === components.length;
+  const hasHeader = isTablet || !device;
+
+  const renderState = useMemo(
+    (): SceneRenderState => ({
+      ...NORMAL_RENDER_STATE,
+      hiddenComponentIds,
+      highlightedTags: device ? [device.tag] : [],
+      isXray: xray,
+      flow: energized ? NORMAL_FLOW : null,
+    }),
+    [hiddenComponentIds, device, xray, energized],
+  );
+
+  // The camera allows a fixed margin for the controls, so that the legend and the hint do not shift the station.
+  const { top, bottom } = coveredInsets;
+  const cameraInsets = {
+    ...coveredInsets,
+    top: top + (hasHeader ? sizes.header : 0),
+    bottom: bottom + (hasToolbar ? sizes.largeButton : 0),
+  };
+
+  return (
+    <View style={styles.scene}>
+      <SubstationScene
+        renderState={renderState}
+        framing={framing}
+        insets={cameraInsets}
+        labels={device ? NO_LABELS : EXPLORE_LABELS}
+        labelInsets={{ ...coveredInsets, top: top + headerHeight, bottom: bottom + controlsHeight }}
+        onPressDevice={selectDevice}
+        onPressBackground={clearSelection}
+      />
+      {isEverythingHidden && <View style={[StyleSheet.absoluteFill, styles.backdrop]} />}
+      <GradientScrim edge="top" height={2 * cameraInsets.top} maxOpacity={opacities.scrim} />
+      <View style={[styles.overlay, coveredInsets]}>
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.passThrough}>
+          {hasHeader && <ExploreHeader />}
+        </View>
+        {isEverythingHidden && (
+          <EmptyState
+            icon={EyeOff}
+            title="Everything is hidden"
+            message="The filters hide all equipment."
+            action={{ label: 'Show all', icon: Eye, onPress: () => setAllVisible(true) }}
+          />
+        )}
+        <View
+          onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+          style={[styles.controls, styles.passThrough]}
+        >
+          {!isHintDismissed && !device && !isEverythingHidden && <GestureHint />}
+          {energized && !isEverythingHidden && <VoltageLegend />}
+          {hasToolbar && <Toolbar {...filterProps} onResetCamera={resetCamera} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  backdrop: { backgroundColor: colors.backdrop },
+  overlay: { position: 'absolute', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'box-none' },
+  controls: { alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+});

@@ -1,0 +1,75 @@
+import Layers from 'lucide-react-native/icons/layers';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ScanEye from 'lucide-react-native/icons/scan-eye';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FloatingPanel } from '@/components/floating-panel';
+import { Icon, type IconComponent } from '@/components/icon';
+import { PressableSurface, type PressableSurfaceProps } from '@/components/pressable-surface';
+import { Text } from '@/components/text';
+import { colors, maxBarFontScale, radii, sizes, spacing } from '@/components/theme';
+
+import { useViewState } from './view-store';
+
+interface ToolButtonProps extends PressableSurfaceProps {
+  label: string;
+  icon: IconComponent;
+  isActive?: boolean;
+}
+
+function ToolButton({ label, icon, isActive, ...props }: ToolButtonProps): ReactElement {
+  const color = isActive ? colors.onAccent : colors.textSecondary;
+  return (
+    <PressableSurface aria-label={label} style={[styles.button, isActive && styles.activeButton]} {...props}>
+      <Icon icon={icon} color={color} />
+      <Text variant="label" color={color} maxFontSizeMultiplier={maxBarFontScale}>
+        {label}
+      </Text>
+    </PressableSurface>
+  );
+}
+
+function ModeButton(props: ToolButtonProps): ReactElement {
+  return <ToolButton role="switch" aria-checked={props.isActive} {...props} />;
+}
+
+export interface ToolbarProps {
+  areFiltersOpen: boolean;
+  onToggleFilters: () => void;
+  onResetCamera: () => void;
+}
+
+export function Toolbar({ areFiltersOpen, onToggleFilters, onResetCamera }: ToolbarProps): ReactElement {
+  const { xray, energized, hiddenComponentIds, toggleXray, toggleEnergized } = useViewState((state) => state);
+  const hiddenCount = hiddenComponentIds.length;
+  return (
+    <FloatingPanel role="toolbar" aria-label="View controls" style={styles.toolbar}>
+      <ModeButton label="X-Ray" icon={ScanEye} isActive={xray} onPress={toggleXray} />
+      <ModeButton label="Energize" icon={Zap} isActive={energized} onPress={toggleEnergized} />
+      <ToolButton label="Reset" aria-label="Reset camera" icon={RotateCcw} onPress={onResetCamera} />
+      <ToolButton
+        label={hiddenCount > 0 && !areFiltersOpen ? `${hiddenCount} hidden` : 'Filters'}
+        aria-label={hiddenCount > 0 ? `Filters, ${hiddenCount} hidden` : 'Filters'}
+        aria-expanded={areFiltersOpen}
+        icon={Layers}
+        isActive={areFiltersOpen}
+        onPress={onToggleFilters}
+      />
+    </FloatingPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { width: '100%', maxWidth: sizes.toolbarWidth, gap: spacing.xs, padding: spacing.xs },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.largeButton,
+    borderRadius: radii.sheet - spacing.xs,
+  },
+  activeButton: { backgroundColor: colors.accent },
+});
