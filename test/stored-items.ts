@@ -1,6 +1,7 @@
 import version1Values from './fixtures/storage-v1.json';
 import type { InMemoryStorage } from './in-memory-storage';
 
+export const SCENARIOS_KEY = 'switchyard.scenarios';
 export const BOOKMARKS_KEY = 'switchyard.bookmarks';
 export const NOTES_KEY = 'switchyard.notes';
 

@@ -18,7 +18,8 @@ export default function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <StatusBar style="light" />
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* From iOS 26, swipe-back starts anywhere by default, and would compete with sliders and pans. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
     </ThemeProvider>
   );
 }

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/components/tab-screen';
-
-export default function ToolsRoute(): ReactElement {
-  return <TabScreen tab="tools" title="Tools" />;
-}
+export { ToolsScreen as default } from '@/features/calculators/hub/tools-screen';

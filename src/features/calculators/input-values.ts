@@ -20,9 +20,13 @@ export function clampInput({ min, max, choices }: CalculatorInput, value: number
 
 /** Returns a message that names the valid range, or undefined if `value` is in it. */
 export function getRangeError(input: CalculatorInput, value: number): string | undefined {
-  const { label, min, max, unit, choices } = input;
+  const { label, choices } = input;
   if (clampInput(input, value) === value) return undefined;
   return choices
     ? `${label} must be one of: ${choices.map((choice) => choice.label).join('; ')}.`
-    : `${label} must be from ${formatNumber(min)} to ${formatQuantity(max, unit)}.`;
+    : `${label} must be from ${formatRange(input)}.`;
+}
+
+export function formatRange({ min, max, unit }: CalculatorInput): string {
+  return `${formatNumber(min)} to ${formatQuantity(max, unit)}`;
 }

@@ -63,6 +63,7 @@ describe('the version 1 fixture', () => {
 
   test.each([
     ['bookmarks', BREAKER, '/components/hv-circuit-breaker'],
+    ['scenarios', /T1 summer peak/, '/tools/transformer-loading'],
     ['notes', /Acetylene in the oil/, '/components/power-transformer'],
   ])('in %s, the row of %s is dated and opens %s', async (segment, name, expectedPathname) => {
     const app = await renderSaved(segment);

@@ -2,17 +2,45 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 
+import { SavedList } from '@/components/saved-list/saved-list';
+import type { SavedRowContent } from '@/components/saved-list/saved-row';
 import { useOpenTab } from '@/components/use-open-tab';
+import { findCalculator } from '@/features/calculators/calculators';
+import { getCalculatorIconProps } from '@/features/calculators/hub/appearances';
+import { ScenarioResult } from '@/features/calculators/scenarios/scenario-result';
+import { useScenarioStore, type Scenario } from '@/features/calculators/scenarios/scenario-store';
 
 import { NothingSaved } from './nothing-saved';
+import { getUnknownSource } from './row-sources';
+
+function getScenarioRowContent(scenario: Scenario): SavedRowContent {
+  const { id, calculatorId, name: title, createdAt: timestamp } = scenario;
+  const calculator = findCalculator(calculatorId);
+  if (!calculator) return { ...getUnknownSource(calculatorId), title, timestamp };
+  return {
+    title,
+    subtitle: calculator.title,
+    ...getCalculatorIconProps(calculator),
+    trailing: <ScenarioResult calculator={calculator} scenario={scenario} />,
+    timestamp,
+    href: { pathname: '/tools/[id]', params: { id: calculatorId, scenarioId: id } },
+  };
+}
 
 export function ScenarioList(): ReactElement {
   const openTab = useOpenTab();
   return (
-    <NothingSaved
-      icon={SlidersHorizontal}
-      message="Tap Save scenario in a calculator to keep its inputs and result here."
-      action={{ label: 'Open the calculators', icon: Calculator, onPress: () => openTab('/tools') }}
+    <SavedList
+      collection={useScenarioStore()}
+      getRowContent={getScenarioRowContent}
+      deletedMessage="Scenario deleted"
+      emptyState={
+        <NothingSaved
+          icon={SlidersHorizontal}
+          message="Tap Save scenario in a calculator to keep its inputs and result here."
+          action={{ label: 'Open the calculators', icon: Calculator, onPress: () => openTab('/tools') }}
+        />
+      }
     />
   );
 }

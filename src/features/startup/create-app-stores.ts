@@ -1,6 +1,7 @@
 import { createToastStore, provideToastStore } from '@/components/toast/toast-store';
 import { createBookmarkStore, provideBookmarkStore } from '@/features/bookmarks/bookmark-store';
 import { createViewStore, provideViewStore } from '@/features/explore/view-store';
+import { createScenarioStore, provideScenarioStore } from '@/features/calculators/scenarios/scenario-store';
 import { createNoteDraftStore, provideNoteDraftStore } from '@/features/notes/note-draft-store';
 import { createNoteStore, provideNoteStore } from '@/features/notes/note-store';
 import { createSceneStatusStore, provideSceneStatusStore } from '@/features/scene/scene-status-store';
@@ -18,6 +19,7 @@ export function createAppStores(storage: KeyValueStorage): Promise<StoreProvider
     provideSceneStatusStore(createSceneStatusStore(storage)),
     provideViewStore(createViewStore(storage)),
     provideBookmarkStore(createBookmarkStore(storage)),
+    provideScenarioStore(createScenarioStore(storage)),
     provideNoteStore(createNoteStore(storage)),
     provideNoteDraftStore(createNoteDraftStore()),
   ]);

@@ -1,0 +1,1 @@
+export { LoadCalculatorScreen as default } from '@/features/calculators/hub/load-calculator-screen';

@@ -1,0 +1,17 @@
+import { createCalculatorRunner } from '@test/calculators';
+
+const { expectResults, getBandLevel } = createCalculatorRunner('battery-backup');
+
+// Worked example of the battery discharge time calculator at calculatorlib.com.
+test('reproduces the runtime of a 100 Ah battery', () => {
+  expectResults({ capacityAh: 100, depthOfDischargePercent: 80, loadA: 5 }, { backupHours: 16, usableAh: 80 });
+});
+
+test.each([
+  [8, 'ok'],
+  [8.1, 'caution'],
+  [10, 'caution'],
+  [10.1, 'exceed'],
+])('%d h required of 10 h available is %s', (requiredHours, expectedLevel) => {
+  expect(getBandLevel({ capacityAh: 250, depthOfDischargePercent: 80, loadA: 20, requiredHours })).toBe(expectedLevel);
+});

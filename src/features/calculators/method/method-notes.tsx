@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeading } from '@/components/section-heading';
+import { Text } from '@/components/text';
+import { colors, spacing } from '@/components/theme';
+import { ComponentLink } from '@/features/catalog/component-link';
+import { DISCLAIMER } from '@/features/catalog/disclaimer';
+
+import type { Calculator } from '../calculator-schema';
+
+/** What a result rests on: band limits, assumptions and standards, then the related component and the disclaimer. */
+export function MethodNotes({ calculator }: { calculator: Calculator }): ReactElement {
+  const { bandBasis, assumptions, references, componentId } = calculator;
+  return (
+    <View style={styles.notes}>
+      <View style={styles.section}>
+        <SectionHeading title="Reading the gauge" />
+        <Text color={colors.textSecondary}>{bandBasis}</Text>
+      </View>
+      <View style={styles.section}>
+        <SectionHeading title="Assumptions" />
+        {assumptions.map((assumption) => (
+          <Text key={assumption} color={colors.textSecondary}>
+            {assumption}
+          </Text>
+        ))}
+      </View>
+      <View style={styles.section}>
+        <SectionHeading title={references.length > 1 ? 'Standards' : 'Standard'} />
+        {references.map(({ citation, scope }) => (
+          <View key={citation} accessible>
+            <Text variant="monoCaption">{citation}</Text>
+            <Text variant="caption" color={colors.textTertiary}>
+              {scope}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <View style={styles.section}>
+        <SectionHeading title="Related component" />
+        <ComponentLink componentId={componentId} />
+      </View>
+      <Text variant="caption" color={colors.textTertiary} style={styles.disclaimer}>
+        {DISCLAIMER}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.md },
+  section: { gap: spacing.sm },
+  disclaimer: { paddingTop: spacing.sm },
+});
