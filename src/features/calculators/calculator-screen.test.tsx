@@ -62,9 +62,9 @@ test('the step buttons and the screen reader actions move by one step', async ()
 test('choosing a curve moves the operating point', async () => {
   await renderRoute('/tools/overcurrent-trip-time');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'IEC very' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'IEC B very inverse' }));
 
-  expect(screen.getByRole('radio', { name: 'IEC very' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'IEC B very inverse' })).toBeChecked();
   expect(screen.getByRole('img', { name: /operates in 1.841 s at 6,000 A/ })).toBeOnTheScreen();
 });
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -21,6 +21,8 @@ import { SaveScenarioDialog } from './scenarios/save-scenario-dialog';
 
 /** In less height, as above a phone's keyboard, the Save button scrolls with the inputs to leave room for a field. */
 const MIN_HEIGHT_FOR_FOOTER = { stacked: 460, sideBySide: 240 };
+/** In a single column, the plot follows this input, so that it shows while the inputs on either side change. */
+const PLOT_INPUT_INDEX = 1;
 
 interface CalculatorViewProps {
   form: CalculatorForm;
@@ -76,21 +78,21 @@ export function CalculatorView({ form, isSideBySide, notice }: CalculatorViewPro
       <View style={styles.pane}>
         <ScrollContent {...scrollController.scrollViewProps}>
           {notice}
-          {!isSideBySide && plot}
-          {calculator.inputs.map((input) => {
+          {calculator.inputs.map((input, index) => {
             const Field = input.choices ? ChoiceField : SliderField;
             return (
-              <View
-                key={input.key}
-                onLayout={({ nativeEvent }) => scrollController.setFieldLayout(input.key, nativeEvent.layout)}
-                style={styles.field}
-              >
-                <Field form={form} input={input} scrollController={scrollController} />
-              </View>
+              <Fragment key={input.key}>
+                <View
+                  onLayout={({ nativeEvent }) => scrollController.setFieldLayout(input.key, nativeEvent.layout)}
+                  style={styles.field}
+                >
+                  <Field form={form} input={input} scrollController={scrollController} />
+                </View>
+                {!hasDetailsPane && index === PLOT_INPUT_INDEX && plot}
+              </Fragment>
             );
           })}
           {!isFooterPinned && saveButton}
-          {isPhoneLandscape && plot}
           {!hasDetailsPane && workings}
           <MethodNotes calculator={calculator} />
         </ScrollContent>

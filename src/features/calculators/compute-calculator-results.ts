@@ -17,7 +17,7 @@ import { computeTransformerLoading } from './formulas/transformer-loading';
 import { computeVoltageDrop } from './formulas/voltage-drop';
 import { getRangeError } from './input-values';
 
-const FORMULAS: Record<string, (inputs: Values) => Calculation> = {
+const FORMULAS: Record<string, (inputs: never) => Calculation> = {
   'transformer-loading': computeTransformerLoading,
   'feeder-capacity': computeFeederCapacity,
   'transformer-aging': computeTransformerAging,
@@ -44,5 +44,6 @@ export function computeCalculatorResults(calculatorId: string, inputs: Values): 
     const rangeError = getRangeError(input, inputs[input.key]);
     if (rangeError) return rejectInput(input.key, rangeError);
   }
-  return FORMULAS[calculatorId](inputs);
+  // Each formula has its own input type. The loop has verified that all of its keys are present.
+  return FORMULAS[calculatorId](inputs as never);
 }

@@ -60,6 +60,8 @@ function SliderTrack({
   isDragging,
 }: Pick<FieldProps, 'form' | 'input'> & { isDragging: boolean }): ReactElement {
   const value = useStore(form, (state) => state.fields[input.key].value);
+  const hasError = useStore(form, (state) => state.fields[input.key].error !== undefined);
+  const fraction = getScaleFraction(input, value);
   return (
     <View
       accessible
@@ -74,11 +76,11 @@ function SliderTrack({
       onAccessibilityAction={({ nativeEvent }) =>
         form.setValue(input, getAdjacentValue(input, value, nativeEvent.actionName === 'increment' ? 1 : -1))
       }
-      style={styles.touchTarget}
+      style={[styles.touchTarget, hasError && styles.stale]}
     >
-      <View style={[styles.track, styles.filledTrack, { flexGrow: getScaleFraction(input, value) }]} />
+      <View style={[styles.track, styles.filledTrack, { flexGrow: fraction }]} />
       <View style={[styles.thumb, isDragging && styles.draggedThumb]} />
-      <View style={[styles.track, { flexGrow: 1 - getScaleFraction(input, value) }]} />
+      <View style={[styles.track, { flexGrow: 1 - fraction }]} />
     </View>
   );
 }
@@ -96,6 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
+  stale: { opacity: opacities.disabled },
   filledTrack: { backgroundColor: colors.accent },
   thumb: {
     zIndex: 1,

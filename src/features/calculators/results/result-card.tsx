@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useBreakpoints } from '@/components/breakpoints';
 import { Card } from '@/components/card';
 import { StatusBadge } from '@/components/status-badge';
 import { Text } from '@/components/text';
@@ -16,6 +15,7 @@ import { formatUnitSuffix } from '../units';
 import { BAND_APPEARANCES } from './band-appearances';
 import { BandGauge } from './band-gauge';
 
+const MIN_WINDOW_SIDE_FOR_LARGE_TEXT = 375;
 const INVALID_APPEARANCE = { label: 'Input out of valid range', tone: 'neutral' } as const;
 
 interface ResultProps {
@@ -40,6 +40,12 @@ export function ResultCard({ form }: ResultProps): ReactElement {
   );
 }
 
+/** Small phones get smaller text, so that the card leaves room for the inputs in either orientation. */
+function useIsCompact(): boolean {
+  const { width, height } = useWindowDimensions();
+  return Math.min(width, height) < MIN_WINDOW_SIDE_FOR_LARGE_TEXT;
+}
+
 function ResultLabel({ form }: ResultProps): ReactElement {
   const { resultKey, resultLabel, resultUnit } = form.calculator;
   const customaryText = useStore(form, ({ evaluation }) =>
@@ -56,10 +62,10 @@ function PrimaryValue({ form }: ResultProps): ReactElement {
   const { resultKey, resultUnit } = form.calculator;
   const text = useStore(form, ({ evaluation }) => formatResult(evaluation, { key: resultKey, unit: '' }));
   const isValid = useStore(form, ({ evaluation }) => evaluation.isValid);
-  const { isNarrow, isShort } = useBreakpoints();
+  const isCompact = useIsCompact();
   return (
     <Text
-      variant={isNarrow || isShort ? 'monoLargeTitle' : 'monoDisplay'}
+      variant={isCompact ? 'monoLargeTitle' : 'monoDisplay'}
       maxFontSizeMultiplier={maxBarFontScale}
       style={styles.shrinkable}
     >
@@ -105,8 +111,8 @@ function Interpretation({ form }: ResultProps): ReactElement {
     evaluation.isValid ? substituteValues(evaluation.band.text, evaluation) : evaluation.reason,
   );
   const warning = useStore(form, ({ evaluation }) => (evaluation.isValid ? evaluation.warning : undefined));
-  const { isNarrow, isShort } = useBreakpoints();
-  const variant = isNarrow || isShort ? 'caption' : 'body';
+  const isCompact = useIsCompact();
+  const variant = isCompact ? 'caption' : 'body';
   return (
     <>
       {/* Two lines are reserved, so that the inputs below do not shift as the text changes. */}

@@ -26,7 +26,7 @@ export function TripCurvePlot({ form }: { form: CalculatorForm }): ReactElement 
   return (
     <Card style={styles.card}>
       <Text variant="caption" color={colors.textTertiary}>
-        Trip time in s against current in A
+        Trip time (s) vs. current (A)
       </Text>
       <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.chart}>
         <Chart form={form} width={width} />
