@@ -3,9 +3,10 @@ import type { Vector } from '@/utils/vector';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
+import { addFooting, FOOTING_HEIGHT } from '../parts/footing';
 import { createJumper, getTerminal, type JumperEnd } from '../parts/jumper';
 import { addLabel } from '../parts/labels';
-import { addSteelColumn, addWideFlangeBeam } from '../parts/steel-column';
+import { addWideFlangeBeam } from '../parts/steel-column';
 import { getTerminalPoints, type Placement, type Prototype, type StationSection } from '../placement';
 import { createOffsetPath, createReverseElbowPath, wires } from './conductors';
 import { addSlenderInsulator, addStationPost, POST_LENGTH } from './insulators';
@@ -14,7 +15,7 @@ import { neutralVoltageTransformer } from './voltage-transformer';
 
 const BANK_TAG = 'CAP-1';
 
-const STAND = { legX: 0.85, legZ: 0.6, memberWidth: 0.14, topY: 2.6 };
+const STAND = { legX: 0.85, legZ: 0.6, memberWidth: 0.14, footingWidth: 0.46, topY: 2.6 };
 const RACK = { halfLength: 1.12, halfWidth: 0.8, bottomY: STAND.topY + POST_LENGTH, memberWidth: 0.07 };
 const CAN = { thickness: 0.155, height: 0.66, width: 0.36, rowZ: 0.58, bushingLength: 0.3 };
 const CAN_XS = getSpacedValues(-0.94, 0.94, 9);
@@ -30,7 +31,13 @@ function addElevatingStand(builder: ShapeBuilder): void {
   const structure = builder.withPart({ layer: 'structure' });
   for (const [xSide, zSide] of CORNERS) {
     const [x, z] = [xSide * legX, zSide * legZ];
-    addSteelColumn(builder, { position: [x, 0, z], height: legTopY, width: memberWidth });
+    addFooting(builder, { position: [x, 0, z], columnWidth: memberWidth, width: STAND.footingWidth });
+    structure.addBeam({
+      from: [x, FOOTING_HEIGHT, z],
+      to: [x, legTopY, z],
+      width: memberWidth,
+      material: materials.steel,
+    });
     structure.addRibbon({
       points: [
         [x, 0.6, z],
@@ -88,7 +95,7 @@ function addFusedCan(builder: ShapeBuilder): void {
   builder.addBox({
     center: [0, CAN_BOTTOM_Y + CAN.height / 2, CAN.rowZ],
     size: [CAN.thickness, CAN.height, CAN.width],
-    material: materials.tankPaint,
+    material: materials.polymer,
   });
   addSlenderInsulator(builder, {
     from: [0, CAN_TOP_Y, CAN.rowZ],
@@ -183,6 +190,6 @@ export function createCapacitorBank(source: JumperEnd): StationSection {
       }),
     ],
     runs: [],
-    viewHintsByTag: { [BANK_TAG]: { direction: { azimuthDeg: 38, elevationDeg: 24 } } },
+    viewHintsByTag: { [BANK_TAG]: { direction: { azimuthDeg: 40, elevationDeg: 20 } } },
   };
 }

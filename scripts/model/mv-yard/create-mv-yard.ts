@@ -1,7 +1,7 @@
 import { getPointBounds } from '@/utils/bounds';
 import { addVectors, type Vector } from '@/utils/vector';
 
-import type { Jumper } from '../model-types';
+import type { Jumper, ViewHint } from '../model-types';
 import { createJumper, getTerminal, type JumperEnd } from '../parts/jumper';
 import { mergeSections, type Placement, type StationSection } from '../placement';
 import { createBreakerBay, type BayName } from './breaker-bay';
@@ -76,7 +76,7 @@ function createFusedTaps(bus: BusSection): StationSection {
       createBusTap(bus, getTerminal(disconnect, 'input'), createFuseTapPath),
     ),
     runs: [],
-    viewHintsByTag: { [serviceTag]: { direction: { azimuthDeg: 66, elevationDeg: 20 }, focusBounds } },
+    viewHintsByTag: { [serviceTag]: { direction: { azimuthDeg: 52, elevationDeg: 16 }, focusBounds } },
   };
 }
 
@@ -84,10 +84,14 @@ function createTieBay(): StationSection {
   const bay = createBreakerBay('MT', BUS.centerX, '-Z');
   const wire = wires.tubularBus;
   const createPath = (from: Vector, to: Vector): Vector[] => createOffsetPath(from, to, [0, 0, 1]);
-  return appendJumpers(bay, [
+  const jumpers = [
     createJumper({ from: getBusInnerEnd(BUS_1), to: bay.input, wire, createPath }),
     createJumper({ from: bay.output, to: getBusInnerEnd(BUS_2), ownerTag: bay.output.tag, wire, createPath }),
-  ]);
+  ];
+  // The prototypes' own hints rotate with the bay, onto its shaded side.
+  const hint: ViewHint = { direction: { azimuthDeg: 28, elevationDeg: 20 } };
+  const tags = bay.placements.flatMap((placement) => Object.values(placement.tags));
+  return { ...appendJumpers(bay, jumpers), viewHintsByTag: Object.fromEntries(tags.map((tag) => [tag, hint])) };
 }
 
 function createBranch({ name, bus, row, createLoad }: Branch): StationSection {

@@ -6,7 +6,7 @@ import { addText } from '../parts/text';
 import type { Prototype } from '../placement';
 import { CABLE } from './cable-termination';
 
-export const DUCT = { radius: 0.085, material: materials.red };
+export const DUCT = { radius: 0.085, material: materials.polymer };
 export const DUCT_Y = -1.35;
 export const DUCT_ZS = getPhaseOffsets(0.42);
 export const VAULT_HALF_LENGTH = 1.8;

@@ -50,7 +50,7 @@ export const BUS_SECTIONS = [
     side: 1,
     vtStand: [36.6, 0, 20],
     serviceFuses: [36.6, 0, 24],
-    serviceTransformer: [34.2, 0, 24.6],
+    serviceTransformer: [36.2, 0, 27.25],
   },
   {
     tag: 'BUS-2',

@@ -125,7 +125,7 @@ export function createRecloserFeeder(source: JumperEnd): StationSection {
       placements: [recloser, lastPole],
       jumpers: [
         joinTerminals('sourceLine', 'recloserInput', createElbowPath),
-        joinTerminals('recloserOutput', 'switchInput', createReverseElbowPath),
+        joinTerminals('recloserOutput', 'switchInput', createElbowPath),
         joinTerminals('switchOutput', 'loadLine', createReverseElbowPath),
       ],
       runs: [

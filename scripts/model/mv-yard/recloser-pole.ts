@@ -17,7 +17,7 @@ import { addCrossarm, addWoodPole, CROSSARM_FACE_X, getNeutralPoint } from './wo
 /** Midway between two phases, so that the center phase clears the pole on its way through the recloser. */
 const POLE_POSITION: Vector = [0, 0, -MV_PHASE_SPACING / 2];
 const POLE_Z = POLE_POSITION[2];
-const NEUTRAL_Y = 5.2;
+const NEUTRAL_Y = 5;
 const DEAD_END = { x: 1.05, y: 10.15 };
 
 const SWITCH_Y = 8.85;
@@ -25,34 +25,34 @@ const BLADE_X = CROSSARM_FACE_X + HOOKSTICK_CONTACT.x;
 const BLADE_HINGE: Hinge = {
   origin: [BLADE_X, SWITCH_Y - HOOKSTICK_CONTACT.y, 0],
   axis: [0, 0, 1],
-  openAngleDeg: -100,
+  openAngleDeg: -72,
 };
 
-const TANK = { x: 0.55, bottomY: 6.1, height: 0.44, depth: 0.5, halfLength: 1.38 };
+const TANK = { x: 0.55, bottomY: 5.9, height: 0.44, depth: 0.5, halfLength: 1.38 };
 const TANK_CENTER_Y = TANK.bottomY + TANK.height / 2;
 const TANK_TOP_Y = TANK.bottomY + TANK.height;
 const TOP_TERMINAL_Y = TANK_TOP_Y + 1.3;
-const SIDE_TERMINAL = { x: -0.3, y: TANK_TOP_Y + 0.5 };
+const SIDE_TERMINAL = { x: TANK.x + 0.85, y: TANK_TOP_Y + 0.5 };
 const CONTROL_CABINET = { y: 1.55, height: 0.8, depth: 0.36 };
 
 /** Adds one epoxy pole: the drive insulator, the side bushing with its CT, and the vacuum interrupter above them. */
 function addInterrupterModule(builder: ShapeBuilder): void {
-  const module = builder.withTransform([TANK.x, 0, 0]);
+  const pole = builder.withTransform([TANK.x, 0, 0]);
   const material = materials.polymer;
   const [collarBottomY, collarTopY] = [SIDE_TERMINAL.y - 0.14, SIDE_TERMINAL.y + 0.14];
   const topCap: Vector = [0, TOP_TERMINAL_Y - 0.12, 0];
   const sideTip: Vector = [SIDE_TERMINAL.x - TANK.x, SIDE_TERMINAL.y, 0];
-  const sideCap = addVectors(sideTip, [0.12, 0, 0]);
+  const sideCap = addVectors(sideTip, [-0.12, 0, 0]);
   const housing = { fittingLength: 0.03, material };
-  addInsulator(module, {
+  addInsulator(pole, {
     from: [0, TANK_TOP_Y, 0],
     to: [0, collarBottomY + 0.03, 0],
     radius: 0.2,
     shedCount: 4,
     ...housing,
   });
-  module.addCylinder({ from: [0, collarBottomY, 0], to: [0, collarTopY, 0], radius: 0.155, material });
-  addInsulator(module, {
+  pole.addCylinder({ from: [0, collarBottomY, 0], to: [0, collarTopY, 0], radius: 0.155, material });
+  addInsulator(pole, {
     from: [0, collarTopY - 0.03, 0],
     to: topCap,
     radius: 0.2,
@@ -60,16 +60,16 @@ function addInterrupterModule(builder: ShapeBuilder): void {
     shedCount: 6,
     ...housing,
   });
-  addInsulator(module, {
-    from: [-0.12, SIDE_TERMINAL.y, 0],
+  addInsulator(pole, {
+    from: [0.12, SIDE_TERMINAL.y, 0],
     to: sideCap,
     radius: 0.12,
     endRadius: 0.095,
     shedCount: 6,
     ...housing,
   });
-  module.addRod({ from: topCap, to: [0, TOP_TERMINAL_Y, 0], radius: 0.03, material: materials.copper });
-  module.addRod({ from: sideCap, to: sideTip, radius: 0.03, material: materials.copper });
+  pole.addRod({ from: topCap, to: [0, TOP_TERMINAL_Y, 0], radius: 0.03, material: materials.copper });
+  pole.addRod({ from: sideCap, to: sideTip, radius: 0.03, material: materials.copper });
 }
 
 /** Adds the sleet hood with the yellow manual trip handle, and the tag, to a tank wall that faces +Z. */
@@ -148,8 +148,8 @@ function addHookstickSwitch(mount: ShapeBuilder): void {
 }
 
 /**
- * A double dead-end pole. The line drops from slot `sourceLine` to the recloser's side bushings, and rises from its
- * top terminals through the hookstick blades of slot `switch` to slot `loadLine`.
+ * A double dead-end pole. The line drops from slot `sourceLine` to the recloser's top terminals, and rises from its
+ * side bushings through the hookstick blades of slot `switch` to slot `loadLine`.
  */
 export const recloserPole: Prototype = {
   name: 'recloser-pole',
@@ -178,9 +178,9 @@ export const recloserPole: Prototype = {
   },
   terminals: {
     sourceLine: { slot: 'sourceLine', points: getPhasePoints(-DEAD_END.x, DEAD_END.y) },
-    recloserInput: { slot: 'main', points: getPhasePoints(SIDE_TERMINAL.x, SIDE_TERMINAL.y) },
+    recloserInput: { slot: 'main', points: getPhasePoints(TANK.x, TOP_TERMINAL_Y) },
     interrupter: { slot: 'main', points: getPhasePoints(TANK.x, SIDE_TERMINAL.y) },
-    recloserOutput: { slot: 'main', points: getPhasePoints(TANK.x, TOP_TERMINAL_Y) },
+    recloserOutput: { slot: 'main', points: getPhasePoints(SIDE_TERMINAL.x, SIDE_TERMINAL.y) },
     switchInput: { slot: 'switch', points: getPhasePoints(BLADE_X, SWITCH_Y - HOOKSTICK_CONTACT.y) },
     switchOutput: { slot: 'switch', points: getPhasePoints(BLADE_X, SWITCH_Y + HOOKSTICK_CONTACT.y) },
     loadLine: { slot: 'loadLine', points: getPhasePoints(DEAD_END.x, DEAD_END.y) },
@@ -188,12 +188,12 @@ export const recloserPole: Prototype = {
   },
   viewHintsBySlot: {
     main: {
-      direction: { azimuthDeg: 28, elevationDeg: 12 },
-      focusBounds: { min: [-0.6, 5.2, -1.6], max: [1.1, 8.2, 1.6] },
+      direction: { azimuthDeg: 16, elevationDeg: 6 },
+      focusBounds: { min: [-0.6, 5, -1.6], max: [1.5, 8.8, 1.6] },
     },
     switch: {
-      direction: { azimuthDeg: 62, elevationDeg: 12 },
-      focusBounds: { min: [0, 7.9, -1.4], max: [1.7, 9.6, 1.4] },
+      direction: { azimuthDeg: 28, elevationDeg: 12 },
+      focusBounds: { min: [0, 7.6, -1.4], max: [1.7, 10.2, 1.4] },
     },
   },
 };

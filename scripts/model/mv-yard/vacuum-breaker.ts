@@ -240,7 +240,10 @@ export const vacuumBreaker: Prototype = {
   },
   viewHintsBySlot: {
     main: { direction: { azimuthDeg: 58, elevationDeg: 20 } },
-    currentTransformer: { direction: { azimuthDeg: 64, elevationDeg: 22 } },
+    currentTransformer: {
+      direction: { azimuthDeg: 64, elevationDeg: 22 },
+      focusBounds: { min: [-0.8, 1.8, -1], max: [0.8, 3.6, 1] },
+    },
   },
 };
 

@@ -122,7 +122,7 @@ export const busVoltageTransformers: Prototype = {
   },
   viewHintsBySlot: {
     main: {
-      direction: { azimuthDeg: 42, elevationDeg: 10 },
+      direction: { azimuthDeg: 12, elevationDeg: 10 },
       focusBounds: { min: [-0.2, 1.1, -1.8], max: [1.5, 4.7, 1.9] },
     },
   },
