@@ -34,7 +34,7 @@ export function AboutScreen(): ReactElement {
       <ScrollContent isWide>
         <View style={[styles.masthead, isShort && styles.shortMasthead]}>
           <CircuitDrawing icon={Zap} />
-          <Text variant="largeTitle">Switchyard</Text>
+          <Text variant="title">Switchyard</Text>
           <View style={styles.versions}>
             <TagChip label={`App ${Constants.expoConfig?.version}`} />
             <TagChip label={`Content ${CONTENT_VERSION}`} />

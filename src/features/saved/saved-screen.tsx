@@ -59,6 +59,6 @@ export function SavedScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controlInHeader: { flexShrink: 1, minWidth: sizes.sidePanelWidth },
+  controlInHeader: { width: sizes.sidePanelWidth },
   controlBelowHeader: { marginTop: spacing.sm, paddingHorizontal: spacing.screen },
 });
