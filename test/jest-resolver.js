@@ -1,13 +1,13 @@
-const resolveModule = require('react-native-worklets/jest/resolver');
+const resolveWithWorklets = require('react-native-worklets/jest/resolver');
 
-// Metro loads gesture-handler through the `react-native` field of its package.json, and Jest through `main`. Babel
-// cannot detect the worklets in that CommonJS build, so this resolver follows Metro.
-function selectNativeEntry(packageJson) {
+/** The worklets in these modules' CommonJS builds do not compile correctly. Metro uses their `react-native` entry. */
+const SOURCE_MODULES = ['@gorhom/bottom-sheet', 'react-native-gesture-handler'];
+
+function selectReactNativeEntry(packageJson) {
   return { ...packageJson, main: packageJson['react-native'] };
 }
 
-module.exports = (request, options) =>
-  resolveModule(
-    request,
-    request.startsWith('react-native-gesture-handler') ? { ...options, packageFilter: selectNativeEntry } : options,
-  );
+module.exports = function resolveModule(request, options) {
+  const isSourceModule = SOURCE_MODULES.some((name) => request.startsWith(name));
+  return resolveWithWorklets(request, isSourceModule ? { ...options, packageFilter: selectReactNativeEntry } : options);
+};

@@ -2,6 +2,7 @@
 import { renderRouter } from './router-testing-library';
 
 import { act } from '@testing-library/react-native';
+import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Dimensions } from 'react-native';
 
@@ -37,7 +38,11 @@ export function renderRoute(url: string, storage = new InMemoryStorage()) {
 
 /** Like `renderRoute`, with `element` as the only route. */
 export function renderWithProviders(element: ReactElement, storage = new InMemoryStorage()) {
-  return renderApp({ index: () => element }, '/', storage);
+  return renderApp(
+    { _layout: () => <Stack screenOptions={{ headerShown: false }} />, index: () => element },
+    '/',
+    storage,
+  );
 }
 
 /** Advances the fake timers, and applies the promises and renders that follow. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useBreakpoints } from './breakpoints';
@@ -38,11 +39,12 @@ export function CircuitDrawing({ icon, color = colors.accent }: { icon: IconComp
 /** The empty, no-match, failed and not-found state. It fills its parent, and scrolls when it does not fit. */
 export function EmptyState({ icon, title, message, action, isError }: EmptyStateProps): ReactElement {
   const { isShort } = useBreakpoints();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.screen;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.centered, styles.content, isShort && styles.shortContent]}
+      contentContainerStyle={[styles.centered, styles.content, isShort && styles.shortContent, { paddingBottom }]}
     >
       <CircuitDrawing icon={icon} color={isError ? colors.danger : colors.accent} />
       <View style={styles.message}>
