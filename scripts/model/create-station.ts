@@ -4,9 +4,11 @@ import { createMvYard } from './mv-yard/create-mv-yard';
 import { mergeSections, type StationSection } from './placement';
 import { createSite } from './site/create-site';
 import { createGroundGrid } from './site/ground-grid';
+import { placeTagPlates } from './tag-plates';
 
 /** Returns the whole station: every placement and conductor of the model. */
 export function createStation(): StationSection {
   const aboveGrade = mergeSections([createHvYard(), createMvYard(), createSite(), createControlBuilding()]);
-  return mergeSections([aboveGrade, createGroundGrid(aboveGrade.placements)]);
+  const station = mergeSections([aboveGrade, createGroundGrid(aboveGrade.placements)]);
+  return { ...station, placements: [...station.placements, placeTagPlates(station.placements)] };
 }

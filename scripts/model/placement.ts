@@ -18,6 +18,8 @@ export interface Prototype {
   /** Conductor attachment points by name, one point per phase. */
   terminals?: Record<string, { slot: string; points: readonly Vector[] }>;
   viewHintsBySlot?: Record<string, ViewHint>;
+  /** Where each placement shows the tag of its main slot, on a surface that faces +Z. */
+  tagPlate?: { center: Vector; textHeight: number };
 }
 
 export interface Placement {

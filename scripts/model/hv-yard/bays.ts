@@ -22,6 +22,8 @@ import { powerTransformer } from './transformer/power-transformer';
 import { YARD_HALVES, type YardHalf } from './yard-half';
 
 const ROAD_SPAN_SAG = 0.25;
+/** The prototypes' own hints would turn with the tie bay to its shaded side. */
+const TIE_BAY_VIEW_DIRECTION = { azimuthDeg: 18, elevationDeg: 20 };
 
 /** Returns a breaker in series between its two isolating switches. */
 function createBreakerPosition(inputSwitch: Placement, breaker: Placement, outputSwitch: Placement): StationSection {
@@ -60,9 +62,11 @@ export function createTieBay(): StationSection {
       createPath: (from, to) => createDropPath(from, to, Math.sign(from[2]) * 0.4),
     }),
   );
+  const sunlitTags = [switchA.tags.main, breaker.tags.main, breaker.tags.currentTransformers, switchB.tags.main];
+  const viewHintsByTag = Object.fromEntries(sunlitTags.map((tag) => [tag, { direction: TIE_BAY_VIEW_DIRECTION }]));
   return mergeSections([
     createBreakerPosition(switchA, breaker, switchB),
-    { placements: [], runs: [], jumpers: drops },
+    { placements: [], runs: [], jumpers: drops, viewHintsByTag },
   ]);
 }
 

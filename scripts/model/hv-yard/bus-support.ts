@@ -16,7 +16,7 @@ const CAP_PLATE_THICKNESS = 0.03;
 /** Adds a 900 kV BIL station post that stands on `base`. */
 export function addPostInsulator(builder: ShapeBuilder, base: Vector): void {
   const top = addVectors(base, [0, POST_INSULATOR_HEIGHT, 0]);
-  addInsulator(builder, { from: base, to: top, radius: 0.18, endRadius: 0.15, shedCount: 15 });
+  addInsulator(builder, { from: base, to: top, radius: 0.19, endRadius: 0.16, shedCount: 13 });
 }
 
 /** Adds a column with a cap plate whose upper face is at `top`. */

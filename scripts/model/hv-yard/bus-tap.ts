@@ -6,13 +6,12 @@ import { materials } from '../materials';
 import type { Prototype } from '../placement';
 import { HV_PHASE_SPACING } from '../site-plan';
 import { addBusPost } from './bus-support';
+import { MAIN_BUS_RADIUS } from './bus-tubes';
 import { SWITCH_TERMINAL_X } from './disconnect-switch';
 import { LINE_BAY, LOW_BUS_HEIGHT, MAIN_BUS, MAIN_BUS_HEIGHT } from './layout';
 import { PHASE_ZS } from './phases';
 
 // The origin is where the center lines of the bay and the main bus cross, and the bay's switch is toward -X.
-
-export const MAIN_BUS_RADIUS = 0.085;
 
 const LOW_BUS_RADIUS = 0.065;
 const LOW_BUS_START_X = LINE_BAY.busSwitchX + SWITCH_TERMINAL_X - MAIN_BUS.centerX;

@@ -50,7 +50,7 @@ function addCcvt(builder: ShapeBuilder): void {
       from: [0, bottomY, 0],
       to: [0, topY, 0],
       radius: 0.25,
-      shedCount: 10,
+      shedCount: 8,
       fittingLength: 0.08,
     });
   }

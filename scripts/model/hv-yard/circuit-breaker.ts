@@ -19,6 +19,7 @@ const PAD_TOP_Y = PAD.size[1];
 const FRAME = { legX: 0.9, legZ: 1.85, beamY: 1.52, beamDepth: 0.2 };
 const TANK = { centerY: 2.15, radius: 0.44, halfLength: 1.35, spacing: 1.5 };
 const CABINET = { center: [0, 1.42, 2.6] as Vector, size: [1.5, 1.5, 0.9] as Vector };
+const DOORS_CENTER = addVectors(CABINET.center, [0, 0, CABINET.size[2] / 2 + CABINET_DOOR_THICKNESS]);
 const DENSITY_MONITOR_POSITION: Vector = [CABINET.size[0] / 2, 1.68, CABINET.center[2] + 0.05];
 
 const BUSHING = { rootX: 0.76, tiltDeg: 15, outerPoleRollDeg: 22 };
@@ -171,7 +172,7 @@ function addBushing(builder: ShapeBuilder): void {
     to: [0, porcelainTop, 0],
     radius: 0.29,
     endRadius: 0.18,
-    shedCount: 19,
+    shedCount: 16,
     fittingLength: 0,
   });
   builder.addRod({
@@ -187,7 +188,7 @@ function addBushing(builder: ShapeBuilder): void {
 
 /** Adds the mechanism cabinet and the enclosed linkage that drives the three poles from their -X ends. */
 function addMechanism(builder: ShapeBuilder): void {
-  const [, cabinetY, cabinetZ] = CABINET.center;
+  const cabinetZ = CABINET.center[2];
   const linkageX = -TANK.halfLength - 0.3;
   const linkageY = TANK.centerY - 0.2;
   addControlCabinet(builder, { ...CABINET, conduitBottomY: PAD_TOP_Y });
@@ -212,9 +213,8 @@ function addMechanism(builder: ShapeBuilder): void {
       material: tankPaint,
     });
   }
-  const doors = builder.withTransform([0, cabinetY, cabinetZ + CABINET.size[2] / 2 + CABINET_DOOR_THICKNESS]);
+  const doors = builder.withTransform(DOORS_CENTER);
   addDangerLabel(doors, [-0.36, 0.38, 0]);
-  addLabel(doors, { center: [0.36, 0.38, 0], text: '52', textHeight: 0.11, background: materials.yellow });
   addLabel(doors, {
     center: [0.38, -0.36, 0],
     text: '245 kV\n40 kA',
@@ -274,13 +274,14 @@ export const circuitBreaker: Prototype = {
     input: { slot: MAIN_SLOT, points: BREAKER_POLE_PATHS.map((path) => path[0]) },
     output: { slot: MAIN_SLOT, points: BREAKER_POLE_PATHS.map((path) => path[path.length - 1]) },
   },
+  tagPlate: { center: addVectors(DOORS_CENTER, [0.36, 0.4, 0]), textHeight: 0.085 },
   viewHintsBySlot: {
     [MAIN_SLOT]: {
-      direction: { azimuthDeg: 58, elevationDeg: 17 },
+      direction: { azimuthDeg: 68, elevationDeg: 15 },
       focusBounds: { min: [-1.8, 0.2, -2.6], max: [1.8, 5.9, 3] },
     },
     currentTransformers: {
-      direction: { azimuthDeg: 62, elevationDeg: 20 },
+      direction: { azimuthDeg: 76, elevationDeg: 13 },
       focusBounds: { min: [-1.4, 2.4, -0.4], max: [1.4, 3.6, 2.3] },
     },
     densityMonitor: { direction: { azimuthDeg: 22, elevationDeg: 10 } },

@@ -1,4 +1,4 @@
-import type { Vector } from '@/utils/vector';
+import { addVectors, type Vector } from '@/utils/vector';
 
 import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
@@ -11,7 +11,6 @@ import { addPostInsulator, POST_INSULATOR_HEIGHT } from './bus-support';
 import { addSpokedRing, addTubing } from './fittings';
 import { LOW_BUS_HEIGHT } from './layout';
 import { getPhasePoints, PHASE_ZS } from './phases';
-import { addLabel } from '../parts/labels';
 
 export const SWITCH_TERMINAL_X = 1.95;
 export const POLE_BASE = { centerY: 3.42, depth: 0.18, halfLength: 1.8 };
@@ -20,6 +19,7 @@ const POST_BASE_Y = POLE_BASE.centerY + POLE_BASE.depth / 2;
 const POST_TOP_Y = POST_BASE_Y + POST_INSULATOR_HEIGHT;
 const POST_XS = { jaw: -1.55, rotating: 1.05, hinge: 1.55 };
 const BLADE_PIVOT: Vector = [1.15, LOW_BUS_HEIGHT, 0];
+const TERMINAL_CONNECTOR_SIZE: Vector = [0.2, 0.15, 0.15];
 const CROSS_BEAM = { centerY: 3.2, depth: 0.26 };
 const COLUMN_Z = 2.6;
 const OPERATOR = { center: [0.1, 1.3, COLUMN_Z + 0.34] as Vector, size: [0.62, 0.8, 0.42] as Vector };
@@ -115,11 +115,19 @@ function addPole(builder: ShapeBuilder): void {
   addJaw(builder);
   addHingeMechanism(builder);
   addBlade(builder);
+  if (!builder.isDetailed) return;
+  for (const side of SIDES) {
+    builder.addBox({
+      center: [side * SWITCH_TERMINAL_X, LOW_BUS_HEIGHT, 0],
+      size: TERMINAL_CONNECTOR_SIZE,
+      material: aluminum,
+    });
+  }
 }
 
 /** The operator turns a vertical pipe, whose crank drives the three rotating insulators through the interphase pipe. */
 function addOperatingMechanism(builder: ShapeBuilder): void {
-  const [operatorX, operatorY, pipeZ] = OPERATOR.center;
+  const [, operatorY, pipeZ] = OPERATOR.center;
   const pipeX = 0.26;
   const linkageY = POST_BASE_Y + 0.05;
   const interphaseX = POST_XS.rotating - 0.36;
@@ -142,13 +150,6 @@ function addOperatingMechanism(builder: ShapeBuilder): void {
     size: [0.3, 0.12, 0.18],
     material: materials.darkPaint,
   });
-  const doorZ = pipeZ + OPERATOR.size[2] / 2 + CABINET_DOOR_THICKNESS;
-  addLabel(builder, {
-    center: [operatorX, operatorY + 0.2, doorZ],
-    text: '89',
-    textHeight: 0.08,
-    background: materials.yellow,
-  });
 }
 
 /** A three-pole, motor-operated vertical-break switch. Current enters at the jaw. */
@@ -164,5 +165,14 @@ export const disconnectSwitch: Prototype = {
     input: { slot: MAIN_SLOT, points: getPhasePoints(-SWITCH_TERMINAL_X, LOW_BUS_HEIGHT) },
     output: { slot: MAIN_SLOT, points: getPhasePoints(SWITCH_TERMINAL_X, LOW_BUS_HEIGHT) },
   },
-  viewHintsBySlot: { [MAIN_SLOT]: { direction: { azimuthDeg: 62, elevationDeg: 20 } } },
+  tagPlate: {
+    center: addVectors(OPERATOR.center, [0, 0.2, OPERATOR.size[2] / 2 + CABINET_DOOR_THICKNESS]),
+    textHeight: 0.06,
+  },
+  viewHintsBySlot: {
+    [MAIN_SLOT]: {
+      direction: { azimuthDeg: 70, elevationDeg: 20 },
+      focusBounds: { min: [-SWITCH_TERMINAL_X, 0.8, -HV_PHASE_SPACING], max: [SWITCH_TERMINAL_X, 7, HV_PHASE_SPACING] },
+    },
+  },
 };

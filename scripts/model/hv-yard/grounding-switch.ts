@@ -12,12 +12,12 @@ import { HV_PHASE_SPACING } from '../site-plan';
 import { POLE_BASE, SWITCH_TERMINAL_X } from './disconnect-switch';
 import { addSpokedRing } from './fittings';
 import { getPhasePoints, PHASE_ZS } from './phases';
-import { addLabel } from '../parts/labels';
 
 // The origin is that of the disconnect switch whose jaw end carries the grounding blades.
 
 const SHAFT = { x: -2.2, y: POLE_BASE.centerY };
 const BLADE_LENGTH = 2.2;
+const GEARBOX = { center: [0, 1.25, 0] as Vector, size: [0.5, 0.6, 0.36] as Vector };
 const OPERATOR_Z = HV_PHASE_SPACING + 1;
 
 const { aluminum, copper, darkPaint, steel } = materials;
@@ -25,9 +25,15 @@ const { aluminum, copper, darkPaint, steel } = materials;
 /** Adds one blade, closed, with the origin on the shaft. */
 function addBlade(builder: ShapeBuilder): void {
   const blade = builder.withPart({ hinge: { origin: [SHAFT.x, SHAFT.y, 0], axis: [0, 0, 1], openAngleDeg: 84 } });
-  const contactY = BLADE_LENGTH - 0.25;
+  const contactY = BLADE_LENGTH - 0.45;
   blade.addCylinder({ from: [0, 0, 0], to: [0, contactY, 0], radius: 0.05, material: aluminum });
-  blade.addBeam({ from: [0, contactY, 0], to: [0, BLADE_LENGTH, 0], width: 0.09, depth: 0.05, material: copper });
+  blade.addBeam({
+    from: [0, contactY, 0],
+    to: [0, BLADE_LENGTH - 0.08, 0],
+    width: 0.09,
+    depth: 0.05,
+    material: copper,
+  });
   const stripeCount = builder.isDetailed ? 5 : 1;
   getConsecutivePairs(getSpacedValues(0.6, 1.6, stripeCount + 1)).forEach(([bottomY, topY], index) => {
     const material = index % 2 === 0 ? materials.yellow : materials.green;
@@ -65,23 +71,14 @@ function addPole(builder: ShapeBuilder): void {
 /** A manual gear operator on its own column, with the origin at grade under the shaft. */
 function addOperator(builder: ShapeBuilder): void {
   const columnZ = -0.28;
-  const gearbox = { center: [0, 1.25, 0] as Vector, size: [0.5, 0.6, 0.36] as Vector };
   addSteelColumn(builder, { position: [0, 0, columnZ], height: SHAFT.y - 0.12, width: 0.2 });
-  addControlCabinet(builder, gearbox);
-  builder.addRod({ from: gearbox.center, to: [0, SHAFT.y, 0], radius: 0.035, material: materials.yellow });
+  addControlCabinet(builder, GEARBOX);
+  builder.addRod({ from: GEARBOX.center, to: [0, SHAFT.y, 0], radius: 0.035, material: materials.yellow });
   builder.addBox({ center: [0, SHAFT.y, columnZ / 2], size: [0.26, 0.24, 0.56], material: darkPaint });
   if (!builder.isDetailed) return;
 
-  const handwheel = builder.withTransform(gearbox.center, [0, 0, 90]);
+  const handwheel = builder.withTransform(GEARBOX.center, [0, 0, 90]);
   addSpokedRing(handwheel, { y: 0.38, hubY: 0.25, radius: 0.2, tubeRadius: 0.018, material: materials.red });
-  const doorZ = gearbox.size[2] / 2 + CABINET_DOOR_THICKNESS;
-  addLabel(builder, {
-    center: [0, 1.38, doorZ],
-    text: '57',
-    textHeight: 0.08,
-    background: materials.green,
-    foreground: materials.white,
-  });
   addGroundPigtail(builder, [
     [-0.115, SHAFT.y - 0.12, columnZ],
     [-0.115, 0.32, columnZ],
@@ -98,9 +95,13 @@ export const groundingSwitch: Prototype = {
     addOperator(builder.withTransform([SHAFT.x, 0, OPERATOR_Z]));
   },
   terminals: { input: { slot: MAIN_SLOT, points: getPhasePoints(SHAFT.x - 0.08, SHAFT.y + BLADE_LENGTH + 0.06) } },
+  tagPlate: {
+    center: [SHAFT.x, GEARBOX.center[1] + 0.15, OPERATOR_Z + GEARBOX.size[2] / 2 + CABINET_DOOR_THICKNESS],
+    textHeight: 0.052,
+  },
   viewHintsBySlot: {
     [MAIN_SLOT]: {
-      direction: { azimuthDeg: 108, elevationDeg: 20 },
+      direction: { azimuthDeg: 76, elevationDeg: 18 },
       focusBounds: { min: [SHAFT.x - BLADE_LENGTH, 0.8, 0], max: [SHAFT.x + 0.8, 5.9, OPERATOR_Z] },
     },
   },

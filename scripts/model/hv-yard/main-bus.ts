@@ -4,9 +4,9 @@ import { addVectors, type Vector } from '@/utils/vector';
 import { createBezierPath } from '../geometry/curves';
 import { createJumper, getTerminal, type JumperEnd } from '../parts/jumper';
 import { toWorldPoints, type Placement, type StationSection } from '../placement';
-import { materials } from '../materials';
 import { busSupport } from './bus-support';
-import { busTapsByLongPhaseSide, getBusTapPaths, MAIN_BUS_RADIUS } from './bus-tap';
+import { busTapsByLongPhaseSide, getBusTapPaths } from './bus-tap';
+import { busTubes } from './bus-tubes';
 import { ccvtSet } from './ccvt';
 import { MAIN_BUS, MAIN_BUS_HEIGHT } from './layout';
 import { PHASE_ZS } from './phases';
@@ -57,6 +57,11 @@ export function createMainBus(half: YardHalf): StationSection {
   const { busLetter, side } = half;
   const { tag, points: outerEnds } = getBusPoints(half, MAIN_BUS.outerEndZ);
   const innerEnds = getBusPoints(half, MAIN_BUS.innerEndZ).points;
+  const tubes: Placement = {
+    prototype: busTubes,
+    position: [MAIN_BUS.centerX, 0, (side * (MAIN_BUS.innerEndZ + MAIN_BUS.outerEndZ)) / 2],
+    tags: { main: tag },
+  };
   const supports = MAIN_BUS.supportZs.map((z): Placement => ({
     prototype: busSupport,
     position: [MAIN_BUS.centerX, 0, side * z],
@@ -79,15 +84,15 @@ export function createMainBus(half: YardHalf): StationSection {
   const paths = outerEnds.map((outerEnd, phaseIndex) => [outerEnd, innerEnds[phaseIndex]]);
 
   return {
-    placements: [...supports, ccvts],
-    runs: [{ tag, paths, wire: { radius: MAIN_BUS_RADIUS, material: materials.aluminum } }],
+    placements: [tubes, ...supports, ccvts],
+    runs: [{ tag, paths }],
     jumpers: [ccvtDrops],
     viewHintsByTag: {
       [tag]: {
         direction: { azimuthDeg: 62, elevationDeg: 26 },
         focusBounds: getPointBounds([...outerEnds, ...innerEnds.map(([x, , z]): Vector => [x, 3, z])]),
       },
-      [ccvts.tags.main]: { direction: { azimuthDeg: side > 0 ? 104 : -70, elevationDeg: 16 } },
+      [ccvts.tags.main]: { direction: { azimuthDeg: side > 0 ? 112 : -62, elevationDeg: 16 } },
     },
   };
 }

@@ -56,5 +56,5 @@ export function addStrainString(builder: ShapeBuilder, strainString: StrainStrin
   });
   if (builder.isDetailed)
     addSpokedRing(axial, { y: DISCS.lastY, hubY: DISCS.lastY + 0.25, radius: 0.28, tubeRadius: 0.022 });
-  else axial.addRibbon({ points: discAxis, radius: 0.1, material: materials.glass });
+  else axial.addRibbon({ points: discAxis, radius: 0.13, material: materials.glass });
 }

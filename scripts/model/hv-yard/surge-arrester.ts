@@ -22,7 +22,7 @@ export function addArrester(builder: ShapeBuilder): void {
       from: [0, bottomY, 0],
       to: [0, topY, 0],
       radius: 0.175,
-      shedCount: 11,
+      shedCount: 10,
       fittingLength: 0.07,
       material: materials.polymer,
     });

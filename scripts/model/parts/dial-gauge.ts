@@ -26,6 +26,7 @@ export interface DialGaugeOptions {
 }
 
 const SIDE_COUNT = 20;
+const MAX_FACE_DEPTH = 0.05;
 
 function getScaleAngleDeg(fraction: number): number {
   return interpolateLinear(225, -45, fraction);
@@ -34,8 +35,8 @@ function getScaleAngleDeg(fraction: number): number {
 /** Adds a round gauge that faces +Z, for about 200 triangles. It is a white disc at the coarse level. */
 export function addDialGauge(builder: ShapeBuilder, options: DialGaugeOptions): void {
   const { center, radius, reading = 0.6, zones = [], tickCount = 11 } = options;
-  const caseDepth = radius * 0.6;
-  const faceDepth = radius * 0.4;
+  const faceDepth = Math.min(radius * 0.4, MAX_FACE_DEPTH);
+  const caseDepth = faceDepth + radius * 0.15;
   const faceRadius = radius * 0.88;
   const layerGap = radius * 0.04;
   const face = builder.withTransform(center).withTransform([0, 0, faceDepth]);
@@ -61,14 +62,12 @@ export function addDialGauge(builder: ShapeBuilder, options: DialGaugeOptions): 
     face.addGeometry(arc.translate(0, 0, layerGap), material);
   }
   for (const fraction of getSpacedValues(0, 1, tickCount)) {
-    face
-      .withTransform([0, 0, layerGap], [0, 0, getScaleAngleDeg(fraction)])
-      .addQuad({
-        center: [radius * 0.74, 0, 0],
-        width: radius * 0.16,
-        height: radius * 0.04,
-        material: materials.black,
-      });
+    face.withTransform([0, 0, layerGap], [0, 0, getScaleAngleDeg(fraction)]).addQuad({
+      center: [radius * 0.74, 0, 0],
+      width: radius * 0.16,
+      height: radius * 0.04,
+      material: materials.black,
+    });
   }
   face.withTransform([0, 0, 2 * layerGap], [0, 0, getScaleAngleDeg(reading)]).addQuad({
     center: [radius * 0.26, 0, 0],

@@ -31,13 +31,13 @@ interface ShedStack {
   shedCount: number;
 }
 
-const CORE_RADIUS_RATIO = 0.6;
+const CORE_RADIUS_RATIO = 0.52;
 const FITTING_RADIUS_RATIO = 0.7;
 /** About three pixels at the overview: finer ribs would alias. */
 const COARSE_SHED_PITCH = 0.24;
 
 // Bending the normal from horizontal at the lip to vertical at the core gives every shed a glaze highlight.
-const SHED_NORMALS = { startNormal: [1, 0.08], endNormal: [0.3, 1] } as const;
+const SHED_NORMALS = { startNormal: [1, -0.22], endNormal: [0.1, 1] } as const;
 
 function getSheds(stack: ShedStack): { y: number; radius: number; pitch: number }[] {
   const pitch = (stack.topY - stack.bottomY) / stack.shedCount;

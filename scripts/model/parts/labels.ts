@@ -3,36 +3,30 @@ import type { Vector } from '@/utils/vector';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
-import { addText, getTextWidth } from '../parts/text';
+import { DECAL_LIFT, FaceBuilder } from './face-builder';
+import { addDangerSign, addNameplate } from './signs';
 
-const DECAL_OFFSET = 0.006;
+// Labels on outdoor equipment. Each faces +Z from a point on its surface, at the detailed level only.
 
 interface LabelOptions {
   text: string;
-  /** A point on the surface that carries the label. */
   center: Vector;
   textHeight: number;
   background?: Material;
   foreground?: Material;
 }
 
-/** Adds a plate sized to its text, facing +Z, at the detailed level only. */
+function createOutdoorFace(builder: ShapeBuilder, center: Vector): FaceBuilder {
+  return new FaceBuilder(builder.withTransform(center), DECAL_LIFT.outdoor);
+}
+
 export function addLabel(builder: ShapeBuilder, options: LabelOptions): void {
-  if (!builder.isDetailed) return;
   const { text, center, textHeight, background = materials.white, foreground = materials.black } = options;
-  const label = builder.withTransform(center);
-  label.addQuad({
-    center: [0, 0, DECAL_OFFSET],
-    width: getTextWidth(text, textHeight) + textHeight,
-    height: textHeight * 1.8 * text.split('\n').length,
-    material: background,
-  });
-  addText(label, { text, center: [0, 0, 2 * DECAL_OFFSET], height: textHeight, material: foreground });
+  const face = createOutdoorFace(builder, center);
+  addNameplate(face, { text, center: [0, 0], textHeight, material: background, textMaterial: foreground });
 }
 
 export function addDangerLabel(builder: ShapeBuilder, center: Vector): void {
-  const label = builder.withTransform(center);
-  const colors = { background: materials.red, foreground: materials.white };
-  addLabel(label, { text: 'DANGER', center: [0, 0.05, 0], textHeight: 0.055, ...colors });
-  addLabel(label, { text: 'HIGH\nVOLTAGE', center: [0, -0.086, 0], textHeight: 0.048 });
+  if (!builder.isDetailed) return;
+  addDangerSign(createOutdoorFace(builder, center), { center: [0, 0], width: 0.4, message: 'HIGH\nVOLTAGE' });
 }

@@ -3,16 +3,21 @@ import type { Material } from '../model-types';
 import type { FaceBuilder, FacePoint } from './face-builder';
 import { getTextWidth } from './text';
 
-/** Adds white lettering on a plate that fits it, at the detailed level only. The plate defaults to black. */
+/** Adds lettering on a plate that fits it, at the detailed level only. Defaults to white on black. */
 export function addNameplate(
   face: FaceBuilder,
-  options: { text: string; center: FacePoint; textHeight: number; material?: Material },
+  options: { text: string; center: FacePoint; textHeight: number; material?: Material; textMaterial?: Material },
 ): void {
   if (!face.isDetailed) return;
-  const { text, center, textHeight, material = materials.black } = options;
+  const { text, center, textHeight, material = materials.black, textMaterial = materials.white } = options;
+  const lineCount = text.split('\n').length;
   face
-    .addDecal({ center, size: [getTextWidth(text, textHeight) + 1.4 * textHeight, 1.8 * textHeight], material })
-    .addText({ text, height: textHeight, material: materials.white });
+    .addDecal({
+      center,
+      size: [getTextWidth(text, textHeight) + 1.4 * textHeight, 1.8 * textHeight * lineCount],
+      material,
+    })
+    .addText({ text, height: textHeight, material: textMaterial });
 }
 
 /** Adds a white sign with a red DANGER header. `message` has two lines of at most 12 characters. */

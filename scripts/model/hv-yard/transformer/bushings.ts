@@ -8,7 +8,7 @@ import { materials } from '../../materials';
 import { addInsulator } from '../../parts/insulator';
 import { TRANSFORMER_SECONDARY_TERMINALS } from '../../site-plan';
 import { addFlange, addTerminalStud } from '../fittings';
-import { COVER_TOP_Y, PAD_TOP_Y, TANK } from './dimensions';
+import { COVER_TOP_Y, PAD_HALF_X, PAD_TOP_Y, TANK } from './dimensions';
 
 const PRIMARY = { rootX: -0.62, rootSpacing: 1.8, outerTiltDeg: 16 };
 /** Distances along a 230 kV bushing from the cover. */
@@ -88,7 +88,7 @@ function addPrimaryBushing(builder: ShapeBuilder): void {
     to: [0, porcelainTop, 0],
     radius: 0.35,
     endRadius: 0.23,
-    shedCount: 24,
+    shedCount: 20,
     fittingLength: 0,
   });
   addBushingHead(bushing, { bottomY: porcelainTop, topY: headTop, radius: 0.22 });
@@ -126,7 +126,16 @@ function addSecondaryBushing(builder: ShapeBuilder, [x, tipY, z]: Vector, radius
 /** Adds the copper conductor that solidly grounds the neutral, down the +X wall on standoffs. */
 function addNeutralGround(builder: ShapeBuilder): void {
   const [x, z] = [TANK.halfX + 0.26, TANK.halfZ - 0.1];
-  const points = createBentPath([NEUTRAL_TIP, [x, NEUTRAL_TIP[1] - 0.1, z], [x, PAD_TOP_Y, z]], 0.25);
+  const points = createBentPath(
+    [
+      NEUTRAL_TIP,
+      [x, NEUTRAL_TIP[1] - 0.1, z],
+      [x, PAD_TOP_Y + 0.03, z],
+      [PAD_HALF_X + 0.04, PAD_TOP_Y + 0.03, z],
+      [PAD_HALF_X + 0.04, 0, z],
+    ],
+    0.12,
+  );
   builder.addRibbon({ points, radius: 0.02, material: materials.copper });
   if (!builder.isDetailed) return;
   for (const y of [1.2, 2.7, 4.1])

@@ -17,6 +17,8 @@ const PIPE = { x: 0.9, y: 5.1, radius: 0.055, coverZ: -2.2 };
 /** On the pipe between the tank and the conservator. */
 export const BUCHHOLZ_POSITION: Vector = [PIPE.x, PIPE.y, -2.85];
 
+export const CONSERVATOR_FRONT: Vector = [CENTER[0], CENTER[1], CENTER[2] + DRUM.radius];
+
 const { darkPaint, steel, tankPaint } = materials;
 
 function addDrum(builder: ShapeBuilder): void {

@@ -12,7 +12,7 @@ import {
 } from './arresters';
 import { addBuchholzRelay } from './buchholz-relay';
 import { addBushings, PRIMARY_TERMINALS } from './bushings';
-import { addConservator, BUCHHOLZ_POSITION } from './conservator';
+import { addConservator, BUCHHOLZ_POSITION, CONSERVATOR_FRONT } from './conservator';
 import { addControls } from './controls';
 import { addCooling } from './cooling';
 import { addDgaMonitor } from './dga-monitor';
@@ -44,9 +44,10 @@ export const powerTransformer: Prototype = {
     primaryArresters: { slot: 'primaryArresters', points: PRIMARY_ARRESTER_TERMINALS },
     secondaryArresters: { slot: 'secondaryArresters', points: SECONDARY_ARRESTER_TERMINALS },
   },
+  tagPlate: { center: CONSERVATOR_FRONT, textHeight: 0.28 },
   viewHintsBySlot: {
     [MAIN_SLOT]: {
-      direction: { azimuthDeg: 54, elevationDeg: 17 },
+      direction: { azimuthDeg: 50, elevationDeg: 17 },
       focusBounds: { min: [-2.8, 0.5, -4.6], max: [2.8, 8.4, 3.8] },
     },
     bushings: { direction: { azimuthDeg: 40, elevationDeg: 16 } },

@@ -6,9 +6,9 @@ import { materials } from '../../materials';
 import { addBolt } from '../../parts/bolts';
 import { addGroundPigtail } from '../../parts/footing';
 import { addFlange, addGateValve } from '../fittings';
-import { COVER_TOP_Y, PAD_TOP_Y, STIFFENER_DEPTH, TANK } from './dimensions';
+import { COVER_TOP_Y, PAD_HALF_X, PAD_TOP_Y, STIFFENER_DEPTH, TANK } from './dimensions';
 
-const PAD_SIZE: Vector = [4.6, PAD_TOP_Y, 8.8];
+const PAD_SIZE: Vector = [2 * PAD_HALF_X, PAD_TOP_Y, 8.8];
 const COVER_OVERHANG = 0.17;
 const STIFFENER_ZS = getSpacedValues(-2.85, 2.85, 8);
 const TANK_HEIGHT = TANK.topY - TANK.bottomY;
