@@ -38,17 +38,13 @@ function NoteEditor({ draft }: { draft: NoteDraft }): ReactElement {
   function changeBody(nextBody: string): void {
     setDraftBody(noteId, nextBody);
     setSaveError(undefined);
-  }
-
-  function discardChanges(): void {
-    changeBody(savedBody);
     setIsResumed(false);
   }
 
   function dismissEditor(): void {
     if (!hasChanges) return removeDraft(noteId);
     closeEditor();
-    showToast({ message: 'Not saved. Your draft is kept until you close the app.' });
+    showToast({ message: 'Draft kept until you close the app' });
   }
 
   function showSaveError(message: string): void {
@@ -92,7 +88,7 @@ function NoteEditor({ draft }: { draft: NoteDraft }): ReactElement {
           <Text variant="caption" color={colors.textSecondary} style={styles.draftText}>
             Unsaved draft restored
           </Text>
-          <Button label="Discard" variant="ghost" color={colors.danger} onPress={discardChanges} />
+          <Button label="Discard" variant="ghost" color={colors.danger} onPress={() => changeBody(savedBody)} />
         </View>
       )}
     </Dialog>
