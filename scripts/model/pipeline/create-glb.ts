@@ -4,12 +4,11 @@ import { KHRMeshQuantization } from '@gltf-transform/extensions';
 import type { ModelExtras } from '@/features/scene/model/model-format';
 
 import { createStation } from '../create-station';
-import { createSceneManifest } from '../manifest/create-scene-manifest';
 import { hashSource } from './hash-source';
 import { packStation, type PackedStation } from './pack-station';
 import type { BakeQuality } from './sampling';
 
-function createDocument({ layout, meshes, arrays }: PackedStation, extras: ModelExtras): Document {
+function createDocument({ layout, manifest, meshes, arrays }: PackedStation, sourceHash: string): Document {
   const gltf = new Document();
   gltf.createExtension(KHRMeshQuantization).setRequired(true);
   const buffer = gltf.createBuffer();
@@ -30,7 +29,7 @@ function createDocument({ layout, meshes, arrays }: PackedStation, extras: Model
   });
   for (const [name, array] of Object.entries(arrays)) createAccessor('SCALAR', array).setName(name);
 
-  const scene = gltf.createScene().setExtras({ ...extras });
+  const scene = gltf.createScene().setExtras({ sourceHash, manifest, layout } satisfies ModelExtras);
   const [x, y, z, scale] = layout.coarseFrame;
   for (const { meshIndex } of layout.coarseSolids) {
     scene.addChild(
@@ -48,14 +47,7 @@ export function hashGeneratorSource(): string {
 
 /** Generates the model of the whole station. */
 export function createGlb(quality: BakeQuality): Promise<Uint8Array> {
-  const station = createStation();
-  const packedStation = packStation(station, quality);
-  const extras = {
-    sourceHash: hashGeneratorSource(),
-    manifest: createSceneManifest(station),
-    layout: packedStation.layout,
-  };
   // GLTFLoader uploads an interleaved buffer once per component type, so each attribute has its own.
   const io = new NodeIO().registerExtensions([KHRMeshQuantization]).setVertexLayout(VertexLayout.SEPARATE);
-  return io.writeBinary(createDocument(packedStation, extras));
+  return io.writeBinary(createDocument(packStation(createStation(), quality), hashGeneratorSource()));
 }

@@ -109,7 +109,16 @@ export function createFlowPaths({ jumpers, runs }: StationSection): {
     for (const [start, end] of getConsecutivePairs(path)) {
       if (end.distance - start.distance < MERGE_DISTANCE) continue;
       const stretch = getStretch((start.distance + end.distance) / 2);
-      values.push(...start.position, start.distance, ...end.position, end.distance, stretchIndex.getIndex(stretch));
+      values.push(
+        ...start.position,
+        start.distance,
+        ...end.position,
+        end.distance,
+        stretchIndex.getIndex(stretch),
+        0,
+        0,
+        0,
+      );
     }
   }
 

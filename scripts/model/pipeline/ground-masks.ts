@@ -94,22 +94,22 @@ export function createGroundMasks(
   const castersByMaskKey = groupBy(casters, getMaskKey);
   const tileIndex = new ValueIndex<Buffer>((tile) => tile.toString('latin1'));
 
-  function createTiles(light: ShadowLight): Int16Array {
+  function createTiles(light: ShadowLight): Uint16Array {
     const values: number[] = [];
     for (const [maskKey, maskCasters] of castersByMaskKey) {
       const image = rasterizeShadow(maskCasters, light);
       const originX = Math.round((image.origin.x - slabBounds.min[0]) * light.texelsPerMeter);
       const originY = Math.round((image.origin.y - slabBounds.min[2]) * light.texelsPerMeter);
       for (let top = 0; top < image.height; top += MASK_TILE_SIZE) {
-        // Shadows fall toward -Z, and the longest pass the edge of the slab.
-        if (originY + top <= -MASK_TILE_SIZE) continue;
         for (let left = 0; left < image.width; left += MASK_TILE_SIZE) {
-          const tile = cropTile(image, left, top, light.directions.length);
-          if (tile) values.push(originX + left, originY + top, tileIndex.getIndex(tile), maskKey);
+          const upperCorner = [originX + left + MASK_TILE_SIZE, originY + top + MASK_TILE_SIZE];
+          // The longest shadows pass the edge of the slab.
+          const tile = Math.min(...upperCorner) > 0 && cropTile(image, left, top, light.directions.length);
+          if (tile) values.push(...upperCorner, tileIndex.getIndex(tile), maskKey);
         }
       }
     }
-    return new Int16Array(values);
+    return new Uint16Array(values);
   }
 
   const sampleCounts = SAMPLE_COUNTS[quality];

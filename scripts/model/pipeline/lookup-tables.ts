@@ -29,14 +29,14 @@ const FINISH_SETTINGS: Record<Finish, FinishSettings> = {
   paint: {},
   emissive: {},
   metal: { metalness: 1 },
-  galvanized: { mottle: 0.42, tileWidth: 1.6, metalness: 0.6 },
+  galvanized: { mottle: 0.32, tileWidth: 1.6, metalness: 0.6 },
   concrete: { mottle: 0.34, stones: 0.03, tileWidth: 3.2 },
   wood: { mottle: 1.1, tileWidth: 0.5, tileHeight: 9 },
-  gravel: { stones: 1.35, tileWidth: 1.5 },
-  stone: { stones: 1.7, tileWidth: 3.2 },
+  gravel: { stones: 1.75, tileWidth: 1.5 },
+  stone: { stones: 2, tileWidth: 3.2 },
   asphalt: { stones: 0.5, tileWidth: 0.6 },
   grass: { mottle: 0.5, stones: 0.3, tileWidth: 2.3 },
-  soil: { strata: 1.9, mottle: 0.3, tileWidth: 45, tileHeight: SLAB.depth * 1.04 },
+  soil: { strata: 1.95, mottle: 0.3, tileWidth: 45, tileHeight: SLAB.depth * 1.04 },
   'chain-link': { tileWidth: 0.9, metalness: 0.6 },
 };
 

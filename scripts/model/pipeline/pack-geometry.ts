@@ -8,7 +8,7 @@ import { remapSurfaceWord } from './surface-word';
 const MAX_UINT16 = 0xffff;
 const MAX_INT8 = 127;
 /** Indices have 16 bits, and WebGL 2 reserves the largest. */
-export const MAX_MESH_VERTEX_COUNT = MAX_UINT16;
+const MAX_MESH_VERTEX_COUNT = MAX_UINT16;
 
 /** A position is `origin` + `scale` × its normalized 16-bit coordinates. */
 export interface QuantizationFrame {
@@ -51,7 +51,7 @@ function quantizePosition(position: Vector, { origin, scale }: QuantizationFrame
 
 export function packSegment(
   segment: BakedSegment,
-  materialIndices: readonly number[],
+  { materialIndices, placementIndex = 0 }: GeometrySource,
   frame: QuantizationFrame,
 ): number[] {
   const { start, end, radius, surfaceWord } = segment;
@@ -60,8 +60,10 @@ export function packSegment(
     ...quantizePosition(start, frame),
     Math.round((radius / MAX_RIBBON_RADIUS) * MAX_UINT16),
     ...quantizePosition(end, frame),
-    0,
+    placementIndex,
     ...remapSurfaceWord(surfaceWord, materialIndices),
+    0,
+    0,
   ];
 }
 

@@ -1,16 +1,13 @@
 import { Vector3 } from 'three';
 
-import {
-  BATCHES,
-  RIBBON_SEGMENT_LENGTH,
-  type ModelArrays,
-  type ModelLayout,
-  type PrototypeRecord,
-} from '@/features/scene/model/model-format';
+import { BATCHES, type ModelArrays, type ModelExtras, type PrototypeRecord } from '@/features/scene/model/model-format';
+import { encodePickGroups } from '@/features/scene/model/pick-group-codec';
 import { mergeBounds, type Bounds } from '@/utils/bounds';
+import type { Vector } from '@/utils/vector';
 
 import { MAIN_SLOT, transformPoint } from '../geometry/shape-builder';
 import { getConsecutivePairs } from '../geometry/spacing';
+import { createSceneManifest } from '../manifest/create-scene-manifest';
 import type { Material } from '../model-types';
 import { getPlacementMatrix, type StationSection } from '../placement';
 import { SLAB } from '../site-plan';
@@ -38,8 +35,7 @@ import { getWires, type Wire } from './wires';
 
 const SLAB_BOUNDS: Bounds = { min: [SLAB.minX, -SLAB.depth, -SLAB.halfWidth], max: [SLAB.maxX, 0, SLAB.halfWidth] };
 
-export interface PackedStation {
-  layout: ModelLayout;
+export interface PackedStation extends Omit<ModelExtras, 'sourceHash'> {
   meshes: PackedMesh[];
   arrays: ModelArrays;
 }
@@ -76,37 +72,33 @@ function createWireLevel({ paths, radius }: Wire): BakedLevel {
 }
 
 /** Ribbons write no depth and the camera looks down, so ascending height approximates back-to-front order. */
-function packCoarseRibbons(
-  sources: readonly Required<GeometrySource>[],
-  frame: QuantizationFrame,
-): Pick<ModelArrays, 'coarseRibbons' | 'coarseRibbonPlacements'> {
-  const entries = sources
+function packCoarseRibbons(sources: readonly GeometrySource[], frame: QuantizationFrame): number[][] {
+  return sources
     .flatMap((source) => source.level.segments.map((segment) => ({ source, segment })))
-    .sort((a, b) => a.segment.start[1] + a.segment.end[1] - (b.segment.start[1] + b.segment.end[1]));
-  return {
-    coarseRibbons: new Uint16Array(
-      entries.flatMap(({ source, segment }) => packSegment(segment, source.materialIndices, frame)),
-    ),
-    coarseRibbonPlacements: new Float32Array(entries.map(({ source }) => source.placementIndex)),
-  };
+    .sort((a, b) => a.segment.start[1] + a.segment.end[1] - (b.segment.start[1] + b.segment.end[1]))
+    .map(({ source, segment }) => packSegment(segment, source, frame));
 }
 
-function packPrototypes(
+/** Appends each prototype's geometry to `meshes` and `ribbonSegments`. */
+function appendPrototypes(
   sources: readonly DetailedSource[],
   meshes: PackedMesh[],
-): { prototypes: PrototypeRecord[]; detailedRibbons: Uint16Array } {
-  const ribbonValues: number[] = [];
-  const prototypes = partitionByMesh(sources).flatMap((meshSources) => {
+  ribbonSegments: number[][],
+): PrototypeRecord[] {
+  return partitionByMesh(sources).flatMap((meshSources) => {
     startMesh(meshes);
-    return meshSources.map((source): PrototypeRecord => {
-      const { name, layers, level, materialIndices, frame } = source;
-      const firstSegmentIndex = ribbonValues.length / RIBBON_SEGMENT_LENGTH;
-      for (const segment of level.segments) ribbonValues.push(...packSegment(segment, materialIndices, frame));
+    return meshSources.map((source) => {
+      const { name, layers, level, frame } = source;
+      const firstSegmentIndex = ribbonSegments.length;
+      ribbonSegments.push(...level.segments.map((segment) => packSegment(segment, source, frame)));
       const solids = appendSolids(meshes, [source], frame);
       return { name, layers, solids, firstSegmentIndex, segmentCount: level.segments.length };
     });
   });
-  return { prototypes, detailedRibbons: new Uint16Array(ribbonValues) };
+}
+
+function roundToCentimeters([x, y, z]: Vector): Vector {
+  return [Number(x.toFixed(2)), Number(y.toFixed(2)), Number(z.toFixed(2))];
 }
 
 /** Bakes and quantizes `station`: the coarse level merged in world space, and each detailed prototype once. */
@@ -131,6 +123,8 @@ export function packStation(station: StationSection, quality: BakeQuality): Pack
     startMesh(meshes);
     return appendSolids(meshes, sources, coarseFrame);
   });
+  const ribbonSegments = packCoarseRibbons(coarseSources, coarseFrame);
+  const coarseSegmentCount = ribbonSegments.length;
 
   const bakedByPrototype = new Map(placements.map(({ prototype, baked }) => [prototype, baked]));
   const detailedSources = [...bakedByPrototype].map(([{ name }, { detailed, materials, parts }]): DetailedSource => ({
@@ -140,22 +134,28 @@ export function packStation(station: StationSection, quality: BakeQuality): Pack
     materialIndices: getMaterialIndices(materials),
     frame: createQuantizationFrame(getLevelBounds(detailed)),
   }));
-  const { prototypes, detailedRibbons } = packPrototypes(detailedSources, meshes);
+  const prototypes = appendPrototypes(detailedSources, meshes, ribbonSegments);
   const placementRecords = placements.map(({ prototype, tags }, index) => ({
     prototypeIndex: [...bakedByPrototype.keys()].indexOf(prototype),
-    bounds: placementBounds[index],
+    bounds: {
+      min: roundToCentimeters(placementBounds[index].min),
+      max: roundToCentimeters(placementBounds[index].max),
+    },
     tags: [...new Set(Object.values(tags))],
     hostTag: tags[MAIN_SLOT],
   }));
   const detailedFrames = placementRecords.map(({ prototypeIndex }) => detailedSources[prototypeIndex].frame);
 
   const { flowStretches, flowSegments } = createFlowPaths(station);
+  const { pickGroups, ...manifest } = createSceneManifest(station);
   return {
     meshes,
+    manifest,
     layout: {
       deviceTags,
       coarseFrame: [...coarseFrame.origin, coarseFrame.scale],
       coarseSolids,
+      coarseSegmentCount,
       prototypes,
       placements: placementRecords,
       flowStretches,
@@ -165,11 +165,11 @@ export function packStation(station: StationSection, quality: BakeQuality): Pack
       placementTable: createPlacementTable(placements, detailedFrames, wires),
       partTable: createPartTable(placements, wires),
       materialTable: createMaterialTable(materialIndex.values),
-      ...packCoarseRibbons(coarseSources, coarseFrame),
-      detailedRibbons,
+      ribbonSegments: new Uint16Array(ribbonSegments.flat()),
       flowSegments,
       ...createGroundMasks(placements, wires, SLAB_BOUNDS, quality),
       patternTexels: createPatternTexels(),
+      pickGroups: encodePickGroups(pickGroups, deviceTags),
     },
   };
 }

@@ -34,17 +34,20 @@ export const SURFACE_FIELDS = {
   sunVisibility: { offset: 20, bitCount: 3 },
 } satisfies Record<string, BitField>;
 
-/** 16-bit values of a ribbon segment: start x, y, z, radius, end x, y, z, padding, then the surface word. */
-export const RIBBON_SEGMENT_LENGTH = 10;
+/** Texels of a ribbon segment: (start, radius), (end, placement index), (low and high half of the surface word). */
+export const RIBBON_SEGMENT_TEXEL_COUNT = 3;
 /** The radius, in meters, that the largest 16-bit value stands for. */
 export const MAX_RIBBON_RADIUS = 1;
 
-/** Floats of a flow segment: start x, y, z, meters from the source; the same for its end; then its stretch index. */
-export const FLOW_SEGMENT_LENGTH = 9;
+/** Texels of a flow segment: (start, meters from the source), the same for its end, (stretch index). */
+export const FLOW_SEGMENT_TEXEL_COUNT = 3;
 
 /** RGBA float texels in one row of each lookup table. */
 export const TABLE_WIDTHS = {
-  /** (world position of quantized zero, meters per quantized unit), (quarter turns, first part index, 0, 0). */
+  /**
+   * (world position of quantized zero, meters per quantized unit), (quarter turns, first part index, 1 while detailed,
+   * offset from a detailed ribbon quad to its segment). The renderer writes the last two.
+   */
   placements: 2,
   /** (device index, layer index, 1 for a wire, 0), (world hinge origin, 0), (world hinge axis, open angle in rad). */
   parts: 3,
@@ -69,18 +72,16 @@ export interface ModelArrays {
   placementTable: Float32Array;
   partTable: Float32Array;
   materialTable: Float32Array;
-  /** World-space segments of every placement and wire. */
-  coarseRibbons: Uint16Array;
-  coarseRibbonPlacements: Float32Array;
-  /** Prototype-space segments. */
-  detailedRibbons: Uint16Array;
+  /** The coarse level and the wires in world space, followed by each detailed prototype in its own space. */
+  ribbonSegments: Uint16Array;
   flowSegments: Float32Array;
-  /** Four values per tile: target x and y in texels, atlas tile index, then device index × 2 + channel. */
-  sunMaskTiles: Int16Array;
-  skyMaskTiles: Int16Array;
+  /** Four values per tile: x and y of its upper corner in texels, atlas tile index, then device index × 2 + channel. */
+  sunMaskTiles: Uint16Array;
+  skyMaskTiles: Uint16Array;
   maskAtlas: Uint8Array;
   /** RGBA: stones, mottle, soil strata and chain link. */
   patternTexels: Uint8Array;
+  pickGroups: Float32Array;
 }
 
 export interface SolidRange {
@@ -123,6 +124,7 @@ export interface ModelLayout {
   /** World position of quantized zero and meters per quantized unit, for the coarse level. */
   coarseFrame: [x: number, y: number, z: number, scale: number];
   coarseSolids: SolidRange[];
+  coarseSegmentCount: number;
   prototypes: PrototypeRecord[];
   /** The first rows of the placement table. One row for each wire follows them. */
   placements: PlacementRecord[];
@@ -133,6 +135,6 @@ export interface ModelLayout {
 /** The extras of the glb's scene. */
 export interface ModelExtras {
   sourceHash: string;
-  manifest: SceneManifest;
+  manifest: Omit<SceneManifest, 'pickGroups'>;
   layout: ModelLayout;
 }

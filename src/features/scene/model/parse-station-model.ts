@@ -1,10 +1,13 @@
 import type { BufferAttribute, BufferGeometry, Mesh } from 'three';
 import { GLTFLoader, type GLTFParser } from 'three/examples/jsm/loaders/GLTFLoader.js';
 
+import type { SceneManifest } from '../scene-manifest';
 import type { ModelArrays, ModelExtras } from './model-format';
+import { decodePickGroups } from './pick-group-codec';
 
 /** Holds no GPU resources, so it outlives every GL context that draws it. */
 export interface StationModel extends ModelExtras {
+  manifest: SceneManifest;
   /** By `SolidRange.meshIndex`. */
   geometries: BufferGeometry[];
   arrays: ModelArrays;
@@ -21,9 +24,13 @@ async function loadNamedArrays(parser: GLTFParser): Promise<ModelArrays> {
 export async function parseStationModel(bytes: ArrayBuffer): Promise<StationModel> {
   const { scene, parser } = await new GLTFLoader().parseAsync(bytes, '');
   const meshes: Mesh[] = await parser.getDependencies('mesh');
+  const arrays = await loadNamedArrays(parser);
+  const { sourceHash, layout, manifest } = scene.userData as ModelExtras;
   return {
-    ...(scene.userData as ModelExtras),
+    sourceHash,
+    layout,
+    manifest: { ...manifest, pickGroups: decodePickGroups(arrays.pickGroups, layout.deviceTags) },
     geometries: meshes.map((mesh) => mesh.geometry),
-    arrays: await loadNamedArrays(parser),
+    arrays,
   };
 }

@@ -1,5 +1,7 @@
 import { PerspectiveCamera, Scene, type Object3D, type WebGLRenderer, type WebGLRenderTarget } from 'three';
 
+import { interpolateVectors } from '@/utils/vector';
+
 import { applyPose } from '../camera/apply-pose';
 import type { CameraPose } from '../camera/camera-pose';
 import { createProjection } from '../camera/projection';
@@ -23,6 +25,9 @@ import {
 } from './state-tables';
 import { createStationMeshes } from './station-meshes';
 import { Transition } from './transition';
+
+/** Moves the center of the fade toward the camera, so that the background fades before the foreground. */
+const FOCUS_OFFSET_RATIO = 0.1;
 
 export interface SceneFrame {
   pose: CameraPose;
@@ -108,11 +113,11 @@ export function createSceneRenderer({
   }
 
   function applyView(pose: CameraPose, viewport: Viewport): void {
-    const { focalLength } = createProjection(pose, viewport);
+    const { focalLength, position } = createProjection(pose, viewport);
     const { start, end, strength } = getDistanceFade(pose.distance);
     applyPose(camera, pose, viewport);
     uniforms.focalLength.value = focalLength;
-    uniforms.focusPoint.value.set(...pose.target);
+    uniforms.focusPoint.value.set(...interpolateVectors(pose.target, position, FOCUS_OFFSET_RATIO));
     uniforms.distanceFade.value.set(start, end, strength);
     const meshes = stationMeshes.selectMeshes({ target: pose.target, distance: pose.distance, focalLength });
     if (meshes) scene.clear().add(...meshes, ...flowMeshes.meshes);

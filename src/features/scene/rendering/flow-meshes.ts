@@ -1,6 +1,4 @@
-import { InstancedInterleavedBuffer, InterleavedBufferAttribute } from 'three';
-
-import { FLOW_SEGMENT_LENGTH } from '../model/model-format';
+import { FLOW_SEGMENT_TEXEL_COUNT } from '../model/model-format';
 import type { StationModel } from '../model/parse-station-model';
 import { getSceneDevices, type SceneDevice } from '../scene-manifest';
 import type { SceneRenderState } from '../scene-render-state';
@@ -30,19 +28,12 @@ export function createFlowMeshes(
   const stateValues = new Float32Array(4 * layout.flowStretches.length);
   const flowStates = { value: resources.createTable(stateValues, 1) };
   const pulsePhase = { value: 0 };
-  const segments = new InstancedInterleavedBuffer(arrays.flowSegments, FLOW_SEGMENT_LENGTH);
-  const flowMesh = resources.createQuadMesh(
-    resources.createMaterial(flowShader, {
-      ...PREMULTIPLIED_BLENDING,
-      uniforms: { ...uniforms, flowStates, pulsePhase },
-    }),
-    {
-      segmentStart: new InterleavedBufferAttribute(segments, 4, 0),
-      segmentEnd: new InterleavedBufferAttribute(segments, 4, 4),
-      stretchIndex: new InterleavedBufferAttribute(segments, 1, 8),
-    },
-    segments.count,
-  );
+  const flowSegments = { value: resources.createRecordTexture(arrays.flowSegments) };
+  const flowMaterial = resources.createMaterial(flowShader, {
+    ...PREMULTIPLIED_BLENDING,
+    uniforms: { ...uniforms, flowSegments, flowStates, pulsePhase },
+  });
+  const flowMesh = resources.createQuadMesh(flowMaterial, arrays.flowSegments.length / 4 / FLOW_SEGMENT_TEXEL_COUNT);
   const arcMesh = resources.createQuadMesh(
     resources.createMaterial(arcShader, { ...PREMULTIPLIED_BLENDING, depthTest: false, uniforms }),
   );

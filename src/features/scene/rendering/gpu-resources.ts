@@ -1,5 +1,4 @@
 import {
-  BufferAttribute,
   CustomBlending,
   DataTexture,
   FloatType,
@@ -10,13 +9,17 @@ import {
   OneMinusSrcAlphaFactor,
   RawShaderMaterial,
   RGBAFormat,
+  RGBAIntegerFormat,
   SrcAlphaFactor,
+  UnsignedShortType,
   ZeroFactor,
+  type BufferAttribute,
   type InterleavedBufferAttribute,
   type ShaderMaterialParameters,
 } from 'three';
 
 import type { ShaderSource } from './shaders/glsl';
+import { QUAD_VERTEX_COUNT, RECORD_TEXTURE_WIDTH } from './shaders/quad-glsl';
 
 export type ShaderMesh = Mesh<InstancedBufferGeometry, RawShaderMaterial>;
 type Attributes = Record<string, BufferAttribute | InterleavedBufferAttribute>;
@@ -36,12 +39,15 @@ export const PREMULTIPLIED_BLENDING: ShaderMaterialParameters = { ...ALPHA_BLEND
 /** Creates the three objects of one renderer, and disposes them together. */
 export class GpuResources {
   private readonly resources: { dispose: () => void }[] = [];
-  private readonly quadCorners = new BufferAttribute(Float32Array.of(0, 0, 0, 1, 0, 0, 1, 1, 0, 0, 1, 0), 3);
-  private readonly quadIndices = new BufferAttribute(Uint16Array.of(0, 1, 2, 0, 2, 3), 1);
 
   addResource<Resource extends { dispose: () => void }>(resource: Resource): Resource {
     this.resources.push(resource);
     return resource;
+  }
+
+  addTexture(texture: DataTexture): DataTexture {
+    texture.needsUpdate = true;
+    return this.addResource(texture);
   }
 
   /** Materials with the same `shader` share one program. */
@@ -51,35 +57,37 @@ export class GpuResources {
 
   /** Creates a lookup table of `width` RGBA texels per row, backed by `values`. */
   createTable(values: Float32Array, width: number): DataTexture {
-    const texture = new DataTexture(values, width, values.length / 4 / width, RGBAFormat, FloatType);
-    texture.needsUpdate = true;
-    return this.addResource(texture);
+    return this.addTexture(new DataTexture(values, width, values.length / 4 / width, RGBAFormat, FloatType));
+  }
+
+  /** Copies the RGBA texels of `values` into a texture that `getRecordTexel` addresses. */
+  createRecordTexture(values: Float32Array | Uint16Array): DataTexture {
+    const rowCount = Math.ceil(values.length / 4 / RECORD_TEXTURE_WIDTH);
+    const paddedLength = 4 * RECORD_TEXTURE_WIDTH * rowCount;
+    const [paddedValues, format, type] =
+      values instanceof Uint16Array
+        ? [new Uint16Array(paddedLength), RGBAIntegerFormat, UnsignedShortType]
+        : [new Float32Array(paddedLength), RGBAFormat, FloatType];
+    paddedValues.set(values);
+    return this.addTexture(new DataTexture(paddedValues, RECORD_TEXTURE_WIDTH, rowCount, format, type));
   }
 
   /** The shaders place every vertex, so the mesh has neither a transform nor bounds. */
-  createMesh(
-    material: RawShaderMaterial,
-    attributes: Attributes,
-    index: BufferAttribute | null,
-    instanceCount = 1,
-  ): ShaderMesh {
-    const geometry = this.addResource(new InstancedBufferGeometry()).setIndex(index);
+  createMesh(material: RawShaderMaterial, attributes: Attributes = {}): ShaderMesh {
+    const geometry = this.addResource(new InstancedBufferGeometry());
     for (const [name, attribute] of Object.entries(attributes)) geometry.setAttribute(name, attribute);
-    geometry.instanceCount = instanceCount;
+    geometry.instanceCount = 1;
     const mesh = new Mesh(geometry, material);
     mesh.frustumCulled = false;
     mesh.matrixAutoUpdate = false;
     return mesh;
   }
 
-  /** Creates instances of the unit square. */
-  createQuadMesh(material: RawShaderMaterial, instanceAttributes: Attributes = {}, instanceCount = 1): ShaderMesh {
-    return this.createMesh(
-      material,
-      { position: this.quadCorners, ...instanceAttributes },
-      this.quadIndices,
-      instanceCount,
-    );
+  /** Creates a mesh for a shader that uses `QUAD_GLSL`. */
+  createQuadMesh(material: RawShaderMaterial, quadCount = 1): ShaderMesh {
+    const mesh = this.createMesh(material);
+    mesh.geometry.setDrawRange(0, QUAD_VERTEX_COUNT * quadCount);
+    return mesh;
   }
 
   dispose(): void {

@@ -1,7 +1,6 @@
 import {
   CustomBlending,
   DataTexture,
-  InstancedBufferAttribute,
   LinearMipmapNearestFilter,
   OneFactor,
   OneMinusSrcColorFactor,
@@ -35,24 +34,27 @@ export function createGroundMasks(
 ): GroundMasks {
   const [slabLength, , slabWidth] = subtractVectors(layout.slabBounds.max, layout.slabBounds.min);
   const atlasHeight = arrays.maskAtlas.length / MASK_ATLAS_WIDTH;
-  const atlas = resources.addResource(new DataTexture(arrays.maskAtlas, MASK_ATLAS_WIDTH, atlasHeight, RedFormat));
-  atlas.needsUpdate = true;
+  const atlas = resources.addTexture(new DataTexture(arrays.maskAtlas, MASK_ATLAS_WIDTH, atlasHeight, RedFormat));
 
-  function createMask(tiles: Int16Array, texelsPerMeter: number, options?: RenderTargetOptions): GroundMask {
+  function createMask(tiles: Uint16Array, texelsPerMeter: number, options?: RenderTargetOptions): GroundMask {
     const size = new Vector2(slabLength, slabWidth).multiplyScalar(texelsPerMeter).round();
     const material = resources.createMaterial(maskTileShader, {
-      uniforms: { maskAtlas: { value: atlas }, maskSize: { value: size }, deviceStates: { value: deviceStates } },
+      uniforms: {
+        tiles: { value: resources.createRecordTexture(tiles) },
+        maskAtlas: { value: atlas },
+        maskSize: { value: size },
+        deviceStates: { value: deviceStates },
+      },
       blending: CustomBlending,
       blendSrc: OneFactor,
       blendDst: OneMinusSrcColorFactor,
       depthTest: false,
     });
-    const tile = new InstancedBufferAttribute(tiles, 4);
     return {
       target: resources.addResource(
         new WebGLRenderTarget(size.x, size.y, { format: RGFormat, depthBuffer: false, ...options }),
       ),
-      mesh: resources.createQuadMesh(material, { tile }, tile.count),
+      mesh: resources.createQuadMesh(material, tiles.length / 4),
     };
   }
 

@@ -52,7 +52,7 @@ interface UniformSources {
 /** In a close view the surroundings fade into the background. The overview has no fade. */
 export function getDistanceFade(orbitDistance: number): { start: number; end: number; strength: number } {
   return {
-    start: 0.8 + 0.27 * orbitDistance,
+    start: 0.8 + 0.3 * orbitDistance,
     end: 2.5 + 0.85 * orbitDistance,
     strength: 0.78 * (1 - MathUtils.smoothstep(orbitDistance, 70, 170)),
   };
@@ -65,7 +65,6 @@ function createPatternTexture(texels: Uint8Array): DataTexture {
   texture.magFilter = LinearFilter;
   texture.minFilter = LinearMipmapLinearFilter;
   texture.generateMipmaps = true;
-  texture.needsUpdate = true;
   return texture;
 }
 
@@ -79,7 +78,7 @@ export function createSceneUniforms(
     partTable: { value: resources.createTable(arrays.partTable, TABLE_WIDTHS.parts) },
     materialTable: { value: resources.createTable(arrays.materialTable, TABLE_WIDTHS.materials) },
     deviceStates: { value: sources.deviceStates },
-    patternTexture: { value: resources.addResource(createPatternTexture(arrays.patternTexels)) },
+    patternTexture: { value: resources.addTexture(createPatternTexture(arrays.patternTexels)) },
     sunMask: { value: sources.groundMasks.sun.target.texture },
     skyMask: { value: sources.groundMasks.sky.target.texture },
     layerStates: { value: sources.layerStates },

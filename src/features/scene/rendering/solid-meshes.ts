@@ -93,11 +93,14 @@ export function createSolidMeshes(
   function createMesh({ range, materials, instances }: SolidSource, pass: SolidPass): ShaderMesh {
     const { attributes, index } = geometries[range.meshIndex];
     const { position, normal, _surface: surfaceWord, _placement: placementIndex } = attributes;
-    return resources.createMesh(
-      materials[pass],
-      { position, normal, surfaceWord, placementIndex: instances ?? placementIndex },
-      index,
-    );
+    const mesh = resources.createMesh(materials[pass], {
+      position,
+      normal,
+      surfaceWord,
+      placementIndex: instances ?? placementIndex,
+    });
+    mesh.geometry.setIndex(index);
+    return mesh;
   }
 
   return {

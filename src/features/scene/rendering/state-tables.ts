@@ -1,7 +1,7 @@
 import { getDevice } from '@/features/station/devices';
 
 import { getLayerAppearances } from '../get-layer-appearances';
-import { LAYERS, type ModelLayout } from '../model/model-format';
+import { LAYERS, type ModelLayout, type PlacementRecord } from '../model/model-format';
 import { getSceneDevices, type Layer, type SceneManifest } from '../scene-manifest';
 import type { SceneRenderState } from '../scene-render-state';
 
@@ -32,14 +32,19 @@ export type DeviceColumn = keyof typeof DEVICE_COLUMNS;
 export const DEVICE_COLUMN_DURATIONS_MS = Object.values(DEVICE_COLUMNS);
 const DEVICE_COLUMN_NAMES = Object.keys(DEVICE_COLUMNS);
 
+/** Returns what is mounted on `hostTags` and belongs within their outline: bushings, CTs, monitors and arresters. */
+function getAccessoryTags(placements: readonly PlacementRecord[], hostTags: readonly string[]): string[] {
+  return placements
+    .flatMap(({ hostTag, tags }) => (hostTag && hostTags.includes(hostTag) ? tags : []))
+    .filter((tag) => [undefined, 'tap'].includes(getDevice(tag).role));
+}
+
 export function getDeviceStates(
   layout: Pick<ModelLayout, 'deviceTags' | 'placements'>,
   state: SceneRenderState,
 ): Float32Array {
   const { hiddenComponentIds, highlightedTags, faultedTags, openTags, flow } = state;
-  const accessoryTags = layout.placements.flatMap(({ hostTag, tags }) =>
-    hostTag && highlightedTags.includes(hostTag) ? tags : [],
-  );
+  const outlinedTags = [...highlightedTags, ...getAccessoryTags(layout.placements, highlightedTags)];
   const states = new Float32Array(layout.deviceTags.length * DEVICE_COLUMN_NAMES.length);
 
   function setColumn(column: DeviceColumn, tags: readonly (string | null)[]): void {
@@ -54,8 +59,8 @@ export function getDeviceStates(
     'visibility',
     layout.deviceTags.filter((tag) => !tag || !hiddenComponentIds.includes(getDevice(tag).componentId)),
   );
-  setColumn('highlight', highlightedTags);
-  setColumn('emphasis', [...highlightedTags, ...accessoryTags, ...faultedTags]);
+  setColumn('highlight', outlinedTags);
+  setColumn('emphasis', [...outlinedTags, ...faultedTags]);
   setColumn('openFraction', openTags);
   setColumn('faultTint', faultedTags);
   setColumn('openTint', flow ? openTags.filter((tag) => getDevice(tag).role === 'breaker') : []);

@@ -1,25 +1,25 @@
 import { getDistance } from '@/utils/vector';
 
-import { FLOW_SEGMENT_LENGTH, TABLE_WIDTHS } from '../model/model-format';
+import { FLOW_SEGMENT_TEXEL_COUNT } from '../model/model-format';
 import type { StationModel } from '../model/parse-station-model';
-import type { GpuResources, ShaderMesh } from './gpu-resources';
-import { createRibbonMeshes } from './ribbon-meshes';
+import { ALPHA_BLENDING, type GpuResources, type ShaderMesh } from './gpu-resources';
+import { createPlacementTable } from './placement-table';
 import { getDistanceFade, type SceneUniforms } from './scene-uniforms';
 import { selectDetailedPlacements, type DetailRequest } from './select-detailed-placements';
+import { ribbonShader } from './shaders/ribbon-shader';
 import { backgroundShader } from './shaders/screen-shaders';
 import { createSolidMeshes } from './solid-meshes';
 import { getDrawCost, type PassPlan } from './solid-passes';
 import { getLayerState } from './state-tables';
 
-const MAX_TRIANGLE_COUNT = 300_000;
+/** Counts every pass, even the ones that run only after a change of state. */
+const MAX_TRIANGLE_COUNT = 260_000;
 /** For solids. Ribbons, flow, masks and screen passes add at most nine. */
 const MAX_SOLID_DRAW_CALL_COUNT = 42;
 /** The background, the arc, the selection glow and the final image. */
 const SCREEN_QUAD_COUNT = 4;
 /** Levels are chosen again once the target or the zoom has changed by this share of the orbit distance. */
 const VIEW_TOLERANCE = 0.04;
-/** Offset, in a row of the placement table, of the flag that selects the detailed level. */
-const DETAIL_FLAG_OFFSET = 6;
 
 export type DetailView = Pick<DetailRequest, 'target' | 'distance' | 'focalLength'>;
 
@@ -42,36 +42,39 @@ export function createStationMeshes(
 ): StationMeshes {
   const { layout, arrays } = model;
   const layerStates = uniforms.layerStates.value;
-  const placementValues = arrays.placementTable.slice();
-  const placementTable = { value: resources.createTable(placementValues, TABLE_WIDTHS.placements) };
-  const solids = createSolidMeshes(resources, model, { ...uniforms, placementTable });
-  const ribbons = createRibbonMeshes(resources, model, { ...uniforms, placementTable });
+  const placementTable = createPlacementTable(resources, model);
+  const stationUniforms = { ...uniforms, placementTable: { value: placementTable.texture } };
+  const solids = createSolidMeshes(resources, model, stationUniforms);
+  const ribbonSegments = { value: resources.createRecordTexture(arrays.ribbonSegments) };
+  const [coarseRibbonMaterial, detailedRibbonMaterial] = [false, true].map((isDetailed) =>
+    resources.createMaterial(ribbonShader, {
+      ...ALPHA_BLENDING,
+      uniforms: { ...stationUniforms, ribbonSegments, isDetailed: { value: isDetailed } },
+    }),
+  );
+  const coarseRibbons = resources.createQuadMesh(coarseRibbonMaterial, layout.coarseSegmentCount);
+  const detailedRibbons = resources.createMesh(detailedRibbonMaterial, {
+    placementIndex: placementTable.ribbonPlacements,
+  });
   const background = resources.createQuadMesh(
     resources.createMaterial(backgroundShader, { uniforms, depthWrite: false }),
   );
   const fixedQuadCount =
     SCREEN_QUAD_COUNT +
-    arrays.coarseRibbonPlacements.length +
-    arrays.flowSegments.length / FLOW_SEGMENT_LENGTH +
+    layout.coarseSegmentCount +
+    arrays.flowSegments.length / 4 / FLOW_SEGMENT_TEXEL_COUNT +
     (arrays.sunMaskTiles.length + arrays.skyMaskTiles.length) / 4;
 
   let settings: { plan: PassPlan; request: Omit<DetailRequest, keyof DetailView | 'maxGap'>; key: string } | undefined;
   let selectedView: DetailView | undefined;
   let selectionKey: string | undefined;
 
-  function setDetailedPlacements(placementIndices: readonly number[]): void {
-    placementValues.set(arrays.placementTable);
-    for (const index of placementIndices) placementValues[index * 4 * TABLE_WIDTHS.placements + DETAIL_FLAG_OFFSET] = 1;
-    placementTable.value.needsUpdate = true;
-    ribbons.setDetailedPlacements(placementIndices);
-  }
-
   function orderMeshes(plan: PassPlan, detailedIndices: readonly number[]): ShaderMesh[] {
     const { terrain, opaque, translucent, selection } = solids.selectMeshes(plan, detailedIndices);
     // Opaque surfaces go front to back, which saves shading. Translucent terrain goes first, so that it veils nothing.
     const isTerrainOpaque = getLayerState(layerStates, 'terrain').translucency === 0;
     const base = isTerrainOpaque ? [...opaque, ...terrain, background] : [background, ...terrain, ...opaque];
-    return [...base, ...translucent, ...selection, ribbons.coarseMesh, ribbons.detailedMesh];
+    return [...base, ...translucent, ...selection, coarseRibbons, detailedRibbons];
   }
 
   return {
@@ -101,11 +104,11 @@ export function createStationMeshes(
       const detailedIndices = selectDetailedPlacements({
         ...settings.request,
         ...view,
-        maxGap: 2 * getDistanceFade(view.distance).end,
+        maxGap: 1.3 * getDistanceFade(view.distance).end,
       });
       if (detailedIndices.join() === selectionKey) return null;
       selectionKey = detailedIndices.join();
-      setDetailedPlacements(detailedIndices);
+      detailedRibbons.geometry.setDrawRange(0, placementTable.setDetailedPlacements(detailedIndices));
       return orderMeshes(settings.plan, detailedIndices);
     },
   };

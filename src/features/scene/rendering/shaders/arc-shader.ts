@@ -1,11 +1,11 @@
 import { colors } from '@/components/theme';
 
 import { formatColor, PRECISION_GLSL, type ShaderSource } from './glsl';
+import { QUAD_GLSL } from './quad-glsl';
 
 const vertexShader = /* glsl */ `
 ${PRECISION_GLSL}
-in vec3 position;
-
+${QUAD_GLSL}
 uniform mat4 projectionMatrix;
 uniform mat4 viewMatrix;
 uniform float focalLength;
@@ -16,7 +16,7 @@ out vec2 vOffset;
 void main() {
   vec4 center = viewMatrix * vec4(arc.xyz, 1.0);
   float radius = (1.0 - 44.0 * center.z / focalLength) * arc.w;
-  vOffset = 2.0 * position.xy - 1.0;
+  vOffset = 2.0 * getQuadCorner() - 1.0;
   gl_Position = projectionMatrix * (center + vec4(vOffset * radius, 0.0, 0.0));
 }
 `;

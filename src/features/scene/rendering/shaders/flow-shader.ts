@@ -1,5 +1,6 @@
 import { colors } from '@/components/theme';
 
+import { FLOW_SEGMENT_TEXEL_COUNT } from '../../model/model-format';
 import { CULLED_POSITION_GLSL, formatColor, PRECISION_GLSL, type ShaderSource } from './glsl';
 import { FADE_GLSL } from './shading-glsl';
 import { STRIP_GLSL } from './strip-glsl';
@@ -8,11 +9,7 @@ const vertexShader = /* glsl */ `
 ${PRECISION_GLSL}
 ${STRIP_GLSL}
 ${FADE_GLSL}
-/** Meters from the source are in w. */
-in vec4 segmentStart;
-in vec4 segmentEnd;
-in float stretchIndex;
-
+uniform sampler2D flowSegments;
 uniform sampler2D flowStates;
 uniform float focalLength;
 uniform float pulsePhase;
@@ -24,9 +21,15 @@ out vec3 vPulse;
 /** In pixels, multiplied by depth. */
 out float vHalfWidth;
 
+vec4 getSegmentTexel(int column) {
+  return texelFetch(flowSegments, getRecordTexel(${FLOW_SEGMENT_TEXEL_COUNT} * getQuadIndex() + column), 0);
+}
+
 void main() {
   gl_Position = ${CULLED_POSITION_GLSL};
-  vec4 state = texelFetch(flowStates, ivec2(0, int(stretchIndex)), 0);
+  vec4 segmentStart = getSegmentTexel(0);
+  vec4 segmentEnd = getSegmentTexel(1);
+  vec4 state = texelFetch(flowStates, ivec2(0, int(getSegmentTexel(2).x)), 0);
   Strip strip = projectSegment(segmentStart.xyz, segmentEnd.xyz);
   if (state.x == 0.0 || !strip.isInFront) return;
 

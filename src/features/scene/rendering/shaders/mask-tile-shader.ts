@@ -1,11 +1,11 @@
 import { MASK_ATLAS_WIDTH, MASK_TILE_SIZE } from '../../model/model-format';
 import { CULLED_POSITION_GLSL, PRECISION_GLSL, type ShaderSource } from './glsl';
+import { QUAD_GLSL } from './quad-glsl';
 
 const vertexShader = /* glsl */ `
 ${PRECISION_GLSL}
-in vec3 position;
-in vec4 tile;
-
+${QUAD_GLSL}
+uniform highp usampler2D tiles;
 uniform sampler2D deviceStates;
 uniform vec2 maskSize;
 
@@ -13,10 +13,12 @@ uniform vec2 maskSize;
 out vec4 vTile;
 
 void main() {
+  vec4 tile = vec4(texelFetch(tiles, getRecordTexel(getQuadIndex()), 0));
   int maskKey = int(tile.w);
   bool isVisible = texelFetch(deviceStates, ivec2(0, maskKey >> 1), 0).x > 0.5;
-  vTile = vec4(position.xy * ${MASK_TILE_SIZE}.0, tile.z + 0.5, float(maskKey & 1));
-  gl_Position = isVisible ? vec4(2.0 * (tile.xy + vTile.xy) / maskSize - 1.0, 0.0, 1.0) : ${CULLED_POSITION_GLSL};
+  vTile = vec4(getQuadCorner() * ${MASK_TILE_SIZE}.0, tile.z + 0.5, float(maskKey & 1));
+  vec2 texel = tile.xy - ${MASK_TILE_SIZE}.0 + vTile.xy;
+  gl_Position = isVisible ? vec4(2.0 * texel / maskSize - 1.0, 0.0, 1.0) : ${CULLED_POSITION_GLSL};
 }
 `;
 

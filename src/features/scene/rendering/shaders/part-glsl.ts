@@ -15,9 +15,6 @@ function formatFraction(field: BitField, repeatIndexExpression?: string): string
 
 /** For vertex shaders: resolves a surface word through the lookup tables. TABLE_WIDTHS documents their columns. */
 export const PART_GLSL = /* glsl */ `
-in vec2 surfaceWord;
-in float placementIndex;
-
 uniform sampler2D placementTable;
 uniform sampler2D partTable;
 uniform sampler2D materialTable;
@@ -32,6 +29,8 @@ struct Part {
   int index;
   int layerIndex;
   int materialIndex;
+  /** World position of quantized zero, and meters per quantized unit. */
+  vec4 frame;
   /** Cosine and sine of the placement's rotation about Y. */
   vec2 rotation;
   float skyVisibility;
@@ -45,9 +44,11 @@ struct Part {
   float openTint;
 };
 
-Part getPart() {
-  uint word = uint(surfaceWord.x) | (uint(surfaceWord.y) << 16);
-  vec4 placement = texelFetch(placementTable, ivec2(1, int(placementIndex)), 0);
+Part getPart(int placementIndex, uvec2 wordHalves) {
+  uint word = wordHalves.x | (wordHalves.y << 16);
+  vec4 frame = coarseFrame;
+  if (isDetailed) frame = texelFetch(placementTable, ivec2(0, placementIndex), 0);
+  vec4 placement = texelFetch(placementTable, ivec2(1, placementIndex), 0);
   int quarterTurns = int(placement.x);
   int index = int(placement.y) + int${formatField(SURFACE_FIELDS.partIndex)};
   vec4 identity = texelFetch(partTable, ivec2(0, index), 0);
@@ -62,6 +63,7 @@ Part getPart() {
     index,
     layerIndex,
     int${formatField(SURFACE_FIELDS.materialIndex)},
+    frame,
     isDetailed ? rotation : vec2(1.0, 0.0),
     ${formatFraction(SURFACE_FIELDS.skyVisibility)},
     ${formatFraction(SURFACE_FIELDS.sunVisibility, 'quarterTurns')},
@@ -83,9 +85,8 @@ vec3 rotateToWorld(Part part, vec3 vector) {
   return vec3(dot(vector.xz, part.rotation), vector.y, vector.z * part.rotation.x - vector.x * part.rotation.y);
 }
 
-vec4 getQuantizationFrame() {
-  if (isDetailed) return texelFetch(placementTable, ivec2(0, int(placementIndex)), 0);
-  return coarseFrame;
+vec3 getWorldPosition(Part part, vec3 quantizedPosition) {
+  return part.frame.xyz + rotateToWorld(part, quantizedPosition * part.frame.w);
 }
 
 /** Returns the linear color, in the fault or open color where the device has one, and the gloss. */
@@ -99,7 +100,7 @@ vec4 getAlbedoAndGloss(Part part) {
 
 /** Lights the interior, and keeps distant equipment brighter than the gravel. */
 float getExtraFill(Part part, float depth) {
-  if (part.layerIndex == ${LAYERS.indexOf('interior')} || part.layerIndex == ${LAYERS.indexOf('underground')}) return 1.0;
+  if (part.layerIndex == ${LAYERS.indexOf('interior')}) return 0.7;
   return 0.8 * smoothstep(0.05, 0.18, depth / focalLength);
 }
 `;

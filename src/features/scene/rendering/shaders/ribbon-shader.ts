@@ -1,6 +1,6 @@
 import { colors } from '@/components/theme';
 
-import { MAX_RIBBON_RADIUS } from '../../model/model-format';
+import { MAX_RIBBON_RADIUS, RIBBON_SEGMENT_TEXEL_COUNT } from '../../model/model-format';
 import { CULLED_POSITION_GLSL, formatColor, PRECISION_GLSL, type ShaderSource } from './glsl';
 import { PART_GLSL } from './part-glsl';
 import { BACKGROUND_GLSL, FADE_GLSL, LIGHTING_GLSL } from './shading-glsl';
@@ -11,10 +11,10 @@ const vertexShader = /* glsl */ `
 ${PRECISION_GLSL}
 ${PART_GLSL}
 ${STRIP_GLSL}
-/** The radius is in segmentStart.w. */
-in vec4 segmentStart;
-in vec4 segmentEnd;
+/** Only the detailed level has this attribute. */
+in float placementIndex;
 
+uniform highp usampler2D ribbonSegments;
 uniform float outlineWidth;
 
 out vec3 vPosition;
@@ -27,25 +27,33 @@ out vec3 vShape;
 /** Opacity, translucency, highlight, emphasis. */
 out vec4 vState;
 
+uvec4 getSegmentTexel(int segmentIndex, int column) {
+  return texelFetch(ribbonSegments, getRecordTexel(${RIBBON_SEGMENT_TEXEL_COUNT} * segmentIndex + column), 0);
+}
+
 void main() {
   gl_Position = ${CULLED_POSITION_GLSL};
-  Part part = getPart();
-  vec4 frame = getQuantizationFrame();
-  vec3 start = frame.xyz + rotateToWorld(part, segmentStart.xyz * frame.w);
-  vec3 end = frame.xyz + rotateToWorld(part, segmentEnd.xyz * frame.w);
+  int segmentIndex = getQuadIndex();
+  if (isDetailed) segmentIndex += int(texelFetch(placementTable, ivec2(1, int(placementIndex)), 0).w);
+  vec4 startTexel = vec4(getSegmentTexel(segmentIndex, 0)) / 65535.0;
+  vec4 endTexel = vec4(getSegmentTexel(segmentIndex, 1));
+  Part part = getPart(int(isDetailed ? placementIndex : endTexel.w), getSegmentTexel(segmentIndex, 2).xy);
+  vec3 start = getWorldPosition(part, startTexel.xyz);
+  vec3 end = getWorldPosition(part, endTexel.xyz / 65535.0);
+  float radius = startTexel.w * ${MAX_RIBBON_RADIUS.toFixed(2)};
   Strip strip = projectSegment(start, end);
   if (!part.isVisible || !strip.isInFront) return;
 
   // A ribbon that lies on a solid sees little sky, and leaves the outline to that solid.
   float highlight = part.highlight * step(0.8, part.skyVisibility);
-  float trueWidth = 2.0 * segmentStart.w * ${MAX_RIBBON_RADIUS.toFixed(2)} * focalLength / strip.depth;
+  float trueWidth = 2.0 * radius * focalLength / strip.depth;
   // Below one point, width shrinks more slowly than distance grows, so that wires stay visible in the overview.
   float width = max(max(trueWidth, pow(trueWidth, 0.62)), 0.7 * highlight) * pixelRatio;
   float halfWidth = 0.5 * max(width, 1.0);
   float outline = highlight * outlineWidth * pixelRatio * smoothstep(0.5, 5.0, trueWidth);
   // Round caps close the joints of wide ribbons. On thin ones they would show as dots.
   float capLength = halfWidth > 1.0 && part.translucency == 0.0 ? halfWidth + 0.5 : 0.0;
-  emitStripVertex(strip, halfWidth + outline + 0.5, capLength, segmentStart.w * ${MAX_RIBBON_RADIUS.toFixed(2)});
+  emitStripVertex(strip, halfWidth + outline + 0.5, capLength, radius);
 
   float opacity = min(width, 1.0) * part.presence * mix(1.0, ${XRAY_OPACITY} + 0.5 * part.highlight, part.translucency);
   vPosition = mix(start, end, strip.fraction);

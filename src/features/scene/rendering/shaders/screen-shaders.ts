@@ -1,18 +1,18 @@
 import { colors } from '@/components/theme';
 
 import { formatColor, PRECISION_GLSL, type ShaderSource } from './glsl';
+import { QUAD_GLSL } from './quad-glsl';
 import { BACKGROUND_GLSL } from './shading-glsl';
 
 /** Stretches the unit square over the view, just inside the far plane. */
 const vertexShader = /* glsl */ `
 ${PRECISION_GLSL}
-in vec3 position;
-
+${QUAD_GLSL}
 out vec2 vUv;
 
 void main() {
-  vUv = position.xy;
-  gl_Position = vec4(2.0 * position.xy - 1.0, 0.99999, 1.0);
+  vUv = getQuadCorner();
+  gl_Position = vec4(2.0 * vUv - 1.0, 0.99999, 1.0);
 }
 `;
 

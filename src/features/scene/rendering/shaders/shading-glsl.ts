@@ -53,21 +53,27 @@ vec3 getRadiance(Surface surface, vec3 normal, vec3 viewDirection) {
 
   float halfwayCosine = max(dot(normal, normalize(SUN_DIRECTION + viewDirection)), 0.001);
   float specular = 0.5 * surface.gloss * surface.gloss * pow(halfwayCosine, mix(10.0, 110.0, surface.gloss));
+  // A second highlight, from above the camera, keeps porcelain glossy in the shade.
+  float glazeCosine = dot(normal, normalize(viewDirection + vec3(0.0, 0.6, 0.0)));
+  float glaze = 0.7 * max(surface.gloss - 0.8, 0.0) * smoothstep(0.96, 1.0, glazeCosine);
 
   float reflectedHeight = 2.0 * facing * normal.y - viewDirection.y;
   vec3 sky = mix(vec3(0.85, 0.88, 0.95), vec3(0.3, 0.46, 0.78), clamp(reflectedHeight * 1.6, 0.0, 1.0));
   vec3 environment = mix(vec3(0.07, 0.07, 0.08), sky, smoothstep(-0.25, 0.08, reflectedHeight));
   float rim = (1.0 - facing) * (1.0 - facing) * (1.0 - facing);
-  vec3 reflectance = mix(vec3(surface.gloss * (0.035 + 0.3 * rim)), 0.42 * surface.albedo, surface.metalness);
+  vec3 reflectance = mix(vec3(surface.gloss * (0.035 + 0.3 * rim)), 0.55 * surface.albedo, surface.metalness);
 
-  return diffuse * (1.0 - 0.2 * surface.metalness)
+  return diffuse * (1.0 - 0.5 * surface.metalness)
     + SUN_COLOR * specular * surface.sunVisibility
+    + vec3(0.5, 0.56, 0.64) * glaze * surface.skyVisibility
     + environment * reflectance * surface.skyVisibility;
 }
 
+/** Linear to 0.6, then a shoulder, an approximation of gamma 2.2 and a slight S-curve. */
 vec3 applyToneCurve(vec3 radiance) {
-  vec3 shoulder = 0.4 - 0.4 * exp(-max(radiance - 0.6, 0.0) / 0.4);
-  vec3 color = pow(clamp(radiance, 0.00001, 0.6) + shoulder, vec3(1.0 / 2.2));
+  vec3 excess = max(radiance - 0.6, 0.0);
+  vec3 root = sqrt(clamp(radiance, 0.0, 0.6) + excess / (1.0 + 2.0 * excess));
+  vec3 color = min(mix(root, sqrt(root), 0.13), 1.0);
   return mix(color, color * color * (3.0 - 2.0 * color), 0.3);
 }
 

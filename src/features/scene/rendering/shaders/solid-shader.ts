@@ -10,6 +10,8 @@ ${PRECISION_GLSL}
 ${PART_GLSL}
 in vec3 position;
 in vec3 normal;
+in vec2 surfaceWord;
+in float placementIndex;
 
 uniform mat4 projectionMatrix;
 uniform mat4 viewMatrix;
@@ -37,13 +39,12 @@ vec3 rotateAboutAxis(vec3 vector, vec3 axis, float angle) {
 
 void main() {
   gl_Position = ${CULLED_POSITION_GLSL};
-  Part part = getPart();
+  Part part = getPart(int(placementIndex), uvec2(surfaceWord));
   if (!part.isVisible || (isSelectionMask && part.highlight == 0.0)) return;
   vec4 finish = getMaterialTexel(part, 2);
   if (isBlended != (part.translucency + finish.z > 0.0)) return;
 
-  vec4 frame = getQuantizationFrame();
-  vPosition = frame.xyz + rotateToWorld(part, position * frame.w);
+  vPosition = getWorldPosition(part, position);
   vNormal = rotateToWorld(part, normal);
   if (part.openFraction > 0.0) {
     vec3 origin = texelFetch(partTable, ivec2(1, part.index), 0).xyz;
@@ -99,7 +100,7 @@ float getOpacity(float meshCoverage) {
 
 void main() {
   vec4 pattern = vec4(0.5);
-  if (vPattern.z + vPattern.w + vFlags.y > 0.0) pattern = texture(patternTexture, vPattern.xy, -0.5);
+  if (vPattern.z + vPattern.w + vFlags.y > 0.0) pattern = texture(patternTexture, vPattern.xy, 0.8 * vFlags.y - 1.1);
   vec2 visibility = vLighting.yx;
   if (vFlags.z > 0.0) {
     vec2 groundVisibility = getGroundVisibility(vMaskUvs.xy, vMaskUvs.zw, 0.0);

@@ -1,8 +1,8 @@
+import { QUAD_GLSL } from './quad-glsl';
+
 /** For vertex shaders: expands a world-space segment into a camera-facing strip whose width is set in pixels. */
 export const STRIP_GLSL = /* glsl */ `
-/** A corner of the unit square: x selects the end, and y the side. */
-in vec3 position;
-
+${QUAD_GLSL}
 uniform mat4 projectionMatrix;
 uniform mat4 viewMatrix;
 uniform vec2 resolution;
@@ -38,14 +38,14 @@ Strip projectSegment(vec3 worldStart, vec3 worldEnd) {
   vec2 fractions = vec2(clearances.x < 0.0 ? crossing : 0.0, clearances.y < 0.0 ? crossing : 1.0);
   vec2 startPixel = projectToPixels(mix(start, end, fractions.x));
   vec2 span = projectToPixels(mix(start, end, fractions.y)) - startPixel + vec2(0.001, 0.0);
-  float fraction = mix(fractions.x, fractions.y, position.x);
+  float fraction = mix(fractions.x, fractions.y, getQuadCorner().x);
   bool isInFront = max(clearances.x, clearances.y) > 0.0;
   return Strip(isInFront, fraction, -mix(start.z, end.z, fraction), startPixel, normalize(span), length(span));
 }
 
 /** halfWidth and capLength are in pixels. depthBias moves the strip toward the camera, in meters. */
 void emitStripVertex(Strip strip, float halfWidth, float capLength, float depthBias) {
-  vec2 point = vec2(mix(-capLength, strip.pixelLength + capLength, position.x), mix(-halfWidth, halfWidth, position.y));
+  vec2 point = mix(-vec2(capLength, halfWidth), vec2(strip.pixelLength + capLength, halfWidth), getQuadCorner());
   vec2 pixel = strip.startPixel + strip.direction * point.x + vec2(-strip.direction.y, strip.direction.x) * point.y;
   float depth = max(strip.depth - depthBias, getNearDepth());
   gl_Position = vec4(2.0 * depth * pixel / resolution, projectionMatrix[3][2] - projectionMatrix[2][2] * depth, depth);

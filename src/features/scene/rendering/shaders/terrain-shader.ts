@@ -10,6 +10,8 @@ ${PART_GLSL}
 ${LIGHTING_GLSL}
 in vec3 position;
 in vec3 normal;
+in vec2 surfaceWord;
+in float placementIndex;
 
 uniform mat4 projectionMatrix;
 uniform mat4 viewMatrix;
@@ -26,10 +28,9 @@ out vec2 vState;
 
 void main() {
   gl_Position = ${CULLED_POSITION_GLSL};
-  Part part = getPart();
+  Part part = getPart(int(placementIndex), uvec2(surfaceWord));
   if (!part.isVisible) return;
-  vec4 frame = getQuantizationFrame();
-  vPosition = frame.xyz + rotateToWorld(part, position * frame.w);
+  vPosition = getWorldPosition(part, position);
   gl_Position = projectionMatrix * (viewMatrix * vec4(vPosition, 1.0));
 
   vec3 worldNormal = rotateToWorld(part, normal);
@@ -66,7 +67,7 @@ in vec2 vState;
 out vec4 fragmentColor;
 
 vec3 getTerrainRadiance() {
-  vec3 pattern = texture(patternTexture, vUvs.xy, -0.6).rgb;
+  vec3 pattern = texture(patternTexture, vUvs.xy, -1.1).rgb;
   float patchiness = textureLod(patternTexture, vPosition.xz * 0.011, 0.0).g;
   float variation = (1.0 + dot(pattern - 0.5, vPatternContrast)) * (0.84 + 0.32 * patchiness);
   vec2 visibility = mix(getGroundVisibility(vUvs.zw, vUvs.zw, 1.0), vec2(1.0), vState.y);
