@@ -6,12 +6,12 @@ import type { SavedRowContent } from '@/components/saved-list/saved-row';
 import { useBookmarkStore, type Bookmark } from '@/features/bookmarks/bookmark-store';
 
 import { NothingSaved } from './nothing-saved';
-import { getComponentSource, getUnknownSource, type RowSource } from './row-sources';
+import { getComponentSource, getTermSource, getViolationSource, type RowSource } from './row-sources';
 
 const SOURCE_RESOLVERS: Record<Bookmark['targetType'], (targetId: string) => RowSource> = {
   component: getComponentSource,
-  term: getUnknownSource,
-  violation: getUnknownSource,
+  term: getTermSource,
+  violation: getViolationSource,
 };
 
 function getBookmarkRowContent({ targetType, targetId, createdAt }: Bookmark): SavedRowContent {

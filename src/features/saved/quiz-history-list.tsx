@@ -3,14 +3,40 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 
+import { SavedList } from '@/components/saved-list/saved-list';
+import type { SavedRowContent } from '@/components/saved-list/saved-row';
+import { describeAttempt } from '@/features/quiz/attempt-results';
+import { getAttemptHref } from '@/features/quiz/get-attempt-href';
+import { hasKnownQuestions } from '@/features/quiz/quiz-attempt';
+import { useQuizAttemptStore } from '@/features/quiz/quiz-attempt-store';
+import type { QuizAttempt } from '@/features/quiz/quiz-schema';
+import { ScoreRing } from '@/features/quiz/score-ring';
+
 import { NothingSaved } from './nothing-saved';
+
+function getAttemptRowContent(attempt: QuizAttempt): SavedRowContent {
+  return {
+    ...describeAttempt(attempt),
+    icon: ListChecks,
+    trailing: <ScoreRing attempt={attempt} />,
+    timestamp: attempt.finishedAt ?? attempt.startedAt,
+    href: hasKnownQuestions(attempt) ? getAttemptHref(attempt) : undefined,
+  };
+}
 
 export function QuizHistoryList(): ReactElement {
   return (
-    <NothingSaved
-      icon={ListChecks}
-      message="Every quiz attempt is kept here, with its score and the questions you missed."
-      action={{ label: 'Take the quiz', icon: GraduationCap, onPress: () => router.navigate('/learn/quiz') }}
+    <SavedList
+      collection={useQuizAttemptStore()}
+      getRowContent={getAttemptRowContent}
+      deletedMessage="Attempt deleted"
+      emptyState={
+        <NothingSaved
+          icon={ListChecks}
+          message="Every quiz attempt is kept here, with its score and the questions you missed."
+          action={{ label: 'Take the quiz', icon: GraduationCap, onPress: () => router.navigate('/learn/quiz') }}
+        />
+      }
     />
   );
 }

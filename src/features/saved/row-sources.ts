@@ -1,11 +1,15 @@
+import BookA from 'lucide-react-native/icons/book-a';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Unplug from 'lucide-react-native/icons/unplug';
 
 import type { SavedRowContent } from '@/components/saved-list/saved-row';
-import { colors } from '@/components/theme';
+import { colors, hues } from '@/components/theme';
 import { getCategory } from '@/features/catalog/categories';
 import { findComponent } from '@/features/catalog/components';
 import { getCardHref } from '@/features/catalog/get-card-href';
 import { getComponentThumbnail } from '@/features/catalog/thumbnails';
+import { findTerm } from '@/features/glossary/glossary-terms';
+import { findViolation } from '@/features/violations/violations';
 
 /** The part of a row that describes the content which a record refers to. */
 export type RowSource = Omit<SavedRowContent, 'timestamp'>;
@@ -23,5 +27,29 @@ export function getComponentSource(componentId: string): RowSource {
     subtitle: getCategory(component.categoryId).name,
     image: getComponentThumbnail(component.id),
     href: getCardHref(component.id),
+  };
+}
+
+export function getTermSource(termId: string): RowSource {
+  const term = findTerm(termId);
+  if (!term) return getUnknownSource(termId);
+  return {
+    title: term.term,
+    subtitle: 'Glossary',
+    icon: BookA,
+    iconColor: hues.blue,
+    href: `/learn/glossary/${term.id}`,
+  };
+}
+
+export function getViolationSource(violationId: string): RowSource {
+  const violation = findViolation(violationId);
+  if (!violation) return getUnknownSource(violationId);
+  return {
+    title: violation.title,
+    subtitle: 'Violation',
+    icon: ShieldAlert,
+    iconColor: hues.green,
+    href: `/learn/violations/${violation.id}`,
   };
 }

@@ -64,6 +64,10 @@ describe('the version 1 fixture', () => {
   test.each([
     ['bookmarks', BREAKER, '/components/hv-circuit-breaker'],
     ['scenarios', /T1 summer peak/, '/tools/transformer-loading'],
+    ['bookmarks', /Back-feed/, '/learn/glossary/back-feed'],
+    ['bookmarks', /CT circuit grounded twice/, '/learn/violations/double-grounded-ct'],
+    ['quiz-history', /1 of 3 correct/, '/learn/quiz/attempts/019cba4a-d080-76c9-b7e4-1a5f92d3c06e'],
+    ['quiz-history', /1 of 2 answered/, '/learn/quiz/attempts/019cba4e-7a00-7d52-9b13-e6a40c7f58d1'],
     ['notes', /Acetylene in the oil/, '/components/power-transformer'],
   ])('in %s, the row of %s is dated and opens %s', async (segment, name, expectedPathname) => {
     const app = await renderSaved(segment);

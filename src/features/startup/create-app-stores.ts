@@ -5,6 +5,7 @@ import { createScenarioStore, provideScenarioStore } from '@/features/calculator
 import { createNoteDraftStore, provideNoteDraftStore } from '@/features/notes/note-draft-store';
 import { createNoteStore, provideNoteStore } from '@/features/notes/note-store';
 import { createSceneStatusStore, provideSceneStatusStore } from '@/features/scene/scene-status-store';
+import { createQuizAttemptStore, provideQuizAttemptStore } from '@/features/quiz/quiz-attempt-store';
 import type { StoreProvider } from '@/utils/create-store-context';
 import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 
@@ -20,6 +21,7 @@ export function createAppStores(storage: KeyValueStorage): Promise<StoreProvider
     provideViewStore(createViewStore(storage)),
     provideBookmarkStore(createBookmarkStore(storage)),
     provideScenarioStore(createScenarioStore(storage)),
+    provideQuizAttemptStore(createQuizAttemptStore(storage)),
     provideNoteStore(createNoteStore(storage)),
     provideNoteDraftStore(createNoteDraftStore()),
   ]);

@@ -1,0 +1,7 @@
+import type { Href } from 'expo-router';
+
+import type { QuizAttempt } from './quiz-schema';
+
+export function getAttemptHref({ id }: QuizAttempt): Href {
+  return `/learn/quiz/attempts/${id}`;
+}

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBreakpoints } from '@/components/breakpoints';
+import { Button } from '@/components/button';
+import { IconTile } from '@/components/icon-tile';
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
+import { ScrollContent } from '@/components/scroll-content';
+import { SectionHeading } from '@/components/section-heading';
+import { StackScreen } from '@/components/stack-screen';
+import { Text } from '@/components/text';
+import { colors, spacing } from '@/components/theme';
+import { groupBy } from '@/utils/group-by';
+import { useRecords } from '@/utils/storage/use-records';
+
+import { AttemptActions } from './attempt-actions';
+import { describeAttempt, formatResumeLabel } from './attempt-results';
+import { getAttemptHref } from './get-attempt-href';
+import { findLastFullAttempt, findResumableAttempt } from './quiz-attempt';
+import { useQuizAttemptStore } from './quiz-attempt-store';
+import { quizQuestions } from './quiz-questions';
+import type { QuizAttempt, QuizTopic } from './quiz-schema';
+import { QUIZ_TOPICS } from './quiz-topics';
+import { ScoreRing } from './score-ring';
+import { useStartAttempt } from './use-start-attempt';
+
+const questionsByTopic = groupBy(quizQuestions, (question) => question.topic);
+
+function TopicRow({ topic, questionCount }: { topic: QuizTopic; questionCount: number }): ReactElement {
+  const { name, summary, color, icon } = QUIZ_TOPICS[topic];
+  return (
+    <View accessible aria-label={`${name}, ${questionCount} questions. ${summary}`} style={styles.topicRow}>
+      <IconTile icon={icon} color={color} />
+      <View style={styles.fill}>
+        <Text variant="bodyMedium">{name}</Text>
+        <Text variant="caption" color={colors.textTertiary}>
+          {summary}
+        </Text>
+      </View>
+      <Text variant="monoCaption" color={colors.textSecondary}>
+        {questionCount}
+      </Text>
+    </View>
+  );
+}
+
+function AttemptSection({ title, attempt }: { title: string; attempt: QuizAttempt }): ReactElement {
+  return (
+    <>
+      <SectionHeading title={title} />
+      <ListGroup>
+        <ListRow
+          {...describeAttempt(attempt)}
+          leading={<ScoreRing attempt={attempt} />}
+          onPress={() => router.navigate(getAttemptHref(attempt))}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+export function QuizScreen(): ReactElement {
+  const { isLandscape } = useBreakpoints();
+  const attempts = useRecords(useQuizAttemptStore());
+  const resumableAttempt = findResumableAttempt(attempts);
+  const lastAttempt = findLastFullAttempt(attempts);
+  const startAttempt = useStartAttempt();
+
+  function startFullAttempt(): Promise<void> {
+    return startAttempt('full', quizQuestions);
+  }
+
+  const footer = resumableAttempt ? (
+    <AttemptActions
+      mainAction={{
+        label: formatResumeLabel(resumableAttempt),
+        onPress: () => router.replace(getAttemptHref(resumableAttempt)),
+      }}
+      onNewAttempt={startFullAttempt}
+    />
+  ) : (
+    <Button label="Start quiz" variant="primary" onPress={startFullAttempt} />
+  );
+
+  return (
+    <StackScreen title="Quiz" footer={footer}>
+      <ScrollContent isWide={isLandscape} contentContainerStyle={isLandscape ? styles.columns : styles.stack}>
+        <View style={[styles.section, isLandscape && styles.fill]}>
+          <Text role="heading" variant="title">{`${quizQuestions.length} exam-style questions`}</Text>
+          <Text color={colors.textSecondary}>
+            Every answer is explained and saved as you go, so you can stop at any question. Keep a calculator handy.
+          </Text>
+          {resumableAttempt && <AttemptSection title="In progress" attempt={resumableAttempt} />}
+          {lastAttempt && <AttemptSection title="Last score" attempt={lastAttempt} />}
+        </View>
+        <View style={isLandscape && styles.fill}>
+          <ListGroup>
+            {[...questionsByTopic].map(([topic, questions]) => (
+              <TopicRow key={topic} topic={topic} questionCount={questions.length} />
+            ))}
+          </ListGroup>
+        </View>
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.screen },
+  columns: { flexDirection: 'row', gap: spacing.xxl },
+  section: { gap: spacing.sm },
+  fill: { flex: 1 },
+  topicRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+});
