@@ -12,6 +12,11 @@ jest.mock('react-native-safe-area-context', () => ({
   },
 }));
 
+// Jest has no asset files and no GL, so the scene stays in its loading state. Playwright covers the drawn scene.
+jest.mock('@/features/scene/model/load-station-model', () => ({
+  loadStationModel: () => new Promise(() => undefined),
+}));
+
 AppState.currentState = 'active';
 
 // A test that expects an error log replaces the implementation: jest.spyOn(console, 'error').mockImplementation().

@@ -77,6 +77,8 @@ export interface ViewHint {
   direction?: ViewDirection;
   /** Defaults to the bounds of the whole device. */
   focusBounds?: Bounds;
+  /** Where the label and the fault arc attach. Defaults to a point near the top of `focusBounds`. */
+  anchor?: Vector;
 }
 
 interface ConductorBase {

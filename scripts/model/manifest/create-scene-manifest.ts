@@ -31,9 +31,11 @@ function createSceneDevice(volumes: readonly PickGroup[], hint: ViewHint): Scene
     layers: [...new Set(volumes.map((volume) => volume.layer))],
     focusBounds,
     viewDirection: hint.direction ?? DEFAULT_VIEW_DIRECTION,
-    anchor: getFocusPoints(volumes, focusBounds).reduce((closest, point) =>
-      getDistance(point, topCenter) < getDistance(closest, topCenter) ? point : closest,
-    ),
+    anchor:
+      hint.anchor ??
+      getFocusPoints(volumes, focusBounds).reduce((closest, point) =>
+        getDistance(point, topCenter) < getDistance(closest, topCenter) ? point : closest,
+      ),
   };
 }
 

@@ -4,11 +4,12 @@ import { transformPoint } from '../geometry/shape-builder';
 import type { ViewHint } from '../model-types';
 import { getPlacementMatrix, type Placement, type StationSection } from '../placement';
 
-function transformHint({ direction, focusBounds }: ViewHint, placement: Placement): ViewHint {
+function transformHint({ direction, focusBounds, anchor }: ViewHint, placement: Placement): ViewHint {
   const matrix = getPlacementMatrix(placement);
   return {
     // A placement turns +X toward -Z, while azimuth turns +X toward +Z.
     direction: direction && { ...direction, azimuthDeg: direction.azimuthDeg - (placement.rotationDeg ?? 0) },
+    anchor: anchor && transformPoint(anchor, matrix),
     focusBounds:
       focusBounds && getPointBounds(getBoundsCorners(focusBounds).map((corner) => transformPoint(corner, matrix))),
   };

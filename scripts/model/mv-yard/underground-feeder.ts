@@ -105,6 +105,7 @@ export function createUndergroundFeeder(source: JumperEnd): StationSection {
     viewHintsByTag: {
       [FEEDER_TAG]: {
         direction: { azimuthDeg: 50, elevationDeg: 24 },
+        anchor: [SPLICE_VAULT_X, DUCT_Y, BAY_Z.F4],
         focusBounds: {
           min: [FEEDER_EXIT_X, DUCT_Y - 1, BAY_Z.F4 - 1.8],
           max: [SPLICE_VAULT_X + VAULT_HALF_LENGTH, TERMINATION.lugY, BAY_Z.F4 + 1.8],

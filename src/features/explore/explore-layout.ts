@@ -22,7 +22,7 @@ export interface SheetLayout extends ViewportInsets {
 
 export interface ExploreLayout {
   sheet: SheetLayout;
-  /** The margins of the scene view that the system bars, the filter panel and the collapsed card cover. */
+  /** The margins of the window that the bars, the filter panel and the collapsed card cover. */
   coveredInsets: ViewportInsets;
   /** False while a card lies across the bottom of the scene. */
   hasToolbar: boolean;
@@ -51,7 +51,7 @@ export function getExploreLayout(input: LayoutInput): ExploreLayout {
     coveredInsets: {
       top: safeArea.top,
       right: isCardOpen && isLandscape ? sheetRight + sheetWidth : safeArea.right,
-      bottom: coversBottom ? sheet.bottom + sheet.collapsedHeight - tabBarHeight : 0,
+      bottom: coversBottom ? sheet.bottom + sheet.collapsedHeight : tabBarHeight,
       left: sceneLeft,
     },
     hasToolbar: !coversBottom,

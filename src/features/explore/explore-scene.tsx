@@ -25,6 +25,8 @@ import { useViewState } from './view-store';
 
 const NORMAL_FLOW = computePowerFlow(normallyOpenTags);
 const NO_LABELS: readonly SceneLabel[] = [];
+const HEADER_MARGIN = sizes.header + spacing.md;
+const TOOLBAR_MARGIN = sizes.listRow + spacing.screen;
 
 interface ExploreSceneProps extends Omit<ToolbarProps, 'onResetCamera'> {
   selection: Selection;
@@ -36,7 +38,7 @@ export function ExploreScene({ selection, layout, ...filterProps }: ExploreScene
   const { device, framing, selectDevice, clearSelection, resetCamera } = selection;
   const { coveredInsets, hasToolbar } = layout;
   const { hiddenComponentIds, xray, energized, isHintDismissed, setAllVisible } = useViewState((state) => state);
-  const { isTablet } = useBreakpoints();
+  const { isTablet, isShort } = useBreakpoints();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(0);
   const isEverythingHidden = hiddenComponentIds.length === components.length;
@@ -54,55 +56,59 @@ export function ExploreScene({ selection, layout, ...filterProps }: ExploreScene
   );
 
   // The camera allows a fixed margin for the controls, so that the legend and the hint do not shift the station.
-  const { top, bottom } = coveredInsets;
-  const cameraInsets = {
-    ...coveredInsets,
-    top: top + (hasHeader ? sizes.header : 0),
-    bottom: bottom + (hasToolbar ? sizes.largeButton : 0),
-  };
+  const { top, right, bottom } = coveredInsets;
+  const toolbarMargin = hasToolbar ? TOOLBAR_MARGIN : 0;
+  const cameraInsets = isShort
+    ? { ...coveredInsets, right: right + toolbarMargin }
+    : { ...coveredInsets, top: top + (hasHeader ? HEADER_MARGIN : 0), bottom: bottom + toolbarMargin };
+  const toolbar = hasToolbar && <Toolbar {...filterProps} onResetCamera={resetCamera} />;
 
   return (
-    <View style={styles.scene}>
+    <View style={styles.fill}>
       <SubstationScene
         renderState={renderState}
         framing={framing}
         insets={cameraInsets}
         labels={device ? NO_LABELS : EXPLORE_LABELS}
-        labelInsets={{ ...coveredInsets, top: top + headerHeight, bottom: bottom + controlsHeight }}
+        labelInsets={{ ...cameraInsets, top: top + headerHeight, bottom: bottom + controlsHeight }}
         onPressDevice={selectDevice}
         onPressBackground={clearSelection}
       />
       {isEverythingHidden && <View style={[StyleSheet.absoluteFill, styles.backdrop]} />}
-      <GradientScrim edge="top" height={2 * cameraInsets.top} maxOpacity={opacities.scrim} />
+      <GradientScrim edge="top" height={top + HEADER_MARGIN * 2} maxOpacity={opacities.scrim} />
       <View style={[styles.overlay, coveredInsets]}>
-        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.passThrough}>
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.header}>
           {hasHeader && <ExploreHeader />}
         </View>
-        {isEverythingHidden && (
-          <EmptyState
-            icon={EyeOff}
-            title="Everything is hidden"
-            message="The filters hide all equipment."
-            action={{ label: 'Show all', icon: Eye, onPress: () => setAllVisible(true) }}
-          />
-        )}
+        <View style={styles.fill}>
+          {isEverythingHidden && (
+            <EmptyState
+              icon={EyeOff}
+              title="Everything is hidden"
+              message="The filters hide all equipment."
+              action={{ label: 'Show all', icon: Eye, onPress: () => setAllVisible(true) }}
+            />
+          )}
+        </View>
         <View
           onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
-          style={[styles.controls, styles.passThrough]}
+          style={[styles.controls, { marginRight: cameraInsets.right - right }]}
         >
           {!isHintDismissed && !device && !isEverythingHidden && <GestureHint />}
           {energized && !isEverythingHidden && <VoltageLegend />}
-          {hasToolbar && <Toolbar {...filterProps} onResetCamera={resetCamera} />}
+          {!isShort && toolbar}
         </View>
+        {isShort && <View style={styles.sideToolbar}>{toolbar}</View>}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: { flex: 1 },
+  fill: { flex: 1, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
-  overlay: { position: 'absolute', justifyContent: 'space-between', pointerEvents: 'box-none' },
-  passThrough: { pointerEvents: 'box-none' },
-  controls: { alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  overlay: { position: 'absolute', pointerEvents: 'box-none' },
+  header: { pointerEvents: 'box-none' },
+  controls: { alignItems: 'center', gap: spacing.sm, padding: spacing.md, pointerEvents: 'box-none' },
+  sideToolbar: { position: 'absolute', right: spacing.sm, bottom: spacing.md },
 });

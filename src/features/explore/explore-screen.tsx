@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -52,7 +52,7 @@ function SceneExplorer(): ReactElement {
         onToggleFilters={toggleFilters}
       />
       <CardSheet selection={selection} layout={layout.sheet} animatedIndex={sheetIndex} />
-      <Animated.View aria-hidden={isTabBarHidden} style={tabBarStyle}>
+      <Animated.View aria-hidden={isTabBarHidden} style={[styles.tabBar, tabBarStyle]}>
         <TabBar activeTab="explore" />
       </Animated.View>
     </FilterDrawer>
@@ -71,3 +71,7 @@ function ListExplorer(): ReactElement {
 export function ExploreScreen(): ReactElement {
   return useSceneStatus().isAvailable ? <SceneExplorer /> : <ListExplorer />;
 }
+
+const styles = StyleSheet.create({
+  tabBar: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+});

@@ -5,6 +5,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useBreakpoints } from '@/components/breakpoints';
 import { FloatingPanel } from '@/components/floating-panel';
 import { Icon, type IconComponent } from '@/components/icon';
 import { PressableSurface, type PressableSurfaceProps } from '@/components/pressable-surface';
@@ -20,9 +21,14 @@ interface ToolButtonProps extends PressableSurfaceProps {
 }
 
 function ToolButton({ label, icon, isActive, ...props }: ToolButtonProps): ReactElement {
+  const { isShort } = useBreakpoints();
   const color = isActive ? colors.onAccent : colors.textSecondary;
   return (
-    <PressableSurface aria-label={label} style={[styles.button, isActive && styles.activeButton]} {...props}>
+    <PressableSurface
+      aria-label={label}
+      style={[styles.button, isShort ? styles.columnButton : styles.rowButton, isActive && styles.activeButton]}
+      {...props}
+    >
       <Icon icon={icon} color={color} />
       <Text variant="label" color={color} maxFontSizeMultiplier={maxBarFontScale}>
         {label}
@@ -41,11 +47,17 @@ export interface ToolbarProps {
   onResetCamera: () => void;
 }
 
+/** A row, or a column where height is scarce. */
 export function Toolbar({ areFiltersOpen, onToggleFilters, onResetCamera }: ToolbarProps): ReactElement {
   const { xray, energized, hiddenComponentIds, toggleXray, toggleEnergized } = useViewState((state) => state);
+  const { isShort } = useBreakpoints();
   const hiddenCount = hiddenComponentIds.length;
   return (
-    <FloatingPanel role="toolbar" aria-label="View controls" style={styles.toolbar}>
+    <FloatingPanel
+      role="toolbar"
+      aria-label="View controls"
+      style={[styles.toolbar, isShort ? styles.column : styles.row]}
+    >
       <ModeButton label="X-Ray" icon={ScanEye} isActive={xray} onPress={toggleXray} />
       <ModeButton label="Energize" icon={Zap} isActive={energized} onPress={toggleEnergized} />
       <ToolButton label="Reset" aria-label="Reset camera" icon={RotateCcw} onPress={onResetCamera} />
@@ -62,13 +74,15 @@ export function Toolbar({ areFiltersOpen, onToggleFilters, onResetCamera }: Tool
 }
 
 const styles = StyleSheet.create({
-  toolbar: { width: '100%', maxWidth: sizes.toolbarWidth, gap: spacing.xs, padding: spacing.xs },
+  toolbar: { padding: spacing.xs },
+  row: { width: '100%', maxWidth: sizes.toolbarWidth, gap: spacing.xs },
+  column: { flexDirection: 'column', alignItems: 'stretch' },
+  rowButton: { flex: 1, minHeight: sizes.largeButton },
+  columnButton: { minWidth: sizes.listRow, minHeight: sizes.touchTarget + spacing.xs },
   button: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    minHeight: sizes.largeButton,
     borderRadius: radii.sheet - spacing.xs,
   },
   activeButton: { backgroundColor: colors.accent },

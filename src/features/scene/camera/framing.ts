@@ -23,29 +23,40 @@ const DEVICE_FILL_RATIO = 0.9;
 /** Keeps some surroundings in view around a small device, in meters from its center to the nearest edge. */
 const MIN_FRAMED_RADIUS = 0.42;
 
-const TOWER_TOPS: Vector[] = [
-  [-65, 30, 22],
-  [-65, 30, -22],
+/** A view direction, and the points that must be visible around `target`. */
+interface Composition {
+  target: Vector;
+  direction: ViewDirection;
+  points: readonly Vector[];
+}
+
+const NEAR_TOWER_TOP: Vector = [-65, 29, 24];
+const FAR_TOWER_TOP: Vector = [-65, 31, -24];
+
+/** The overview for each shape of the uncovered view, by its width over its height. The station fills its long side. */
+const OVERVIEWS: readonly (Composition & { minAspectRatio: number })[] = [
+  {
+    minAspectRatio: 0,
+    target: [8, 3, -1],
+    direction: { azimuthDeg: 10, elevationDeg: 42 },
+    points: [NEAR_TOWER_TOP, FAR_TOWER_TOP, [24, 0, 31], [44, 0, -23], [60, 0, 14]],
+  },
+  {
+    minAspectRatio: 0.95,
+    target: [2, 1, 2],
+    direction: { azimuthDeg: 42, elevationDeg: 30 },
+    points: [NEAR_TOWER_TOP, FAR_TOWER_TOP, [56, 0, -30], [56, 0, 32]],
+  },
+  {
+    minAspectRatio: 1.75,
+    target: [-2, 2, 4],
+    direction: { azimuthDeg: 72, elevationDeg: 25 },
+    points: [NEAR_TOWER_TOP, FAR_TOWER_TOP, [70, 0, -30], [56, 0, 32]],
+  },
 ];
 
-/** A tall view looks along the power flow and crops the sides of the slab; a wide view shows the slab whole. */
-const TALL_OVERVIEW = {
-  target: [6, 3, 0] as Vector,
-  direction: { azimuthDeg: 12, elevationDeg: 43 },
-  points: [...TOWER_TOPS, [24, 0, 31], [44, 0, -20], [60, 0, 14]] as Vector[],
-};
-const WIDE_OVERVIEW = {
-  target: [6, 0, 2] as Vector,
-  direction: { azimuthDeg: 46, elevationDeg: 28 },
-  points: [...TOWER_TOPS, [-70, 0, 33], [68, 0, -33], [56, 0, 32]] as Vector[],
-};
-
 /** Returns the closest pose around `target` from which all `points` lie within `fillRatio` of the uncovered view. */
-function fitPoints(
-  { target, direction, points }: { target: Vector; direction: ViewDirection; points: readonly Vector[] },
-  viewport: Viewport,
-  fillRatio: number,
-): CameraPose {
+function fitPoints({ target, direction, points }: Composition, viewport: Viewport, fillRatio: number): CameraPose {
   const { right, up, forward, focalLength } = createProjection({ target, ...direction, distance: 1 }, viewport);
   const rect = getUncoveredRect(viewport);
   const horizontalSlope = (rect.width * fillRatio) / 2 / focalLength;
@@ -71,7 +82,8 @@ export function getFramingPose(manifest: SceneManifest, framing: Framing, viewpo
   const sceneDevices = getSceneDevices(manifest, framing.tags);
   if (sceneDevices.length === 0) {
     const { width, height } = getUncoveredRect(viewport);
-    return fitPoints(height > width ? TALL_OVERVIEW : WIDE_OVERVIEW, viewport, 1);
+    const overviewIndex = OVERVIEWS.findLastIndex(({ minAspectRatio }) => width / height >= minAspectRatio);
+    return fitPoints(OVERVIEWS[overviewIndex], viewport, 1);
   }
   const boundsList = sceneDevices.map((device) => device.focusBounds);
   return fitBounds(boundsList, framing.direction ?? sceneDevices[0].viewDirection, viewport);

@@ -28,11 +28,13 @@ export function useCamera({ manifest, framing, viewport, shouldRefitOnResize }: 
         ? getTapPose(manifest, { tag: tags[0], point: tappedPoint }, { pose: camera.getView().pose, viewport })
         : getFramingPose(manifest, framing, viewport),
     );
-    if (isMotionReduced) camera.finishMotion();
   });
 
   const fittedViewport = shouldRefitOnResize ? viewport : undefined;
   useLayoutEffect(() => camera.setViewport(viewport), [camera, viewport]);
   useLayoutEffect(() => flyToFraming(), [framing, fittedViewport]);
+  useLayoutEffect(() => {
+    if (isMotionReduced) camera.finishMotion();
+  }, [camera, isMotionReduced, framing, viewport]);
   return camera;
 }
