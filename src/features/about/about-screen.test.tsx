@@ -5,8 +5,10 @@ import { advanceTime, renderRoute, renderWithProviders } from '@test/render';
 import { BOOKMARKS_KEY, getStoredRecords, NOTES_KEY, VERSION_1_ITEMS } from '@test/stored-items';
 import { pressButton } from '@test/user-actions';
 
+import { Button } from '@/components/button';
 import { BookmarkButton } from '@/features/bookmarks/bookmark-button';
 import { DISCLAIMER } from '@/features/catalog/disclaimer';
+import { useViewState } from '@/features/explore/view-store';
 
 import { dependencies } from '../../../package.json';
 import licenses from './content/licenses.json';
@@ -83,6 +85,26 @@ describe('Delete all my data', () => {
     await pressButton('Bookmark');
 
     expect(getStoredRecords(storage, BOOKMARKS_KEY)).toMatchObject([{ targetId: 'line-trap' }]);
+  });
+
+  test('it resets the view state, which is not stored again', async () => {
+    function XrayButton() {
+      const { xray, toggleXray } = useViewState((state) => state);
+      return <Button label={xray ? 'X-Ray on' : 'X-Ray off'} onPress={toggleXray} />;
+    }
+    const { storage } = await renderWithProviders(
+      <>
+        <DeleteAllDataButton />
+        <XrayButton />
+      </>,
+    );
+    await pressButton('X-Ray off');
+    expect(storage.items.size).toBe(1);
+
+    await deleteAllData();
+
+    expect(screen.getByRole('button', { name: 'X-Ray off' })).toBeOnTheScreen();
+    expect(storage.items.size).toBe(0);
   });
 
   test('a failure is reported and can be retried', async () => {
