@@ -77,7 +77,7 @@ export const deadEnd: Prototype = {
       braceRadius: 0.035,
       bracing: 'warren',
     });
-    for (const strainString of STRAIN_STRINGS) addStrainString(builder, strainString);
+    for (const strainString of STRAIN_STRINGS) addStrainString(builder.withPart({ slot: 'strings' }), strainString);
   },
   viewHintsBySlot: { [MAIN_SLOT]: { direction: { azimuthDeg: 48, elevationDeg: 16 } } },
 };

@@ -94,7 +94,7 @@ export function createLineEntrance({ number, side }: YardHalf, lineSwitch: Place
   return {
     placements: [
       placeInBay(latticeTower, LINE_BAY.towerX, { main: `TWR-${number}` }),
-      placeInBay(deadEnd, LINE_BAY.deadEndX, { main: `DE-${number}` }),
+      placeInBay(deadEnd, LINE_BAY.deadEndX, { main: `DE-${number}`, strings: lineTag }),
       placeInBay(opgwDownlead, LINE_BAY.deadEndX, { main: `OPGW-${number}` }),
       placeInBay(shieldWires, LINE_BAY.deadEndX, { main: `OPGW-${number}`, steelWire: lineTag }),
       arresters,
@@ -113,11 +113,11 @@ export function createLineEntrance({ number, side }: YardHalf, lineSwitch: Place
     ],
     viewHintsByTag: {
       [lineTag]: {
-        direction: { azimuthDeg: 62, elevationDeg: 14 },
+        direction: { azimuthDeg: 84, elevationDeg: 28 },
         focusBounds: getPointBounds(
           toWorldPoints(bayOrigin, [
-            [LINE_BAY.towerX - 4, 11, -6],
-            [LINE_BAY.deadEndX, 25, 6],
+            [LINE_BAY.deadEndX - 10, 12, -4.5],
+            [LINE_BAY.deadEndX, 16.5, 4.5],
           ]),
         ),
       },

@@ -12,7 +12,7 @@ import { getPhasePoints, PHASE_ZS, selectOuterPhases } from './phases';
 
 // The origin is that of the CCVT set whose outer phases carry the traps.
 
-const COIL = { radius: 0.6, bottomY: CCVT_TOP_Y + 0.26, topY: CCVT_TOP_Y + 1.7, turnCount: 14 };
+const COIL = { radius: 0.6, bottomY: CCVT_TOP_Y + 0.26, topY: CCVT_TOP_Y + 1.7, turnCount: 13 };
 const SPIDER = { depth: 0.09, armCount: 8, bottomY: COIL.bottomY - 0.045, topY: COIL.topY + 0.045 };
 const TERMINAL_X = COIL.radius + 0.2;
 

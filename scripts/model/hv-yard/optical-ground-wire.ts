@@ -5,13 +5,13 @@ import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
+import { addLabel } from '../parts/labels';
 import type { Prototype } from '../placement';
 import { SLAB } from '../site-plan';
 import { DEAD_END_LEG_RADIUS, DEAD_END_PEAK, getLegOffset } from './dead-end';
 import { addFlange, addTubing } from './fittings';
 import { TOWER_PEAK } from './lattice-tower';
 import { LINE_BAY } from './layout';
-import { addLabel } from '../parts/labels';
 
 // Both prototypes have the origin of the dead-end structure.
 

@@ -3,7 +3,8 @@ import { materials } from '../materials';
 import type { Jumper, Run } from '../model-types';
 import { createJumper, getTerminal } from '../parts/jumper';
 import { getTerminalPoints, toWorldPoints, type Placement, type PlacementTransform } from '../placement';
-import { BREAKER_POLE_PATHS, circuitBreaker } from './circuit-breaker';
+import { BREAKER_POLE_PATHS } from './breaker-poles';
+import { circuitBreaker } from './circuit-breaker';
 import { disconnectSwitch } from './disconnect-switch';
 
 /** Stranded conductor, for the lines and every flexible jumper. */

@@ -7,7 +7,7 @@ import type { Placement, StationSection } from '../placement';
 import { createTerminalRun, wires } from './conductors';
 import { disconnectSwitch } from './disconnect-switch';
 import { BAY_Z, SWITCH_OFFSET } from './layout';
-import { createBreakerTagPlate, vacuumBreaker } from './vacuum-breaker';
+import { vacuumBreaker } from './vacuum-breaker';
 
 export type BayName = keyof typeof BAY_Z;
 
@@ -50,15 +50,9 @@ export function createBreakerBay(name: BayName, x: number, flow: keyof typeof OR
     rotationDeg,
     tags: { main: breakerTag, currentTransformer: `CT-${name}` },
   };
-  const tagPlate: Placement = {
-    prototype: createBreakerTagPlate(breakerTag),
-    position,
-    rotationDeg,
-    tags: { main: breakerTag },
-  };
 
   return {
-    placements: [switchA, breaker, tagPlate, switchB],
+    placements: [switchA, breaker, switchB],
     jumpers: getConsecutivePairs([switchA, breaker, switchB]).map(([upstream, downstream]) =>
       createJumper({
         from: getTerminal(upstream, exit),

@@ -10,7 +10,6 @@ import { addGroundPigtail } from '../parts/footing';
 import { addInsulator } from '../parts/insulator';
 import { addDangerLabel, addLabel } from '../parts/labels';
 import { addLouver } from '../parts/louver';
-import { addText } from '../parts/text';
 import type { Prototype } from '../placement';
 
 const PAD_SIZE: Vector = [1.9, 0.18, 2.5];
@@ -238,6 +237,7 @@ export const vacuumBreaker: Prototype = {
     outputRoot: { slot: 'main', points: getBushingRoots(1) },
     output: { slot: 'main', points: getBushingTips(1) },
   },
+  tagPlate: { center: [0, INTERRUPTER_CENTER_Y, INTERRUPTER_HOUSING.halfWidth], textHeight: 0.15 },
   viewHintsBySlot: {
     main: { direction: { azimuthDeg: 58, elevationDeg: 20 } },
     currentTransformer: {
@@ -246,16 +246,3 @@ export const vacuumBreaker: Prototype = {
     },
   },
 };
-
-/** Returns the identification plate of one breaker, which shares the breaker's position and rotation. */
-export function createBreakerTagPlate(tag: string): Prototype {
-  return {
-    name: `tag-plate-${tag.toLowerCase()}`,
-    triangleBudget: { coarse: 12, detailed: 120 },
-    addShapes(builder) {
-      const plate = builder.withTransform([0, INTERRUPTER_CENTER_Y, INTERRUPTER_HOUSING.halfWidth]);
-      plate.addBox({ center: [0, 0, 0.01], size: [0.8, 0.28, 0.02], material: materials.black });
-      addText(plate, { text: tag, center: [0, 0, 0.026], height: 0.16, material: materials.white });
-    },
-  };
-}

@@ -5,8 +5,8 @@ import { CORNERS, getSpacedValues, SIDES } from '../../geometry/spacing';
 import { materials } from '../../materials';
 import type { Material } from '../../model-types';
 import { addBolt } from '../../parts/bolts';
-import { addFlange, addTubing } from '../fittings';
 import { addLabel } from '../../parts/labels';
+import { addFlange, addTubing } from '../fittings';
 
 const HOUSING_SIZE: Vector = [0.27, 0.3, 0.22];
 const COVER_Y = HOUSING_SIZE[1] / 2;

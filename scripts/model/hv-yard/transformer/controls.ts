@@ -2,8 +2,8 @@ import type { ShapeBuilder } from '../../geometry/shape-builder';
 import { materials } from '../../materials';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../../parts/control-cabinet';
 import { addDialGauge } from '../../parts/dial-gauge';
-import { addTubing } from '../fittings';
 import { addDangerLabel, addLabel } from '../../parts/labels';
+import { addTubing } from '../fittings';
 import { PAD_TOP_Y, STIFFENER_DEPTH, TANK } from './dimensions';
 
 const CABINET = { width: 1.4, height: 1.55, depth: 0.5, centerY: 1.85 };

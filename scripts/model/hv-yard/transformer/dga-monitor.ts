@@ -5,9 +5,9 @@ import { getSpacedValues } from '../../geometry/spacing';
 import { materials } from '../../materials';
 import type { Material } from '../../model-types';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../../parts/control-cabinet';
+import { addLabel } from '../../parts/labels';
 import { addText } from '../../parts/text';
 import { addGateValve, addTubing } from '../fittings';
-import { addLabel } from '../../parts/labels';
 import { STIFFENER_DEPTH } from './dimensions';
 
 const ENCLOSURE = { width: 0.56, height: 0.68, depth: 0.3 };

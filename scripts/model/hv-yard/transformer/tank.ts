@@ -113,8 +113,8 @@ function addCoverFittings(builder: ShapeBuilder): void {
   const cover = builder.withTransform([0, COVER_TOP_Y, 0]);
   const [boltX, boltZ] = [TANK.halfX, TANK.halfZ].map((half) => half + COVER_OVERHANG - 0.07);
   for (const side of SIDES) {
-    for (const z of getSpacedValues(-boltZ, boltZ, 19)) addBolt(cover, [side * boltX, 0, z], 0.028);
-    for (const x of getSpacedValues(-boltX, boltX, 10).slice(1, -1)) addBolt(cover, [x, 0, side * boltZ], 0.028);
+    for (const z of getSpacedValues(-boltZ, boltZ, 15)) addBolt(cover, [side * boltX, 0, z], 0.028);
+    for (const x of getSpacedValues(-boltX, boltX, 8).slice(1, -1)) addBolt(cover, [x, 0, side * boltZ], 0.028);
   }
   for (const [xSide, zSide] of CORNERS) {
     const liftingEyeCenter: Vector = [xSide * (TANK.halfX - 0.14), 0.08, zSide * (TANK.halfZ - 0.16)];
