@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useBreakpoints } from '@/components/breakpoints';
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
+import { NoMatches } from '@/components/no-matches';
+import { ScrollContent } from '@/components/scroll-content';
+import { SearchField } from '@/components/search-field';
+import { SplitLayout } from '@/components/split-layout';
+import { StackScreen } from '@/components/stack-screen';
+import { Text } from '@/components/text';
+import { hues, spacing } from '@/components/theme';
+import { BookmarkButton } from '@/features/bookmarks/bookmark-button';
+import { groupBy } from '@/utils/group-by';
+
+import type { GlossaryTerm } from './glossary-schema';
+import { getTermSummary, glossaryTerms } from './glossary-terms';
+import { searchTerms } from './search-terms';
+import { TermDetail } from './term-detail';
+
+const termsByLetter = groupBy(glossaryTerms, ({ term }) => term[0]);
+
+export function GlossaryScreen(): ReactElement {
+  const { isWide } = useBreakpoints();
+  const [query, setQuery] = useState('');
+  const [pressedTerm, setPressedTerm] = useState(glossaryTerms[0]);
+  const matchingTerms = searchTerms(query).map(({ item }) => item);
+  const selectedTerm = matchingTerms.includes(pressedTerm) ? pressedTerm : (matchingTerms.at(0) ?? pressedTerm);
+
+  function openTerm(term: GlossaryTerm): void {
+    Keyboard.dismiss();
+    setPressedTerm(term);
+    if (!isWide) router.navigate(`/learn/glossary/${term.id}`);
+  }
+
+  function renderTerms(terms: readonly GlossaryTerm[]): ReactElement {
+    return (
+      <ListGroup>
+        {terms.map((term) => (
+          <ListRow
+            key={term.id}
+            title={term.term}
+            subtitle={getTermSummary(term)}
+            isSelected={isWide ? term === selectedTerm : undefined}
+            onPress={() => openTerm(term)}
+          />
+        ))}
+      </ListGroup>
+    );
+  }
+
+  function renderLetterSection([letter, terms]: [string, GlossaryTerm[]]): ReactElement {
+    return (
+      <Fragment key={letter}>
+        <Text role="heading" variant="heading" color={hues.blue} style={styles.letter}>
+          {letter}
+        </Text>
+        {renderTerms(terms)}
+      </Fragment>
+    );
+  }
+
+  return (
+    <StackScreen
+      title="Glossary"
+      action={isWide && <BookmarkButton targetType="term" targetId={selectedTerm.id} isIconOnly />}
+    >
+      <SplitLayout
+        list={
+          <>
+            <View style={styles.search}>
+              <SearchField label="Search terms" value={query} onChangeText={setQuery} />
+            </View>
+            {matchingTerms.length === 0 ? (
+              <NoMatches
+                message="Check the spelling, or try an abbreviation such as BIL."
+                onReset={() => setQuery('')}
+              />
+            ) : (
+              // The key returns the list to its top when the query changes.
+              <ScrollContent key={query} keyboardDismissMode="on-drag">
+                {query.trim() === '' ? [...termsByLetter].map(renderLetterSection) : renderTerms(matchingTerms)}
+              </ScrollContent>
+            )}
+          </>
+        }
+        detail={<TermDetail key={selectedTerm.id} term={selectedTerm} />}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingVertical: spacing.sm, paddingHorizontal: spacing.screen },
+  letter: { marginBottom: -spacing.xs, paddingHorizontal: spacing.lg },
+});
