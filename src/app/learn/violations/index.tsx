@@ -1,0 +1,1 @@
+export { ViolationListScreen as default } from '@/features/violations/violation-list-screen';
