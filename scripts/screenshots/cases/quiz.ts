@@ -36,10 +36,5 @@ export const cases: ScreenshotCase[] = [
   createAttemptCase('results', finishedAttempt),
   createAttemptCase('results-missed-only', retryAttempt),
   createAttemptCase('results-perfect', createUnshuffledAttempt()),
-  {
-    name: 'history',
-    route: '/saved',
-    storage: history,
-    runSteps: (page) => page.getByRole('tab', { name: 'Quiz history' }).tap(),
-  },
+  { name: 'history', route: '/saved?segment=quiz-history', storage: history },
 ];

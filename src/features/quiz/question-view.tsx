@@ -14,6 +14,7 @@ import { useAnnouncement } from '@/components/use-announcement';
 
 import { AnswerFeedback } from './answer-feedback';
 import { AnswerOption, type Verdict } from './answer-option';
+import { EquipmentPicture } from './equipment-picture';
 import { getAttemptQuestion } from './quiz-attempt';
 import type { QuizAnswer, QuizAttempt } from './quiz-schema';
 import { QUIZ_TOPICS } from './quiz-topics';
@@ -33,7 +34,9 @@ function getVerdict(optionIndex: number, correctIndex: number, { chosen }: QuizA
 }
 
 export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: QuestionViewProps): ReactElement {
-  const { isLandscape, isShort, isNarrow } = useBreakpoints();
+  const { isLandscape, isShort, isNarrow, isTablet } = useBreakpoints();
+  const hasPromptPane = isLandscape && isTablet;
+  const hasOptionsPane = isLandscape && !isTablet;
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const question = getAttemptQuestion(attempt, questionIndex);
@@ -46,6 +49,20 @@ export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: Quest
   function scrollToFeedback({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
   }
+
+  const prompt = (
+    <>
+      {isTablet && <EquipmentPicture componentId={question.componentId} />}
+      <View style={styles.prompt}>
+        <Text variant="captionMedium" color={topic.color}>
+          {topic.name}
+        </Text>
+        <Text role="heading" variant={isShort || isNarrow ? 'heading' : 'prompt'}>
+          {question.prompt}
+        </Text>
+      </View>
+    </>
+  );
 
   const options = (
     <View style={styles.options}>
@@ -69,17 +86,15 @@ export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: Quest
           <ProgressBar label="Questions answered" value={attempt.answers.length} max={questionCount} />
         </View>
         <View style={styles.panes}>
+          {hasPromptPane && (
+            <ScrollContent key={question.id} style={styles.pane}>
+              {prompt}
+            </ScrollContent>
+          )}
           <View style={styles.pane}>
             <ScrollContent key={question.id} ref={scrollViewRef}>
-              <View style={styles.prompt}>
-                <Text variant="captionMedium" color={topic.color}>
-                  {topic.name}
-                </Text>
-                <Text role="heading" variant={isShort || isNarrow ? 'heading' : 'prompt'}>
-                  {question.prompt}
-                </Text>
-              </View>
-              {!isLandscape && options}
+              {!hasPromptPane && prompt}
+              {!hasOptionsPane && options}
               {answer && <AnswerFeedback question={question} isCorrect={answer.correct} onLayout={scrollToFeedback} />}
             </ScrollContent>
             {/* Always present, so that it never appears under a finger that is tapping an option. */}
@@ -93,10 +108,10 @@ export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: Quest
               />
             </PinnedFooter>
           </View>
-          {isLandscape && (
-            <View style={styles.pane}>
-              <ScrollContent key={question.id}>{options}</ScrollContent>
-            </View>
+          {hasOptionsPane && (
+            <ScrollContent key={question.id} style={styles.pane}>
+              {options}
+            </ScrollContent>
           )}
         </View>
       </View>
@@ -108,7 +123,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', alignSelf: 'center' },
   progress: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   panes: { flex: 1, flexDirection: 'row' },
-  pane: { flex: 1 },
+  pane: { flex: 1, flexBasis: 0 },
   prompt: { gap: spacing.sm, marginBottom: spacing.xs },
   options: { gap: spacing.sm },
 });

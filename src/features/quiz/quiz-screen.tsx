@@ -17,6 +17,7 @@ import { useRecords } from '@/utils/storage/use-records';
 
 import { AttemptActions } from './attempt-actions';
 import { describeAttempt, formatResumeLabel } from './attempt-results';
+import { EquipmentPicture } from './equipment-picture';
 import { getAttemptHref } from './get-attempt-href';
 import { findLastFullAttempt, findResumableAttempt } from './quiz-attempt';
 import { useQuizAttemptStore } from './quiz-attempt-store';
@@ -62,7 +63,7 @@ function AttemptSection({ title, attempt }: { title: string; attempt: QuizAttemp
 }
 
 export function QuizScreen(): ReactElement {
-  const { isLandscape } = useBreakpoints();
+  const { isLandscape, isShort } = useBreakpoints();
   const attempts = useRecords(useQuizAttemptStore());
   const resumableAttempt = findResumableAttempt(attempts);
   const lastAttempt = findLastFullAttempt(attempts);
@@ -88,9 +89,14 @@ export function QuizScreen(): ReactElement {
     <StackScreen title="Quiz" footer={footer}>
       <ScrollContent isWide={isLandscape} contentContainerStyle={isLandscape ? styles.columns : styles.stack}>
         <View style={[styles.section, isLandscape && styles.fill]}>
-          <Text role="heading" variant="title">{`${quizQuestions.length} exam-style questions`}</Text>
+          {!isShort && <EquipmentPicture componentId="hv-circuit-breaker" />}
+          <Text
+            role="heading"
+            variant="title"
+            style={styles.title}
+          >{`${quizQuestions.length} exam-style questions`}</Text>
           <Text color={colors.textSecondary}>
-            Every answer is explained and saved as you go, so you can stop at any question. Keep a calculator handy.
+            Every answer is explained and saved as you go, so you can stop at any question.
           </Text>
           {resumableAttempt && <AttemptSection title="In progress" attempt={resumableAttempt} />}
           {lastAttempt && <AttemptSection title="Last score" attempt={lastAttempt} />}
@@ -111,6 +117,7 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.screen },
   columns: { flexDirection: 'row', gap: spacing.xxl },
   section: { gap: spacing.sm },
+  title: { marginTop: spacing.sm },
   fill: { flex: 1 },
   topicRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
 });
