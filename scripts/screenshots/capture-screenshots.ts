@@ -1,9 +1,4 @@
-// Usage: npm run screenshots -- [name filter ...] [options]
-//
-//   --sizes phone,tablet  Names from test/screen-sizes.ts. Defaults to all.
-//   --large-text          Emulates 200% text.
-//   --pixel-ratio 2       Defaults to 1.
-//   --resize              Loads each case once and resizes the page, as a rotation does. Faster than a load per size.
+// The arguments are described in docs/testing.md.
 
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';

@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithProviders, setScreenSize } from '@test/render';
+import { pressButton } from '@test/user-actions';
 
 import { Dialog } from './dialog';
 import { TextField } from './text-field';
@@ -27,7 +28,7 @@ test.each([
 ] as const)('the %s button calls %s', async (name, handlerName) => {
   const handlers = await renderDialog();
 
-  await userEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
 
   expect(handlers[handlerName]).toHaveBeenCalledTimes(1);
 });

@@ -1,7 +1,8 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime, renderWithProviders } from '@test/render';
+import { pressButton } from '@test/user-actions';
 
 import { Button } from '../button';
 import { Dialog } from '../dialog';
@@ -14,7 +15,7 @@ function ShowToastsButton({ toasts }: { toasts: ToastOptions[] }) {
 
 async function showToasts(...toasts: ToastOptions[]) {
   await renderWithProviders(<ShowToastsButton toasts={toasts} />);
-  await userEvent.press(screen.getByRole('button', { name: 'Show' }));
+  await pressButton('Show');
 }
 
 function createUndoableToast(message: string) {
@@ -40,7 +41,7 @@ test('the action runs once and dismisses its toast', async () => {
   const toast = createUndoableToast('Note deleted');
   await showToasts(toast);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(toast.action.onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
@@ -68,7 +69,7 @@ test('a toast is shown only inside the dialog while one is open', async () => {
     </Dialog>,
   );
 
-  await userEvent.press(screen.getByRole('button', { name: 'Show' }));
+  await pressButton('Show');
 
   expect(screen.getAllByRole('alert')).toHaveLength(1);
   expect(within(screen.getByLabelText('Add note')).getByRole('alert')).toBeOnTheScreen();

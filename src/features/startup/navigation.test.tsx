@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { renderRoute } from '@test/render';
+import { pressButton } from '@test/user-actions';
 
 test.each([
   ['Tools', '/tools'],
@@ -26,7 +27,7 @@ test('an unknown route shows the not-found screen', async () => {
 test('Back leads to the tabs after a cold start on a stacked screen', async () => {
   const app = await renderRoute('/unknown');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Go back' }));
+  await pressButton('Go back');
 
   expect(app.getPathname()).toBe('/');
 });
@@ -34,7 +35,7 @@ test('Back leads to the tabs after a cold start on a stacked screen', async () =
 test('opening a tab from a stacked screen mounts no second copy of the tabs', async () => {
   const app = await renderRoute('/unknown');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Explore the substation' }));
+  await pressButton('Explore the substation');
 
   expect(app.getPathname()).toBe('/');
   expect(router.canDismiss()).toBe(false);
