@@ -9,8 +9,9 @@ import { FaceBuilder, getGridPoints } from '../parts/face-builder';
 import type { Prototype } from '../placement';
 import { interiorMaterials } from './interior-materials';
 
-const jar: Material = { color: '#BCD0D8', gloss: 0.9, finish: 'paint' };
-const electrolyte: Material = { color: '#7FA6B5', gloss: 0.9, finish: 'paint' };
+const jar: Material = { color: '#86A2B6', gloss: 0.9, finish: 'paint' };
+const electrolyte: Material = { color: '#4C7C9A', gloss: 0.9, finish: 'paint' };
+const positivePlate: Material = { color: '#33292B', gloss: 0.9, finish: 'paint' };
 
 const CELL = { width: 0.135, height: 0.38, depth: 0.24, coverHeight: 0.025, pitch: 0.155 };
 const POST = { offset: 0.042, height: 0.034 };
@@ -39,7 +40,7 @@ function addJarContents(front: FaceBuilder): void {
   const plates = liquid.addDecal({ center: [0, -0.02], size: [0.105, 0.22], material: materials.darkPaint });
   if (!front.isDetailed) return;
   for (const center of getGridPoints({ columnCount: 3, pitch: [0.032, 0] })) {
-    plates.addDecal({ center, size: [0.014, 0.22], material: materials.porcelain });
+    plates.addDecal({ center, size: [0.014, 0.22], material: positivePlate });
   }
   for (const y of [0.135, 0.172]) liquid.addDecal({ center: [0, y], size: [0.1, 0.005], material: materials.red });
 }
@@ -49,12 +50,14 @@ function addCell(builder: ShapeBuilder): void {
   const { width, height, depth, coverHeight } = CELL;
   builder.addBox({ center: [0, height / 2, 0], size: [width, height, depth], material: jar });
   addJarContents(new FaceBuilder(builder).withOrigin([0, height / 2], depth / 2));
-  const cover = new FaceBuilder(builder.withTransform([0, height, 0], [-90, 0, 0])).addBlock({
-    size: [width + 0.006, depth + 0.006, coverHeight],
-    material: interiorMaterials.charcoal,
-  });
-  if (!builder.isDetailed) return;
-  cover.addDisc({ center: [0, -0.075], radius: 0.021, depth: 0.045, sideCount: 6, material: interiorMaterials.orange });
+  const top = new FaceBuilder(builder.withTransform([0, height, 0], [-90, 0, 0]));
+  const material = interiorMaterials.charcoal;
+  if (!builder.isDetailed) {
+    top.withOrigin([0, 0], coverHeight).addDecal({ size: [width, depth], material });
+    return;
+  }
+  const cover = top.addBlock({ size: [width + 0.006, depth + 0.006, coverHeight], material });
+  cover.addDisc({ center: [0, -0.075], radius: 0.019, depth: 0.03, sideCount: 6, material: interiorMaterials.orange });
 }
 
 /** Adds a row of cells in series. `positiveSide` is the X side of each cell's positive post. */
@@ -79,7 +82,7 @@ function addCellRow(builder: ShapeBuilder, positiveSide: number): void {
   for (const x of cellXs.slice(1)) {
     covers
       .withOrigin([x - CELL.pitch / 2, 0], POST.height)
-      .addDecal({ size: [linkLength, 0.034], material: materials.copper });
+      .addBlock({ size: [linkLength, 0.034, 0.008], material: materials.aluminum });
   }
 }
 
@@ -112,7 +115,7 @@ function addSpillTray(builder: ShapeBuilder): void {
 /** Half of the battery: 30 cells on a two-step rack. */
 export const batteryRack: Prototype = {
   name: 'battery-rack',
-  triangleBudget: { coarse: 1150, detailed: 2800 },
+  triangleBudget: { coarse: 850, detailed: 3100 },
   addShapes(builder) {
     const rack = builder.withPart({ layer: 'interior' });
     addSpillTray(rack);

@@ -15,7 +15,7 @@ export const LINEUP = { minX: -3.22, maxX: 6.08, frontZ: -2 };
 export const CABLE_TRAY = { y: 2.7, z: LINEUP.frontZ - PANEL.depth / 2, width: 0.5 };
 
 /** Nearly square to a front that faces +Z, so that its lettering can be read. */
-export const FRONT_VIEW_DIRECTION: ViewDirection = { azimuthDeg: 76, elevationDeg: 10 };
+export const FRONT_VIEW_DIRECTION: ViewDirection = { azimuthDeg: 72, elevationDeg: 10 };
 
 /** Returns the world position of a point on the floor. */
 export function getFloorPosition(x: number, z: number): Vector {

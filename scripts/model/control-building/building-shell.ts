@@ -1,4 +1,4 @@
-import { Shape, ShapeGeometry, Vector2 } from 'three';
+import { CylinderGeometry, MathUtils, Shape, ShapeGeometry, Vector2 } from 'three';
 
 import { interpolateLinear } from '@/utils/math';
 import type { Vector } from '@/utils/vector';
@@ -13,11 +13,18 @@ import type { Prototype } from '../placement';
 import { BUILDING, PARTITION_X } from './building-layout';
 import { addEntranceWallFixtures, addGableWallFixtures, roofing } from './wall-fixtures';
 
-const siding: Material = { color: '#CBC7BA', gloss: 0.3, finish: 'paint' };
+const siding: Material = { color: '#BDBCB6', gloss: 0.3, finish: 'paint' };
+const roofSeam: Material = { ...roofing, color: '#3F566A' };
 
 const RIB_PITCH = 0.4;
 const SEAM_PITCH = 0.6;
 const ROOF = { eaveOverhang: 0.2, gableOverhang: 0.18, thickness: 0.07 };
+
+/** Returns a shallow vertical ridge that faces +Z. */
+function createRibGeometry(height: number): CylinderGeometry {
+  const halfWidth = 0.06;
+  return new CylinderGeometry(halfWidth, halfWidth, height, 2, 1, true, -Math.PI / 2, Math.PI).scale(1, 1, 0.35);
+}
 
 /** Adds one wall on its foundation, from grade up, and returns its outer face. `peakY` is its height at the center. */
 function addWall(builder: ShapeBuilder, { width, peakY }: { width: number; peakY: number }): FaceBuilder {
@@ -46,14 +53,7 @@ function addWall(builder: ShapeBuilder, { width, peakY }: { width: number; peakY
   face.addBlock({ center: [0, floorY], size: [width, 0.06, 0.035], material: roofing });
   for (const x of getSpacedValues(-halfWidth, halfWidth, Math.round(width / RIB_PITCH) + 1).slice(1, -1)) {
     const topY = interpolateLinear(peakY, eaveY, Math.abs(x) / halfWidth);
-    builder.addCylinder({
-      from: [x, floorY, 0],
-      to: [x, topY, 0],
-      radius: 0.028,
-      sideCount: 4,
-      isOpenEnded: true,
-      material: siding,
-    });
+    builder.addGeometry(createRibGeometry(topY - floorY).translate(x, (floorY + topY) / 2, 0), siding);
   }
   addGroundPigtail(builder, [
     [halfWidth - 0.6, floorY + 0.2, 0.02],
@@ -70,7 +70,7 @@ function addRoofSlope(builder: ShapeBuilder): void {
   const edgeZ = width / 2 + ROOF.eaveOverhang;
   const slopeLength = edgeZ / Math.cos(pitchAngle);
   const roofLength = length + 2 * ROOF.gableOverhang;
-  const slope = builder.withTransform([0, ridgeY, 0], [(pitchAngle * 180) / Math.PI, 0, 0]);
+  const slope = builder.withTransform([0, ridgeY, 0], [MathUtils.radToDeg(pitchAngle), 0, 0]);
   slope.addBox({
     center: [0, ROOF.thickness / 2, slopeLength / 2],
     size: [roofLength, ROOF.thickness, slopeLength],
@@ -84,7 +84,7 @@ function addRoofSlope(builder: ShapeBuilder): void {
         [x, seamY, slopeLength],
       ],
       radius: 0.028,
-      material: roofing,
+      material: roofSeam,
     });
   }
 

@@ -1,14 +1,15 @@
 import { STATION_NAME } from '@/features/station/devices';
 
+import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { getGridPoints, type FaceBuilder, type FaceSize } from '../parts/face-builder';
-import { addNameplate } from '../parts/signs';
+import { addNameplate } from '../parts/labels';
 import type { Prototype } from '../placement';
-import { FRONT_VIEW_DIRECTION } from './building-layout';
+import { FRONT_VIEW_DIRECTION, PANEL } from './building-layout';
 import { addControlSwitch, addIndicatingLamp, addSwitchboardMeter } from './faceplate-parts';
 import { interiorMaterials } from './interior-materials';
 import { addMimicBus, getMimicBreakers, type MimicBreaker } from './mimic-bus';
-import { addPanelCabinet } from './panel-cabinet';
+import { addCabinetVent, addPanelCabinet } from './panel-cabinet';
 
 export const CONTROL_PANEL_WIDTH = 1.5;
 
@@ -38,15 +39,20 @@ function addBreakerControl(mimic: FaceBuilder, { tag, center, isOpen }: MimicBre
     size: [0.02, 0.01],
     material: isOpen ? materials.green : materials.red,
   });
-  addIndicatingLamp(control, [-0.03, 0.058], isOpen ? materials.greenLamp : interiorMaterials.unlitGreenLens);
-  addIndicatingLamp(control, [0.03, 0.058], isOpen ? interiorMaterials.unlitRedLens : materials.redLamp);
-  addNameplate(control, { text: tag, center: [0, 0.102], textHeight: 0.024 });
+  addIndicatingLamp(control, [-0.032, 0.06], isOpen ? materials.greenLamp : interiorMaterials.unlitGreenLens);
+  addIndicatingLamp(control, [0.032, 0.06], isOpen ? interiorMaterials.unlitRedLens : materials.redLamp);
+  addNameplate(control, { text: tag, center: [0, 0.105], textHeight: 0.024 });
 }
 
 export const controlPanel: Prototype = {
   name: 'control-panel',
   triangleBudget: { coarse: 300, detailed: 3600 },
-  viewHintsBySlot: { main: { direction: FRONT_VIEW_DIRECTION } },
+  viewHintsBySlot: {
+    main: {
+      direction: FRONT_VIEW_DIRECTION,
+      focusBounds: { min: [-CONTROL_PANEL_WIDTH / 2, 0.5, 0], max: [CONTROL_PANEL_WIDTH / 2, PANEL.height, 0.08] },
+    },
+  },
   addShapes(builder) {
     const door = addPanelCabinet(builder, { width: CONTROL_PANEL_WIDTH, title: STATION_NAME.toUpperCase() });
     const instrumentY = 1.98;
@@ -54,12 +60,17 @@ export const controlPanel: Prototype = {
     for (const [label, x] of Object.entries({ 'BUS A': -0.6, 'BUS 1': -0.41, 'BUS 2': 0.41, 'BUS B': 0.6 })) {
       addSwitchboardMeter(door, { center: [x, instrumentY + 0.03], label, reading: 0.72 });
     }
-    const mimic = door.withOrigin([0, 1.14]);
+    const mimic = door.addBlock({
+      center: [0, 1.14],
+      size: [MIMIC_SIZE[0] + 0.02, MIMIC_SIZE[1] + 0.08, 0.01],
+      material: interiorMaterials.charcoal,
+    });
+    for (const side of SIDES) addCabinetVent(door, side * 0.36);
     addMimicBus(mimic, {
       size: MIMIC_SIZE,
       lineWidth: 0.016,
       highVoltageMaterial: materials.yellow,
-      mediumVoltageMaterial: interiorMaterials.relayBlue,
+      mediumVoltageMaterial: materials.blue,
     });
     if (!builder.isDetailed) return;
     for (const breaker of getMimicBreakers(MIMIC_SIZE)) addBreakerControl(mimic, breaker);

@@ -9,10 +9,20 @@ import { buildingShell } from './building-shell';
 import { gpsAntenna } from './gps-antenna';
 import { getPanelX, placeLineup } from './lineup';
 import { operatorDesk } from './operator-desk';
-import { cableTray, eyewashStation, floorSlab } from './room-fixtures';
+import { cableTray, eyewashStation, floorSlab, printTable } from './room-fixtures';
 import { acPanel, batteryCharger } from './station-service-panels';
 
-const BATTERY_CENTER = { x: -4.77, z: -1.35 };
+/** Far enough toward +Z that the panels on the partition do not hide the battery from the overview. */
+const BATTERY_CENTER = { x: -4.77, z: 0.4 };
+
+/** Frames the two racks. */
+const BATTERY_VIEW_HINT: ViewHint = {
+  direction: { azimuthDeg: 78, elevationDeg: 28 },
+  focusBounds: {
+    min: addVectors(getFloorPosition(BATTERY_CENTER.x, BATTERY_CENTER.z), [-1.25, 0.1, -1.15]),
+    max: addVectors(getFloorPosition(BATTERY_CENTER.x, BATTERY_CENTER.z), [1.2, 1.1, 1.25]),
+  },
+};
 
 const CLOCK_PANEL_POSITION = getFloorPosition(getPanelX('CLK-1'), LINEUP.frontZ);
 
@@ -29,14 +39,15 @@ function placeRelayRoom(): Placement[] {
   return [
     ...placeLineup(),
     { prototype: cableTray, position: getFloorPosition(0, 0), tags: {} },
+    { prototype: printTable, position: getFloorPosition(0.6, 2), tags: {} },
     { prototype: operatorDesk, position: getFloorPosition(5, 1.3), tags: { main: 'HMI-1' } },
     {
       prototype: batteryCharger,
-      position: getFloorPosition(partitionFaceX, 0.1),
+      position: getFloorPosition(partitionFaceX, -0.15),
       rotationDeg: 90,
       tags: { main: 'CHG-1' },
     },
-    { prototype: acPanel, position: getFloorPosition(partitionFaceX, 1.85), rotationDeg: 90, tags: { main: 'ACP-1' } },
+    { prototype: acPanel, position: getFloorPosition(partitionFaceX, 1.3), rotationDeg: 90, tags: { main: 'ACP-1' } },
   ];
 }
 
@@ -50,7 +61,7 @@ function placeBatteryRoom(): Placement[] {
       tags,
     })),
     { prototype: batteryCables, position: getFloorPosition(x, z), tags },
-    { prototype: eyewashStation, position: getFloorPosition(-5.85, 2.2), tags: {} },
+    { prototype: eyewashStation, position: getFloorPosition(-5.9, 2.15), tags },
   ];
 }
 
@@ -70,6 +81,6 @@ export function createControlBuilding(): StationSection {
     ],
     jumpers: [],
     runs: [],
-    viewHintsByTag: { 'CLK-1': CLOCK_VIEW_HINT, 'BAT-1': { direction: { azimuthDeg: 96, elevationDeg: 28 } } },
+    viewHintsByTag: { 'CLK-1': CLOCK_VIEW_HINT, 'BAT-1': BATTERY_VIEW_HINT },
   };
 }

@@ -3,7 +3,7 @@ import { materials } from '../materials';
 import type { Material } from '../model-types';
 import { addDialGauge } from '../parts/dial-gauge';
 import { getGridPoints, type FaceBuilder, type FacePoint, type FaceSize } from '../parts/face-builder';
-import { addNameplate } from '../parts/signs';
+import { addNameplate } from '../parts/labels';
 import { interiorMaterials } from './interior-materials';
 
 export const RACK_WIDTH = 0.483;
@@ -123,8 +123,8 @@ export function addControlSwitch(face: FaceBuilder, center: FacePoint): FaceBuil
 
 export function addIndicatingLamp(face: FaceBuilder, center: FacePoint, material: Material): void {
   face
-    .addDecal({ center, size: [0.032, 0.032], material: materials.black })
-    .addCone({ radius: 0.013, sideCount: 8, material });
+    .addDecal({ center, size: [0.038, 0.038], material: materials.black })
+    .addCone({ radius: 0.017, sideCount: 8, material });
 }
 
 /** Adds an analog meter in a square case, above its nameplate. `reading` is a fraction of full scale. */

@@ -1,11 +1,12 @@
 import type { Material } from '../model-types';
 
 export const interiorMaterials = {
-  cabinet: { color: '#8F9AA3', gloss: 0.35, finish: 'paint' },
+  cabinet: { color: '#8393A6', gloss: 0.35, finish: 'paint' },
+  blankingPlate: { color: '#93A2B3', gloss: 0.3, finish: 'paint' },
   panel: { color: '#B4BCC1', gloss: 0.3, finish: 'paint' },
   charcoal: { color: '#30373F', gloss: 0.35, finish: 'paint' },
-  ivory: { color: '#D5CFBC', gloss: 0.35, finish: 'paint' },
-  relayBlue: { color: '#1F548F', gloss: 0.4, finish: 'paint' },
+  ivory: { color: '#BDBAB0', gloss: 0.35, finish: 'paint' },
+  relayBlue: { color: '#194679', gloss: 0.4, finish: 'paint' },
   relayTeal: { color: '#25606B', gloss: 0.4, finish: 'paint' },
   orange: { color: '#F07D1E', gloss: 0.3, finish: 'paint' },
   unlitRedLens: { color: '#5E1F1B', gloss: 0.8, finish: 'paint' },

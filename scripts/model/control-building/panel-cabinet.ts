@@ -1,7 +1,8 @@
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { materials } from '../materials';
 import { FaceBuilder } from '../parts/face-builder';
-import { addNameplate } from '../parts/signs';
+import { addNameplate } from '../parts/labels';
+import { addLouver } from '../parts/louver';
 import { PANEL } from './building-layout';
 import { interiorMaterials } from './interior-materials';
 
@@ -23,7 +24,7 @@ export function addPanelCabinet(
     material: materials.black,
   });
   const door = back
-    .addBlock({ center: [0, centerY], size: [width, height, PANEL.depth], material: materials.darkPaint })
+    .addBlock({ center: [0, centerY], size: [width, height, PANEL.depth], material: interiorMaterials.panel })
     .addBlock({
       size: [width - 2 * DOOR_MARGIN, height - 2 * DOOR_MARGIN, DOOR_THICKNESS],
       material: interiorMaterials.cabinet,
@@ -31,4 +32,8 @@ export function addPanelCabinet(
     .withOrigin([0, -centerY]);
   addNameplate(door, { text: title, center: [0, PANEL.height - 0.1], textHeight: 0.046 });
   return door;
+}
+
+export function addCabinetVent(door: FaceBuilder, x: number): void {
+  addLouver(door, { center: [x, 0.27], size: [0.4, 0.14], bladeCount: 5, material: interiorMaterials.cabinet });
 }

@@ -1,6 +1,7 @@
-import { CylinderGeometry } from 'three';
+import { SphereGeometry } from 'three';
 
 import { materials } from '../materials';
+import type { Material } from '../model-types';
 import { getGridPoints, type FaceBuilder, type FacePoint } from '../parts/face-builder';
 import {
   addArrowKeys,
@@ -14,6 +15,8 @@ import {
   type Faceplate,
 } from './faceplate-parts';
 import { interiorMaterials } from './interior-materials';
+
+const moldedHandle: Material = { ...materials.black, gloss: 0.9 };
 
 /** Adds operator pushbuttons, each beside its status LED. The first is switched on. */
 function addPushbuttons(face: FaceBuilder, centers: readonly FacePoint[]): void {
@@ -157,24 +160,26 @@ export const breakerFailureRelay: Faceplate = {
 
 /** Shown reset: the oval handle is upright, the target window is dark and the coil monitor lamp is lit. */
 export const lockoutRelay: Faceplate = {
-  height: 0.17,
+  height: 0.21,
   addShapes(face) {
     const escutcheon = face
-      .addBlock({ center: [0, -0.022], size: [0.125, 0.125, 0.014], material: materials.black })
-      .addDecal({ size: [0.113, 0.113], material: interiorMaterials.ivory });
-    addIndicatingLamp(face, [0, 0.066], materials.amberLamp);
+      .addBlock({ center: [0, -0.025], size: [0.15, 0.16, 0.018], material: materials.black })
+      .addDecal({ size: [0.136, 0.146], material: interiorMaterials.ivory });
+    addIndicatingLamp(face, [0, 0.084], materials.amberLamp);
     if (!face.isDetailed) return;
     escutcheon
-      .addDecal({ center: [0, 0.045], size: [0.04, 0.016], material: interiorMaterials.orange })
-      .addDecal({ size: [0.034, 0.011], material: materials.black });
-    escutcheon.addText({ text: 'RESET', center: [0, 0.028], height: 0.009, material: materials.black });
-    escutcheon.addText({ text: 'TRIP', center: [0.038, 0.01], height: 0.009, material: materials.red });
-    const shaftEnd = escutcheon.addBlock({
-      center: [0, -0.016],
-      size: [0.016, 0.016, 0.018],
+      .addBlock({ center: [0, 0.057], size: [0.05, 0.022, 0.004], material: materials.fastener })
+      .addDecal({ size: [0.042, 0.015], material: materials.black });
+    escutcheon.addText({ text: 'RESET', center: [0, 0.033], height: 0.012, material: materials.black });
+    escutcheon.addText({ text: 'TRIP', center: [0.044, 0.01], height: 0.012, material: materials.red });
+    const hub = escutcheon.addDisc({
+      center: [0, -0.022],
+      radius: 0.026,
+      depth: 0.012,
+      sideCount: 12,
       material: materials.fastener,
     });
-    const ovalHandle = new CylinderGeometry(0.031, 0.036, 0.022, 12).rotateX(Math.PI / 2).scale(0.5, 1, 1);
-    shaftEnd.builder.addGeometry(ovalHandle.translate(0, 0, 0.011), materials.black);
+    const ovalHandle = new SphereGeometry(0.046, 12, 3, 0, 2 * Math.PI, 0, Math.PI / 2).rotateX(Math.PI / 2);
+    hub.builder.addGeometry(ovalHandle.scale(0.42, 1, 0.7), moldedHandle);
   },
 };

@@ -1,12 +1,11 @@
 import { materials } from '../materials';
 import { getGridPoints, type FaceBuilder } from '../parts/face-builder';
-import { addLouver } from '../parts/louver';
-import { addNameplate } from '../parts/signs';
+import { addNameplate } from '../parts/labels';
 import type { Placement } from '../placement';
 import { FRONT_VIEW_DIRECTION, getFloorPosition, LINEUP, PANEL } from './building-layout';
 import { addTestSwitch, RACK_UNIT, RACK_WIDTH } from './faceplate-parts';
 import { interiorMaterials } from './interior-materials';
-import { addPanelCabinet } from './panel-cabinet';
+import { addCabinetVent, addPanelCabinet } from './panel-cabinet';
 import type { PanelDefinition, PanelRow } from './panel-schedule';
 
 const RACK_TOP_Y = 2.1;
@@ -37,7 +36,7 @@ function addBlankingPlates(door: FaceBuilder, topY: number): void {
     door.addDecal({
       center: [0, y + platePitch / 2],
       size: [RACK_WIDTH, platePitch - 0.008],
-      material: interiorMaterials.panel,
+      material: interiorMaterials.blankingPlate,
     });
   }
 }
@@ -57,7 +56,7 @@ export function placeRelayPanel({ title, rows }: PanelDefinition, x: number): Pl
         let topY = RACK_TOP_Y;
         for (const row of rows) topY -= addRow(door.withOrigin([0, topY]), row) + ROW_GAP;
         addBlankingPlates(door, topY);
-        addLouver(door, { center: [0, 0.27], size: [0.4, 0.14], bladeCount: 5, material: interiorMaterials.cabinet });
+        addCabinetVent(door, 0);
         if (builder.isDetailed)
           door.addBlock({ center: [0.263, 1.1], size: [0.016, 0.13, 0.025], material: materials.black });
       },

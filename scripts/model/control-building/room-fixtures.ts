@@ -1,14 +1,14 @@
-import type { ShapeBuilder } from '../geometry/shape-builder';
-import { getSpacedValues, SIDES } from '../geometry/spacing';
+import { CORNERS, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
 import { FaceBuilder } from '../parts/face-builder';
-import { addNameplate } from '../parts/signs';
+import { addNameplate } from '../parts/labels';
 import type { Prototype } from '../placement';
 import { BUILDING, CABLE_TRAY, LINEUP, PANEL } from './building-layout';
 import { interiorMaterials } from './interior-materials';
+import { addMimicBus } from './mimic-bus';
 
-const floorCoating: Material = { color: '#7B858C', gloss: 0.3, finish: 'concrete' };
+const floorCoating: Material = { color: '#3B4652', gloss: 0.3, finish: 'paint' };
 
 const LINEUP_LENGTH = LINEUP.maxX - LINEUP.minX;
 const LINEUP_CENTER_X = (LINEUP.minX + LINEUP.maxX) / 2;
@@ -56,6 +56,29 @@ export const cableTray: Prototype = {
   },
 };
 
+/** The table on which technicians lay out schematics. */
+export const printTable: Prototype = {
+  name: 'print-table',
+  triangleBudget: { coarse: 50, detailed: 250 },
+  addShapes(builder) {
+    const table = builder.withPart({ layer: 'interior' });
+    const legHeight = 0.74;
+    for (const [xSide, zSide] of CORNERS) {
+      const leg = table.withTransform([xSide * 0.74, 0, zSide * 0.34]);
+      leg.addRod({ from: [0, 0, 0], to: [0, legHeight, 0], radius: 0.022, material: materials.darkPaint });
+    }
+    const top = new FaceBuilder(table.withTransform([0, legHeight, 0], [-90, 0, 0])).addBlock({
+      size: [1.6, 0.8, 0.035],
+      material: interiorMaterials.cabinet,
+    });
+    const sheet = top.addBlock({ center: [-0.2, 0], size: [0.86, 0.56, 0.012], material: materials.white });
+    top.addBlock({ center: [0.52, 0.05], size: [0.26, 0.3, 0.06], material: materials.blue });
+    if (!builder.isDetailed) return;
+    const ink = interiorMaterials.relayBlue;
+    addMimicBus(sheet, { size: [0.76, 0.46], lineWidth: 0.008, highVoltageMaterial: ink, mediumVoltageMaterial: ink });
+  },
+};
+
 export const eyewashStation: Prototype = {
   name: 'eyewash-station',
   triangleBudget: { coarse: 60, detailed: 300 },
@@ -95,6 +118,6 @@ export const eyewashStation: Prototype = {
       material: materials.green,
     });
     const sign = new FaceBuilder(station).withOrigin([0, 1.25], signZ + 0.015);
-    addNameplate(sign, { text: 'EYEWASH', center: [0, 0], textHeight: 0.06, material: materials.green });
+    addNameplate(sign, { text: 'EYEWASH', center: [0, 0], textHeight: 0.05, background: materials.green });
   },
 };

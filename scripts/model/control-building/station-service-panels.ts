@@ -7,7 +7,7 @@ import { materials } from '../materials';
 import type { Material } from '../model-types';
 import { FaceBuilder, getGridPoints, type FacePoint } from '../parts/face-builder';
 import { addLouver } from '../parts/louver';
-import { addDangerSign, addNameplate } from '../parts/signs';
+import { addDangerSign, addNameplate } from '../parts/labels';
 import type { Prototype } from '../placement';
 import { addControlSwitch, addIndicatingLamp, addSwitchboardMeter, addTextDisplay } from './faceplate-parts';
 import { interiorMaterials } from './interior-materials';

@@ -5,7 +5,7 @@ import { materials } from '../materials';
 import type { Material } from '../model-types';
 import { getGridPoints, type FaceBuilder, type FacePoint } from '../parts/face-builder';
 import { addLouver } from '../parts/louver';
-import { addDangerSign } from '../parts/signs';
+import { addDangerSign } from '../parts/labels';
 import { BUILDING } from './building-layout';
 
 // A wall's face has its origin at grade, below the center of the wall.
@@ -61,13 +61,19 @@ function addPorch(wall: FaceBuilder, width: number): void {
 function addEntrance(wall: FaceBuilder, leafCount: number): FaceBuilder {
   const { width, height } = DOOR_LEAF;
   addPorch(wall, leafCount * width + 0.6);
-  const frame = wall.addBlock({
-    center: [0, BUILDING.floorY + height / 2 + 0.03],
-    size: [leafCount * width + 0.14, height + 0.1, 0.05],
+  const doorway = wall.withOrigin([0, BUILDING.floorY + height / 2]);
+  const frameWidth = 0.08;
+  const jambX = (leafCount * width + frameWidth) / 2;
+  for (const side of SIDES) {
+    doorway.addBlock({ center: [side * jambX, 0], size: [frameWidth, height, 0.08], material: materials.white });
+  }
+  doorway.addBlock({
+    center: [0, (height + frameWidth) / 2],
+    size: [2 * jambX + frameWidth, frameWidth, 0.08],
     material: materials.white,
   });
   const leaves = getGridPoints({ columnCount: leafCount, pitch: [width, 0] }).map((center) =>
-    frame.addBlock({ center, size: [width - 0.02, height - 0.04, 0.03], material: materials.blue }),
+    doorway.addBlock({ center, size: [width - 0.02, height, 0.05], material: materials.blue }),
   );
   if (wall.isDetailed) {
     leaves.forEach((leaf, index) => {

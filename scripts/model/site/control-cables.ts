@@ -2,23 +2,27 @@ import { addVectors, type Vector } from '@/utils/vector';
 
 import { CABLE_TRAY, getFloorPosition, PANEL } from '../control-building/building-layout';
 import { getPanelX } from '../control-building/lineup';
+import { createBentPath } from '../geometry/curves';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getConsecutivePairs, getSpacedValues } from '../geometry/spacing';
 import type { Material } from '../model-types';
 import type { PlanPoint } from './site-layout';
 import { BUILDING_ENTRY, cableRoutes, type CableRoute } from './trench-routes';
 
-/** The hues differ from those of the ground grid and of the two voltage levels' power flow. */
-const jacketsBySource: Record<CableRoute['source'], Material> = {
-  hvBreaker: { color: '#A98BFF', gloss: 0.4, finish: 'paint' },
-  transformer: { color: '#FF7DB8', gloss: 0.4, finish: 'paint' },
-  mvBreaker: { color: '#6FDB7A', gloss: 0.4, finish: 'paint' },
+/** One shade per tier. The hues differ from those of the ground grid, the power flow and the breaker states. */
+const jacketColorsBySource: Record<CableRoute['source'], readonly string[]> = {
+  hvBreaker: ['#7C60C4', '#9A82D2'],
+  transformer: ['#A8659C', '#B985B0'],
+  mvBreaker: ['#5561B4', '#7C82CC'],
 };
 
 /** Each cable stands for its bay's whole bundle. Neighboring cables lie in alternate tiers. */
-const BURIED = { radius: 0.042, halfSpread: 0.33, tierYs: [-0.37, -0.29] };
+const BURIED = { radius: 0.036, halfSpread: 0.33, tierYs: [-0.24, -0.18] };
+/** Larger at the coarse level, so that a single cable can be seen from the overview. */
+const OVERVIEW_RADIUS = 0.11;
+const BEND_LENGTH = 0.25;
 /** Scales the radius and the spread down to the width of the tray. */
-const INDOOR_SCALE = 0.55;
+const INDOOR_SCALE = 0.6;
 
 /** Shifts a path of right-angled turns sideways: toward +X where it runs toward +Z. */
 function offsetPath(points: readonly PlanPoint[], offset: number): PlanPoint[] {
@@ -54,11 +58,16 @@ function createIndoorPath(entry: Vector, relayTag: string, offset: number): Vect
 export function addControlCables(builder: ShapeBuilder): void {
   const offsets = getSpacedValues(-BURIED.halfSpread, BURIED.halfSpread, cableRoutes.length);
   cableRoutes.forEach(({ source, relayTag, points }, index) => {
-    const material = jacketsBySource[source];
-    const y = BURIED.tierYs[index % BURIED.tierYs.length];
+    const tierIndex = index % BURIED.tierYs.length;
+    const material: Material = { color: jacketColorsBySource[source][tierIndex], gloss: 0.4, finish: 'paint' };
+    const y = BURIED.tierYs[tierIndex];
     const buriedPath = offsetPath([...points, BUILDING_ENTRY], offsets[index]).map(([x, z]): Vector => [x, y, z]);
-    const stubUp = addVectors(buriedPath[0], [0, -y, 0]);
-    builder.addRibbon({ points: [stubUp, ...buriedPath], radius: BURIED.radius, material });
+    const yardPath = [addVectors(buriedPath[0], [0, -y, 0]), ...buriedPath];
+    builder.addRibbon(
+      builder.isDetailed
+        ? { points: createBentPath(yardPath, BEND_LENGTH), radius: BURIED.radius, material }
+        : { points: yardPath, radius: OVERVIEW_RADIUS, material },
+    );
     builder.addRibbon({
       points: createIndoorPath(buriedPath[buriedPath.length - 1], relayTag, offsets[index] * INDOOR_SCALE),
       radius: BURIED.radius * INDOOR_SCALE,

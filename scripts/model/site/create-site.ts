@@ -67,13 +67,13 @@ export function createSite(): StationSection {
         tags: { main: `MAST-${index + 1}` },
       })),
       ...placeTrees(),
-      ...placeScenery(bucketTruck, [[22.5, 23.6]]),
+      ...placeScenery(bucketTruck, [[22.2, 23.6]]),
       ...placeScenery(
         worker,
         [
           [-29, 23],
-          [18.2, 19.2],
-          [4.2, 30],
+          [18.6, 19.4],
+          [11, 29.6],
         ],
         90,
       ),

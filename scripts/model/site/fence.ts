@@ -6,7 +6,7 @@ import { materials } from '../materials';
 import type { Material, ViewHint } from '../model-types';
 import { DECAL_LIFT, FaceBuilder } from '../parts/face-builder';
 import { addGroundPigtail } from '../parts/footing';
-import { addDangerSign } from '../parts/signs';
+import { addDangerSign } from '../parts/labels';
 import { getPlacementMatrix, type Placement, type Prototype } from '../placement';
 import { CROSS_ROAD, FENCE } from '../site-plan';
 

@@ -5,7 +5,8 @@ import { transformPoint, type ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues } from '../geometry/spacing';
 import { materials } from '../materials';
 import { buildShapes, getPlacementMatrix, type Placement, type StationSection } from '../placement';
-import { FENCE } from '../site-plan';
+import { CROSS_ROAD, FENCE } from '../site-plan';
+import { PARKING_APRON } from './site-layout';
 
 const GRID_Y = -0.5;
 const MESH_SIZE = 6;
@@ -71,9 +72,8 @@ function addCrossing(grid: ShapeBuilder, x: number, z: number): void {
   if (grid.isDetailed) {
     crossing.addLathe({
       profile: [
-        [0, -0.08],
-        [0.17, 0],
-        [0, 0.08],
+        [0.19, -CONDUCTOR_RADIUS],
+        [0, 0.09],
       ],
       sideCount: 4,
       hasSharpEdges: true,
@@ -98,7 +98,7 @@ export function createGroundGrid(groundedPlacements: readonly Placement[]): Stat
     tags: { main: 'GRID-1' },
     prototype: {
       name: 'ground-grid',
-      triangleBudget: { coarse: 2200, detailed: 4000 },
+      triangleBudget: { coarse: 2200, detailed: 3100 },
       addShapes(builder) {
         const grid = builder.withPart({ layer: 'underground' });
         addMesh(grid);
@@ -109,8 +109,8 @@ export function createGroundGrid(groundedPlacements: readonly Placement[]): Stat
         main: {
           direction: { azimuthDeg: 62, elevationDeg: 30 },
           focusBounds: {
-            min: [LINE_XS[11] - 0.2, GRID_Y - ROD_LENGTH, EXTENT.halfWidth - 2 * MESH_SIZE],
-            max: [LINE_XS[13] + 0.2, 0, EXTENT.halfWidth + 0.2],
+            min: [CROSS_ROAD.centerX - 1, GRID_Y - ROD_LENGTH, EXTENT.halfWidth - 2 * MESH_SIZE],
+            max: [PARKING_APRON.maxX, 0, EXTENT.halfWidth + 0.2],
           },
         },
       },

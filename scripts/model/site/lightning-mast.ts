@@ -22,7 +22,7 @@ function addFloodlights(mast: ShapeBuilder): void {
   const { y, armLength } = FLOODLIGHT;
   mast.addRod({ from: [-armLength, y, 0], to: [armLength, y, 0], radius: 0.04, material: materials.steel });
   for (const side of SIDES) {
-    const mount = mast.withTransform([side * armLength, y, 0], [0, side * 25, 0]).withTransform([0, 0, 0], [25, 0, 0]);
+    const mount = mast.withTransform([side * armLength, y, 0], [0, side * 65, 0]).withTransform([0, 0, 0], [25, 0, 0]);
     const housing = new FaceBuilder(mount, DECAL_LIFT.outdoor).addBlock({
       size: [0.56, 0.42, 0.16],
       material: materials.darkPaint,

@@ -6,10 +6,10 @@ import { addDialGauge } from '../parts/dial-gauge';
 import { DECAL_LIFT, FaceBuilder, getGridPoints } from '../parts/face-builder';
 import { addGroundPigtail } from '../parts/footing';
 import { addLouver } from '../parts/louver';
-import { addNameplate } from '../parts/signs';
+import { addNameplate } from '../parts/labels';
 import type { Prototype } from '../placement';
 
-const enclosurePaint: Material = { color: '#C9C2A8', gloss: 0.5, finish: 'paint' };
+const enclosurePaint: Material = { color: '#ADAA9C', gloss: 0.5, finish: 'paint' };
 
 const PAD = { length: 4.4, width: 2.1, height: 0.15 };
 const TANK = { length: 3.7, width: 1.3, height: 0.5, bottomY: PAD.height + 0.08 };
@@ -44,7 +44,7 @@ function addSubBaseTank(builder: ShapeBuilder): void {
   fittings.addRod({ from: [0, 0.14, 0.4], to: [0, 0.19, 0.4], radius: 0.09, material: materials.yellow });
   fittings.addRod({ from: [0, 0, -0.1], to: [0, 0.1, -0.1], radius: 0.08, material: materials.red });
   const side = new FaceBuilder(builder, DECAL_LIFT.outdoor).withOrigin([0, centerY], TANK.width / 2);
-  addNameplate(side, { text: 'DIESEL', center: [0.6, 0], textHeight: 0.12, material: materials.red });
+  addNameplate(side, { text: 'DIESEL', center: [0.6, 0], textHeight: 0.12, background: materials.red });
   addDialGauge(side.builder, { center: [1.5, 0.04, 0], radius: 0.1, reading: 0.88, tickCount: 5 });
   const leadZ = TANK.width / 2 + 0.02;
   const padEdgeZ = PAD.width / 2 + 0.02;
@@ -161,13 +161,11 @@ export const standbyGenerator: Prototype = {
   triangleBudget: { coarse: 200, detailed: 1600 },
   viewHintsBySlot: { main: { direction: { azimuthDeg: 58, elevationDeg: 24 } } },
   addShapes(builder) {
-    builder
-      .withPart({ layer: 'structure' })
-      .addBox({
-        center: [0, PAD.height / 2, 0],
-        size: [PAD.length, PAD.height, PAD.width],
-        material: materials.concrete,
-      });
+    builder.withPart({ layer: 'structure' }).addBox({
+      center: [0, PAD.height / 2, 0],
+      size: [PAD.length, PAD.height, PAD.width],
+      material: materials.concrete,
+    });
     addSubBaseTank(builder);
     addEnclosure(builder);
   },

@@ -1,9 +1,6 @@
 import { BufferGeometry, Float32BufferAttribute, QuadraticBezierCurve, Shape, ShapeGeometry, Vector2 } from 'three';
 
-import type { Vector } from '@/utils/vector';
-
 import type { ShapeBuilder } from '../geometry/shape-builder';
-import { materials } from '../materials';
 import type { Material } from '../model-types';
 import type { Prototype } from '../placement';
 import { CROSS_ROAD, FENCE, SLAB } from '../site-plan';
@@ -12,11 +9,13 @@ import { ACCESS_ROAD, PARKING_APRON } from './site-layout';
 const grass: Material = { color: '#4D6646', gloss: 0, finish: 'grass' };
 const gravel: Material = { color: '#606468', gloss: 0, finish: 'gravel' };
 const asphalt: Material = { color: '#393E45', gloss: 0.1, finish: 'asphalt' };
+const flushCurb: Material = { color: '#7D8082', gloss: 0.1, finish: 'concrete' };
 const soil: Material = { color: '#876E4F', gloss: 0, finish: 'soil' };
 
 const SLAB_RADIUS = 6;
 const YARD_RADIUS = 2;
 const PAVEMENT_RADIUS = 2;
+const CURB_WIDTH = 0.22;
 const CORNER_SEGMENT_COUNT = 7;
 
 /** The surfacing extends past the ground grid's outer loop, to limit touch voltage outside the fence. */
@@ -34,30 +33,43 @@ type Corner = readonly [x: number, z: number, radius?: number];
 
 // Each pavement edge is shared by the polygons on both of its sides, so that the top has no overlap or T-junction.
 // An edge runs from slab rim to slab rim, and its second and second-to-last corners lie on the gravel's border.
-const accessRoadEdge: Corner[] = [
-  [SLAB.minX, ACCESS_HALF_WIDTH],
-  [YARD.minX, ACCESS_HALF_WIDTH],
-  [ACCESS_ROAD.endX, ACCESS_HALF_WIDTH, PAVEMENT_RADIUS],
-  [ACCESS_ROAD.endX, -ACCESS_HALF_WIDTH, PAVEMENT_RADIUS],
-  [YARD.minX, -ACCESS_HALF_WIDTH],
-  [SLAB.minX, -ACCESS_HALF_WIDTH],
-];
-const crossRoadLineSideEdge: Corner[] = [
-  [ROAD_MIN_X, -SLAB.halfWidth],
-  [ROAD_MIN_X, -YARD.halfWidth],
-  [ROAD_MIN_X, YARD.halfWidth],
-  [ROAD_MIN_X, SLAB.halfWidth],
-];
-const crossRoadLoadSideEdge: Corner[] = [
-  [ROAD_MAX_X, SLAB.halfWidth],
-  [ROAD_MAX_X, YARD.halfWidth],
-  [ROAD_MAX_X, PARKING_APRON.maxZ, PAVEMENT_RADIUS],
-  [PARKING_APRON.maxX, PARKING_APRON.maxZ, PAVEMENT_RADIUS],
-  [PARKING_APRON.maxX, PARKING_APRON.minZ, PAVEMENT_RADIUS],
-  [ROAD_MAX_X, PARKING_APRON.minZ, PAVEMENT_RADIUS],
-  [ROAD_MAX_X, -YARD.halfWidth],
-  [ROAD_MAX_X, -SLAB.halfWidth],
-];
+// `inset` moves it toward the center of its road.
+
+function getAccessRoadEdge(inset = 0): Corner[] {
+  const z = ACCESS_HALF_WIDTH - inset;
+  const endX = ACCESS_ROAD.endX - inset;
+  return [
+    [SLAB.minX, z],
+    [YARD.minX, z],
+    [endX, z, PAVEMENT_RADIUS - inset],
+    [endX, -z, PAVEMENT_RADIUS - inset],
+    [YARD.minX, -z],
+    [SLAB.minX, -z],
+  ];
+}
+
+function getCrossRoadLineSideEdge(inset = 0): Corner[] {
+  return [-SLAB.halfWidth, -YARD.halfWidth, YARD.halfWidth, SLAB.halfWidth].map((z) => [ROAD_MIN_X + inset, z]);
+}
+
+function getCrossRoadLoadSideEdge(inset = 0): Corner[] {
+  const x = ROAD_MAX_X - inset;
+  const apron = {
+    maxX: PARKING_APRON.maxX - inset,
+    minZ: PARKING_APRON.minZ + inset,
+    maxZ: PARKING_APRON.maxZ - inset,
+  };
+  return [
+    [x, SLAB.halfWidth],
+    [x, YARD.halfWidth],
+    [x, apron.maxZ, PAVEMENT_RADIUS + inset],
+    [apron.maxX, apron.maxZ, PAVEMENT_RADIUS - inset],
+    [apron.maxX, apron.minZ, PAVEMENT_RADIUS - inset],
+    [x, apron.minZ, PAVEMENT_RADIUS + inset],
+    [x, -YARD.halfWidth],
+    [x, -SLAB.halfWidth],
+  ];
+}
 
 /** Returns (x, z) points, with an arc in place of each corner that has a radius. */
 function roundCorners(corners: readonly Corner[]): Vector2[] {
@@ -102,25 +114,23 @@ function addGrass(builder: ShapeBuilder): void {
 
 function addGravel(builder: ShapeBuilder): void {
   addSurface(builder, gravel, [
-    ...accessRoadEdge.slice(1, -1),
+    ...getAccessRoadEdge().slice(1, -1),
     [YARD.minX, -YARD.halfWidth, YARD_RADIUS],
-    ...crossRoadLineSideEdge.slice(1, -1),
+    ...getCrossRoadLineSideEdge().slice(1, -1),
     [YARD.minX, YARD.halfWidth, YARD_RADIUS],
   ]);
   addSurface(builder, gravel, [
-    ...crossRoadLoadSideEdge.slice(1, -1),
+    ...getCrossRoadLoadSideEdge().slice(1, -1),
     [YARD.maxX, -YARD.halfWidth, YARD_RADIUS],
     [YARD.maxX, YARD.halfWidth, YARD_RADIUS],
   ]);
 }
 
 function addRoads(builder: ShapeBuilder): void {
-  addSurface(builder, asphalt, accessRoadEdge);
-  addSurface(builder, asphalt, [...crossRoadLineSideEdge, ...crossRoadLoadSideEdge]);
-  const curbRadius = 0.07;
-  for (const edge of [accessRoadEdge, crossRoadLineSideEdge, crossRoadLoadSideEdge]) {
-    const points = roundCorners(edge).map(({ x, y: z }): Vector => [x, curbRadius / 2, z]);
-    builder.withPart({ layer: 'scenery' }).addRibbon({ points, radius: curbRadius, material: materials.concrete });
+  addSurface(builder, asphalt, getAccessRoadEdge(CURB_WIDTH));
+  addSurface(builder, asphalt, [...getCrossRoadLineSideEdge(CURB_WIDTH), ...getCrossRoadLoadSideEdge(CURB_WIDTH)]);
+  for (const getEdge of [getAccessRoadEdge, getCrossRoadLineSideEdge, getCrossRoadLoadSideEdge]) {
+    addSurface(builder, flushCurb, [...getEdge(), ...getEdge(CURB_WIDTH).reverse()]);
   }
 }
 

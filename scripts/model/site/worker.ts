@@ -15,9 +15,9 @@ const skin: Material = { color: '#B9825C', gloss: 0.2, finish: 'paint' };
 /** Elliptical sections, from the hips to the collar. */
 const TORSO_SECTIONS = [
   { bottomY: 0.84, topY: 0.98, radius: 0.19, topRadius: 0.18, material: coveralls },
-  { bottomY: 0.98, topY: 1.12, radius: 0.19, topRadius: 0.19, material: vest },
-  { bottomY: 1.12, topY: 1.18, radius: 0.19, topRadius: 0.195, material: materials.white },
-  { bottomY: 1.18, topY: 1.43, radius: 0.195, topRadius: 0.22, material: vest },
+  { bottomY: 0.98, topY: 1.27, radius: 0.19, topRadius: 0.19, material: vest },
+  { bottomY: 1.27, topY: 1.33, radius: 0.19, topRadius: 0.195, material: materials.white },
+  { bottomY: 1.33, topY: 1.43, radius: 0.195, topRadius: 0.22, material: vest },
   { bottomY: 1.43, topY: 1.51, radius: 0.22, topRadius: 0.07, material: vest },
   { bottomY: 1.51, topY: 1.58, radius: 0.07, topRadius: 0.065, material: skin },
 ];
@@ -48,7 +48,7 @@ function addLimbs(figure: ShapeBuilder, side: number): void {
     material: coveralls,
   });
   if (!figure.isDetailed) return;
-  figure.addBox({ center: [ankle[0], 0.05, ankle[2] + 0.05], size: [0.12, 0.1, 0.28], material: materials.wood });
+  figure.addBox({ center: [ankle[0], 0.05, ankle[2] + 0.05], size: [0.12, 0.1, 0.28], material: materials.black });
   figure.addGeometry(new SphereGeometry(0.052, 6, 4).translate(...wrist), skin);
 }
 
@@ -65,9 +65,10 @@ export const worker: Prototype = {
     figure.withTransform([0, HEAD_Y + 0.03, 0.01]).addLathe({
       profile: [
         [0.16, 0],
-        [0.115, 0.02],
-        [0.09, 0.1],
-        [0, 0.135],
+        [0.116, 0.015],
+        [0.104, 0.075],
+        [0.06, 0.118],
+        [0, 0.128],
       ],
       material: materials.white,
     });
