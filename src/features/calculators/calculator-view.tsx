@@ -1,5 +1,5 @@
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useBreakpoints } from '@/components/breakpoints';
@@ -76,7 +76,7 @@ export function CalculatorView({ form, isSideBySide, notice }: CalculatorViewPro
         {isPhoneLandscape && footer}
       </View>
       <View style={styles.pane}>
-        <ScrollContent {...scrollController.scrollViewProps}>
+        <ScrollContent {...scrollController.scrollViewProps} onScrollBeginDrag={() => Keyboard.dismiss()}>
           {notice}
           {calculator.inputs.map((input, index) => {
             const Field = input.choices ? ChoiceField : SliderField;

@@ -11,7 +11,7 @@ export function FormulaText({ line }: { line: string }): ReactElement {
   return (
     <View accessible role="math" aria-label={getSpokenFormula(line)} style={styles.line}>
       {parseFormula(line).map((runs, wordIndex) => (
-        <View key={wordIndex} style={styles.word}>
+        <View key={wordIndex} style={[styles.word, wordIndex === 0 && styles.firstWord]}>
           {runs.map(({ text, position }, runIndex) => (
             <Text key={runIndex} variant={position === 'baseline' ? 'mono' : 'monoLabel'} style={styles[position]}>
               {text}
@@ -24,8 +24,10 @@ export function FormulaText({ line }: { line: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingLeft: spacing.lg },
   word: { flexDirection: 'row' },
+  // Cancels the line's padding, so that only wrapped rows are indented.
+  firstWord: { marginLeft: -spacing.lg },
   baseline: {},
   subscript: { alignSelf: 'flex-end' },
   superscript: { alignSelf: 'flex-start' },

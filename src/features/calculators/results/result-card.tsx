@@ -16,6 +16,8 @@ import { BAND_APPEARANCES } from './band-appearances';
 import { BandGauge } from './band-gauge';
 
 const MIN_WINDOW_SIDE_FOR_LARGE_TEXT = 375;
+/** A longer result is set smaller, so that the badge stays beside it. */
+const MAX_DISPLAY_CHARACTER_COUNT = 6;
 const INVALID_APPEARANCE = { label: 'Input out of valid range', tone: 'neutral' } as const;
 
 interface ResultProps {
@@ -63,11 +65,12 @@ function PrimaryValue({ form }: ResultProps): ReactElement {
   const text = useStore(form, ({ evaluation }) => formatResult(evaluation, { key: resultKey, unit: '' }));
   const isValid = useStore(form, ({ evaluation }) => evaluation.isValid);
   const isCompact = useIsCompact();
+  const variant = isCompact ? 'monoLargeTitle' : 'monoDisplay';
   return (
     <Text
-      variant={isCompact ? 'monoLargeTitle' : 'monoDisplay'}
+      variant={text.length > MAX_DISPLAY_CHARACTER_COUNT ? 'monoLargeTitle' : variant}
       maxFontSizeMultiplier={maxBarFontScale}
-      style={styles.shrinkable}
+      style={[styles.shrinkable, { lineHeight: typography[variant].lineHeight }]}
     >
       {text}
       {isValid && (

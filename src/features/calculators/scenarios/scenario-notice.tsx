@@ -12,7 +12,7 @@ export function ScenarioNotice({ name, adjustments }: { name: string; adjustment
         {`Opened from “${name}”`}
       </Text>
       {adjustments.length > 0 && (
-        <Callout tone="warning" title="Saved inputs adjusted to the valid range" message={adjustments.join(' ')} />
+        <Callout tone="warning" title="Adjusted to the valid range" message={adjustments.join(' ')} />
       )}
     </>
   );
