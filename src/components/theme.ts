@@ -90,6 +90,7 @@ export const sizes = {
   chartLine: 2,
   waveformHeight: 60,
   minColumnWidth: 300,
+  legendColumnWidth: 132,
   maxTabWidth: 120,
   maxMessageWidth: 320,
   toolbarWidth: 300,
@@ -136,6 +137,7 @@ export const typography = {
   monoCaption: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 18 },
   monoTag: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 14 },
   monoLabel: { fontFamily: fonts.mono, fontSize: 11, lineHeight: 14 },
+  monoDiagram: { fontFamily: fonts.mono, fontSize: 10, lineHeight: 12 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

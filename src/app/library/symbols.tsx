@@ -1,0 +1,1 @@
+export { SymbolKeyScreen as default } from '@/features/diagram/symbol-key-screen';

@@ -1,0 +1,90 @@
+import { memo, type ReactElement } from 'react';
+import { G, Rect } from 'react-native-svg';
+
+import { colors, opacities } from '@/components/theme';
+
+import type { DiagramContent } from '../diagram-content';
+import { getDeviceStatus, type DiagramState } from '../diagram-state';
+import { isProtectionSymbol, type DiagramSymbol } from '../layout/diagram-layout';
+import { expandBox, getBoxSize } from '../layout/geometry';
+import { ConductorPaths, WirePaths } from './circuit-paths';
+import { LabelText, SymbolCaption } from './diagram-text';
+import { SymbolPaths } from './symbol-paths';
+
+/** In diagram units, at scale 1. */
+const PRIMARY_STROKE_WIDTH = 1.4;
+const SECONDARY_STROKE_RATIO = 0.55;
+const OUTLINE_MARGIN = 3;
+
+function SymbolOutline({ symbol, color }: { symbol: DiagramSymbol; color: string }): ReactElement {
+  const box = expandBox(symbol.box, OUTLINE_MARGIN);
+  return (
+    <Rect
+      x={box.left}
+      y={box.top}
+      {...getBoxSize(box)}
+      rx={OUTLINE_MARGIN}
+      stroke={color}
+      fill={color}
+      fillOpacity={opacities.tint}
+    />
+  );
+}
+
+interface DiagramDrawingProps {
+  content: DiagramContent;
+  state: DiagramState;
+}
+
+/** The diagram as children of an `Svg` whose user unit is one point. */
+export const DiagramDrawing = memo(function DiagramDrawing({ content, state }: DiagramDrawingProps): ReactElement {
+  const { symbols, conductors, wires, labels, scale, fontScale } = content;
+  // Lines thicken more slowly than symbols grow, so that detail separates with zoom.
+  const strokeWidth = PRIMARY_STROKE_WIDTH / Math.sqrt(scale);
+
+  function renderSymbol(symbol: DiagramSymbol): ReactElement {
+    const { id, tag } = symbol;
+    return (
+      <SymbolPaths
+        key={id}
+        symbol={symbol}
+        status={getDeviceStatus(tag, state)}
+        isOpen={state.openTags.includes(tag)}
+      />
+    );
+  }
+
+  function renderOutline(symbol: DiagramSymbol): ReactElement | null {
+    const isFaulted = state.faultedTags.includes(symbol.tag);
+    if (!isFaulted && !state.highlightedTags.includes(symbol.tag)) return null;
+    return <SymbolOutline key={symbol.id} symbol={symbol} color={isFaulted ? colors.fault : colors.selection} />;
+  }
+
+  return (
+    <G>
+      <G transform={`scale(${scale})`} strokeWidth={strokeWidth} strokeLinejoin="round">
+        <G strokeWidth={strokeWidth * SECONDARY_STROKE_RATIO}>
+          {symbols.map(renderOutline)}
+          <WirePaths wires={wires} />
+          {symbols.filter(isProtectionSymbol).map(renderSymbol)}
+        </G>
+        <ConductorPaths conductors={conductors} state={state} />
+        <G strokeLinecap="round">{symbols.filter((symbol) => !isProtectionSymbol(symbol)).map(renderSymbol)}</G>
+      </G>
+      {symbols
+        .filter(({ captionLines }) => captionLines)
+        .map((symbol) => (
+          <SymbolCaption key={symbol.id} symbol={symbol} status={getDeviceStatus(symbol.tag, state)} scale={scale} />
+        ))}
+      {labels.map((label) => (
+        <LabelText
+          key={label.symbol.tag}
+          label={label}
+          status={getDeviceStatus(label.symbol.tag, state)}
+          scale={scale}
+          fontScale={fontScale}
+        />
+      ))}
+    </G>
+  );
+});

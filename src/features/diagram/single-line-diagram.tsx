@@ -1,0 +1,40 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBreakpoints } from '@/components/breakpoints';
+import { colors } from '@/components/theme';
+import { useViewport } from '@/features/scene/camera/use-viewport';
+import { NO_INSETS, type ViewportInsets } from '@/features/scene/camera/viewport';
+
+import { createDiagramLayout } from './layout/diagram-layout';
+import { ZoomableDiagram, type DiagramProps } from './zoomable-diagram';
+
+interface SingleLineDiagramProps extends DiagramProps {
+  /** The margins that the screen covers. The diagram is framed inside the rest. */
+  insets?: ViewportInsets;
+}
+
+/** The station's single-line diagram, filling its parent. It redraws when a tag array changes its identity. */
+export function SingleLineDiagram({ insets = NO_INSETS, ...diagramProps }: SingleLineDiagramProps): ReactElement {
+  const [viewport, handleLayout] = useViewport(insets);
+  const orientation = useBreakpoints().isLandscape ? 'landscape' : 'portrait';
+  const layout = useMemo(() => createDiagramLayout(orientation), [orientation]);
+
+  return (
+    <View role="group" aria-label="Single-line diagram" onLayout={handleLayout} style={styles.view}>
+      {viewport.width > 0 && (
+        // The key makes a rotated diagram start fitted, without an animation from its previous transform.
+        <ZoomableDiagram
+          key={`${orientation} ${viewport.width}`}
+          layout={layout}
+          viewport={viewport}
+          {...diagramProps}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+});

@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+
+import { getCardHref } from '@/features/catalog/get-card-href';
+
+import { getDevice } from './devices';
+
+export function openDeviceCard(tag: string): void {
+  router.push(getCardHref(getDevice(tag).componentId, tag));
+}
