@@ -1,0 +1,58 @@
+import type { FaultAction, FaultStep } from './fault-schema';
+
+/** What the steps record about the station. Everything else is computed from it. */
+export interface SwitchingState {
+  /** The complete set, including the normally open devices. */
+  openTags: readonly string[];
+  faultedTags: readonly string[];
+  failedBreakerTags: readonly string[];
+  trippedLockoutTags: readonly string[];
+  groundedTags: readonly string[];
+  blockedRecloserTags: readonly string[];
+}
+
+export type EventType = FaultAction['type'] | 'trip';
+
+/** One change to one device. */
+export interface FaultEvent {
+  type: EventType;
+  tag: string;
+}
+
+interface EventDefinition {
+  field: keyof SwitchingState;
+  /** Whether the event adds its tag to `field` or removes it. */
+  isAdded: boolean;
+  /** Follows the tag, in a label and in the sequence of events. */
+  text: string;
+}
+
+export const EVENT_DEFINITIONS: Record<EventType, EventDefinition> = {
+  'start-fault': { field: 'faultedTags', isAdded: true, text: 'fault' },
+  'end-fault': { field: 'faultedTags', isAdded: false, text: 'fault gone' },
+  'fail-breaker': { field: 'failedBreakerTags', isAdded: true, text: 'failed' },
+  trip: { field: 'openTags', isAdded: true, text: 'open' },
+  open: { field: 'openTags', isAdded: true, text: 'open' },
+  close: { field: 'openTags', isAdded: false, text: 'closed' },
+  reclose: { field: 'openTags', isAdded: false, text: 'reclosed' },
+  'trip-lockout': { field: 'trippedLockoutTags', isAdded: true, text: 'tripped' },
+  'reset-lockout': { field: 'trippedLockoutTags', isAdded: false, text: 'reset' },
+  'apply-grounds': { field: 'groundedTags', isAdded: true, text: 'grounded' },
+  'remove-grounds': { field: 'groundedTags', isAdded: false, text: 'grounds removed' },
+  'block-reclosing': { field: 'blockedRecloserTags', isAdded: true, text: 'reclosing off' },
+  'enable-reclosing': { field: 'blockedRecloserTags', isAdded: false, text: 'reclosing on' },
+};
+
+/** Returns the events of `step` in the order in which they happen. */
+export function getStepEvents({ trippedIds, actions }: FaultStep): FaultEvent[] {
+  return [
+    ...trippedIds.map((tag): FaultEvent => ({ type: 'trip', tag })),
+    ...actions.flatMap(({ type, tags }) => tags.map((tag) => ({ type, tag }))),
+  ];
+}
+
+export function applyEvent(state: SwitchingState, { type, tag }: FaultEvent): SwitchingState {
+  const { field, isAdded } = EVENT_DEFINITIONS[type];
+  const otherTags = state[field].filter((otherTag) => otherTag !== tag);
+  return { ...state, [field]: isAdded ? [...otherTags, tag] : otherTags };
+}
