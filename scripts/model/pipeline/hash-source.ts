@@ -7,7 +7,8 @@ export function hashSource(entryPath: string): string {
   const { outputFiles } = buildSync({
     entryPoints: [entryPath],
     bundle: true,
-    minify: true,
+    minifyWhitespace: true,
+    minifySyntax: true,
     format: 'esm',
     platform: 'node',
     packages: 'external',

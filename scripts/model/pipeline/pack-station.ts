@@ -71,7 +71,7 @@ function createWireLevel({ paths, radius }: Wire): BakedLevel {
   };
 }
 
-/** Ribbons write no depth and the camera looks down, so ascending height approximates back-to-front order. */
+/** Coarse ribbons write no depth. The camera looks down, so ascending height approximates back-to-front order. */
 function packCoarseRibbons(sources: readonly GeometrySource[], frame: QuantizationFrame): number[][] {
   return sources
     .flatMap((source) => source.level.segments.map((segment) => ({ source, segment })))

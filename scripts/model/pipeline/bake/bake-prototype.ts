@@ -1,6 +1,5 @@
 import { Vector3 } from 'three';
 
-import { BATCHES } from '@/features/scene/model/model-format';
 import type { Layer } from '@/features/scene/scene-manifest';
 import { interpolateVectors, type Vector } from '@/utils/vector';
 
@@ -9,20 +8,14 @@ import type { Material, Part, Ribbon, Shapes, Solid } from '../../model-types';
 import type { DetailLevel } from '../../placement';
 import { getConeDirection, type BakeQuality } from '../sampling';
 import { encodeSurfaceWord, FULL_LIGHTING, type Lighting, type Surface } from '../surface-word';
-import { getAreaVector, getTriangleCorners, reverseTriangle } from '../triangles';
+import { getTriangleCorners, reverseTriangle } from '../triangles';
 import { ValueIndex } from '../value-index';
 import { createLightTracer, type BakeEnvironment, type LightTracer } from './light-tracer';
-import { lightTriangles, refineTriangles, type LitTriangle, type SurfaceTriangle } from './light-triangles';
+import { lightTriangles, refineTriangles, type SurfaceTriangle } from './light-triangles';
 import { LightingAverage } from './lighting-average';
-import { getPositionKey } from './split-edges';
+import { weldVertices, type BakedSolids } from './weld-vertices';
 
 const RIBBON_SAMPLE_COUNTS: Record<BakeQuality, number> = { draft: 4, final: 16 };
-
-export interface BakedVertex {
-  position: Vector;
-  normal: Vector;
-  surfaceWord: number;
-}
 
 export interface BakedSegment {
   start: Vector;
@@ -31,10 +24,7 @@ export interface BakedSegment {
   surfaceWord: number;
 }
 
-export interface BakedLevel {
-  vertices: BakedVertex[];
-  /** Vertex indices for each of `BATCHES`. */
-  batchIndices: number[][];
+export interface BakedLevel extends BakedSolids {
   segments: BakedSegment[];
 }
 
@@ -71,31 +61,6 @@ function createLayerTracers(solids: readonly Solid[], environment: BakeEnvironme
     underground: () => FULL_LIGHTING,
     terrain: () => FULL_LIGHTING,
   };
-}
-
-/** Merges corners that share a position, normal and surface, and averages their lighting. */
-function weldVertices(triangles: readonly LitTriangle[]): Omit<BakedLevel, 'segments'> {
-  const vertexIndex = new ValueIndex<{ key: string; position: Vector; normal: Vector; surface: Surface }>(
-    ({ key }) => key,
-  );
-  const averages: LightingAverage[] = [];
-  const batchIndices = BATCHES.map((): number[] => []);
-  for (const { corners, cornerAverages, surface, batch } of triangles) {
-    corners.forEach((corner, cornerIndex) => {
-      const normal = (corner.normal.lengthSq() > 0 ? corner.normal : getAreaVector(corners).normalize()).toArray();
-      const normalKey = normal.map((value) => Math.round(value * 50));
-      const key = [getPositionKey(corner), normalKey, surface.materialIndex, surface.partIndex].join();
-      const index = vertexIndex.getIndex({ key, position: corner.position.toArray(), normal, surface });
-      (averages[index] ??= new LightingAverage()).addAverage(cornerAverages[cornerIndex]);
-      batchIndices[BATCHES.indexOf(batch)].push(index);
-    });
-  }
-  const vertices = vertexIndex.values.map(({ position, normal, surface }, index) => ({
-    position,
-    normal,
-    surfaceWord: encodeSurfaceWord(surface, averages[index].getMean()),
-  }));
-  return { vertices, batchIndices };
 }
 
 /** Samples the upper side of a segment, which is the side that the camera sees. */

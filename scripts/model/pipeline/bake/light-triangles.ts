@@ -8,14 +8,14 @@ import type { Surface } from '../surface-word';
 import { getAreaVector, type Corners } from '../triangles';
 import type { LightTracer } from './light-tracer';
 import { LightingAverage } from './lighting-average';
-import { getLongestEdge, splitEdges } from './split-edges';
+import { getLongestEdgeLength, selectEdges, splitEdges } from './split-edges';
 
 const SETTINGS: Record<BakeQuality, { minSampleCount: number; maxSampleCount: number; splitRoundCount: number }> = {
   draft: { minSampleCount: 3, maxSampleCount: 32, splitRoundCount: 0 },
   final: { minSampleCount: 14, maxSampleCount: 128, splitRoundCount: 12 },
 };
 /** Subdivision adds at most this share of a prototype's triangles, plus a constant. */
-const MAX_GROWTH = { ratio: 0.2, triangleCount: 60 };
+const MAX_GROWTH = { ratio: 0.26, triangleCount: 60 };
 /** Triangles below either limit, in meters and square meters, are not split. */
 const MIN_SPLIT_LENGTH = 0.2;
 const MIN_SPLIT_ERROR = 0.006;
@@ -25,6 +25,7 @@ export interface SurfaceTriangle {
   surface: Surface;
   batch: Batch;
   traceLight: LightTracer;
+  isSubdivided?: boolean;
 }
 
 export interface LitTriangle extends SurfaceTriangle {
@@ -70,6 +71,10 @@ export function lightTriangles(triangles: readonly SurfaceTriangle[], quality: B
   return triangles.map((triangle) => lightTriangle(triangle, quality));
 }
 
+function getCorners(triangles: readonly SurfaceTriangle[]): Corners[] {
+  return triangles.map(({ corners }) => corners);
+}
+
 /** Subdivides and resamples the triangles with the largest lighting error, without leaving T-junctions. */
 export function refineTriangles(triangles: LitTriangle[], quality: BakeQuality): LitTriangle[] {
   const maxTriangleCount = triangles.length * (1 + MAX_GROWTH.ratio) + MAX_GROWTH.triangleCount;
@@ -77,16 +82,16 @@ export function refineTriangles(triangles: LitTriangle[], quality: BakeQuality):
   for (let remainingRoundCount = SETTINGS[quality].splitRoundCount; remainingRoundCount > 0; remainingRoundCount--) {
     // Splitting an edge adds one triangle on each of its sides.
     const edgeCount = Math.ceil((maxTriangleCount - refinedTriangles.length) / 2 / Math.min(remainingRoundCount, 4));
-    const edges = refinedTriangles
-      .filter(({ error }) => error > MIN_SPLIT_ERROR)
-      .sort((a, b) => b.error - a.error)
-      .map(({ corners }) => getLongestEdge(corners))
-      .filter(({ length }) => length > MIN_SPLIT_LENGTH);
-    if (edgeCount <= 0 || edges.length === 0) break;
-    const edgeKeys = new Set(edges.slice(0, edgeCount).map(({ key }) => key));
+    const candidates = refinedTriangles
+      .filter(({ error, corners }) => error > MIN_SPLIT_ERROR && getLongestEdgeLength(corners) > MIN_SPLIT_LENGTH)
+      .sort((a, b) => b.error - a.error);
+    if (edgeCount <= 0 || candidates.length === 0) break;
+    const edgeKeys = selectEdges(getCorners(candidates), getCorners(refinedTriangles), edgeCount);
     refinedTriangles = refinedTriangles.flatMap((triangle) => {
       const pieces = splitEdges(triangle.corners, edgeKeys);
-      return pieces.length === 1 ? triangle : pieces.map((corners) => lightTriangle({ ...triangle, corners }, quality));
+      return pieces.length === 1
+        ? triangle
+        : pieces.map((corners) => lightTriangle({ ...triangle, corners, isSubdivided: true }, quality));
     });
   }
   return refinedTriangles;

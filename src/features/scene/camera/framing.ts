@@ -21,7 +21,7 @@ export const OVERVIEW_FRAMING: Framing = { tags: [] };
 /** Fraction of the uncovered view that framed devices fill. */
 const DEVICE_FILL_RATIO = 0.9;
 /** Keeps some surroundings in view around a small device, in meters from its center to the nearest edge. */
-const MIN_FRAMED_RADIUS = 0.42;
+export const MIN_FRAMED_RADIUS = 0.42;
 
 /** A view direction, and the points that must be visible around `target`. */
 interface Composition {

@@ -44,10 +44,10 @@ export function getIndexRange(
   return { start, count: batchOffsets[usedIndices[usedIndices.length - 1] + 1] - start };
 }
 
-export function getDrawCost(ranges: readonly SolidRange[], segmentCount: number, plan: PassPlan): DrawCost {
+export function getDrawCost(ranges: readonly SolidRange[], quadCount: number, plan: PassPlan): DrawCost {
   const indexCounts = ranges.flatMap((range) => SOLID_PASSES.map((pass) => getIndexRange(range, plan[pass]).count));
   return {
     drawCallCount: indexCounts.filter((count) => count > 0).length,
-    triangleCount: indexCounts.reduce((sum, count) => sum + count / 3, 2 * segmentCount),
+    triangleCount: indexCounts.reduce((sum, count) => sum + count / 3, 2 * quadCount),
   };
 }

@@ -32,11 +32,12 @@ export type DeviceColumn = keyof typeof DEVICE_COLUMNS;
 export const DEVICE_COLUMN_DURATIONS_MS = Object.values(DEVICE_COLUMNS);
 const DEVICE_COLUMN_NAMES = Object.keys(DEVICE_COLUMNS);
 
-/** Returns what is mounted on `hostTags` and belongs within their outline: bushings, CTs, monitors and arresters. */
-function getAccessoryTags(placements: readonly PlacementRecord[], hostTags: readonly string[]): string[] {
-  return placements
-    .flatMap(({ hostTag, tags }) => (hostTag && hostTags.includes(hostTag) ? tags : []))
-    .filter((tag) => [undefined, 'tap'].includes(getDevice(tag).role));
+/** Adds what is mounted on `hostTags` and reads as part of them: bushings, CTs, monitors and arresters. */
+function includeAccessories(placements: readonly PlacementRecord[], hostTags: readonly string[]): string[] {
+  const accessoryTags = placements
+    .filter(({ hostTag }) => hostTag && hostTags.includes(hostTag))
+    .flatMap(({ tags }) => tags.filter((tag) => [undefined, 'tap'].includes(getDevice(tag).role)));
+  return [...hostTags, ...accessoryTags];
 }
 
 export function getDeviceStates(
@@ -44,7 +45,7 @@ export function getDeviceStates(
   state: SceneRenderState,
 ): Float32Array {
   const { hiddenComponentIds, highlightedTags, faultedTags, openTags, flow } = state;
-  const outlinedTags = [...highlightedTags, ...getAccessoryTags(layout.placements, highlightedTags)];
+  const openBreakerTags = openTags.filter((tag) => getDevice(tag).role === 'breaker');
   const states = new Float32Array(layout.deviceTags.length * DEVICE_COLUMN_NAMES.length);
 
   function setColumn(column: DeviceColumn, tags: readonly (string | null)[]): void {
@@ -59,11 +60,11 @@ export function getDeviceStates(
     'visibility',
     layout.deviceTags.filter((tag) => !tag || !hiddenComponentIds.includes(getDevice(tag).componentId)),
   );
-  setColumn('highlight', outlinedTags);
-  setColumn('emphasis', [...outlinedTags, ...faultedTags]);
+  setColumn('highlight', includeAccessories(layout.placements, highlightedTags));
+  setColumn('emphasis', includeAccessories(layout.placements, [...highlightedTags, ...faultedTags]));
   setColumn('openFraction', openTags);
   setColumn('faultTint', faultedTags);
-  setColumn('openTint', flow ? openTags.filter((tag) => getDevice(tag).role === 'breaker') : []);
+  setColumn('openTint', flow ? includeAccessories(layout.placements, openBreakerTags) : []);
   setColumn(
     'coverTranslucency',
     highlightedTags.filter((tag) => getDevice(tag).componentId === COVERED_COMPONENT_ID),

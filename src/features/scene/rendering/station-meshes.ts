@@ -2,11 +2,11 @@ import { getDistance } from '@/utils/vector';
 
 import { FLOW_SEGMENT_TEXEL_COUNT } from '../model/model-format';
 import type { StationModel } from '../model/parse-station-model';
-import { ALPHA_BLENDING, type GpuResources, type ShaderMesh } from './gpu-resources';
+import type { GpuResources, ShaderMesh } from './gpu-resources';
 import { createPlacementTable } from './placement-table';
+import { createRibbonMeshes, DETAILED_RIBBON_PASS_COUNT } from './ribbon-meshes';
 import { getDistanceFade, type SceneUniforms } from './scene-uniforms';
 import { selectDetailedPlacements, type DetailRequest } from './select-detailed-placements';
-import { ribbonShader } from './shaders/ribbon-shader';
 import { backgroundShader } from './shaders/screen-shaders';
 import { createSolidMeshes } from './solid-meshes';
 import { getDrawCost, type PassPlan } from './solid-passes';
@@ -14,7 +14,7 @@ import { getLayerState } from './state-tables';
 
 /** Counts every pass, even the ones that run only after a change of state. */
 const MAX_TRIANGLE_COUNT = 260_000;
-/** For solids. Ribbons, flow, masks and screen passes add at most nine. */
+/** For solids. Ribbons, flow, masks and screen passes add at most ten. */
 const MAX_SOLID_DRAW_CALL_COUNT = 42;
 /** The background, the arc, the selection glow and the final image. */
 const SCREEN_QUAD_COUNT = 4;
@@ -45,17 +45,7 @@ export function createStationMeshes(
   const placementTable = createPlacementTable(resources, model);
   const stationUniforms = { ...uniforms, placementTable: { value: placementTable.texture } };
   const solids = createSolidMeshes(resources, model, stationUniforms);
-  const ribbonSegments = { value: resources.createRecordTexture(arrays.ribbonSegments) };
-  const [coarseRibbonMaterial, detailedRibbonMaterial] = [false, true].map((isDetailed) =>
-    resources.createMaterial(ribbonShader, {
-      ...ALPHA_BLENDING,
-      uniforms: { ...stationUniforms, ribbonSegments, isDetailed: { value: isDetailed } },
-    }),
-  );
-  const coarseRibbons = resources.createQuadMesh(coarseRibbonMaterial, layout.coarseSegmentCount);
-  const detailedRibbons = resources.createMesh(detailedRibbonMaterial, {
-    placementIndex: placementTable.ribbonPlacements,
-  });
+  const ribbons = createRibbonMeshes(resources, model, stationUniforms, placementTable.ribbonPlacements);
   const background = resources.createQuadMesh(
     resources.createMaterial(backgroundShader, { uniforms, depthWrite: false }),
   );
@@ -74,7 +64,7 @@ export function createStationMeshes(
     // Opaque surfaces go front to back, which saves shading. Translucent terrain goes first, so that it veils nothing.
     const isTerrainOpaque = getLayerState(layerStates, 'terrain').translucency === 0;
     const base = isTerrainOpaque ? [...opaque, ...terrain, background] : [background, ...terrain, ...opaque];
-    return [...base, ...translucent, ...selection, coarseRibbons, detailedRibbons];
+    return [...base, ...translucent, ...selection, ...ribbons.meshes];
   }
 
   return {
@@ -90,7 +80,7 @@ export function createStationMeshes(
       };
       const prototypeCosts = layout.prototypes.map((prototype) =>
         prototype.layers.some((layer) => getLayerState(layerStates, layer).presence > 0)
-          ? getDrawCost([prototype.solids], prototype.segmentCount, plan)
+          ? getDrawCost([prototype.solids], DETAILED_RIBBON_PASS_COUNT * prototype.segmentCount, plan)
           : null,
       );
       settings = { plan, key, request: { placements: layout.placements, prototypeCosts, budget, highlightedTags } };
@@ -108,7 +98,7 @@ export function createStationMeshes(
       });
       if (detailedIndices.join() === selectionKey) return null;
       selectionKey = detailedIndices.join();
-      detailedRibbons.geometry.setDrawRange(0, placementTable.setDetailedPlacements(detailedIndices));
+      ribbons.setDetailedVertexCount(placementTable.setDetailedPlacements(detailedIndices));
       return orderMeshes(settings.plan, detailedIndices);
     },
   };

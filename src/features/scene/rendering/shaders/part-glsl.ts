@@ -94,13 +94,13 @@ vec4 getAlbedoAndGloss(Part part) {
   vec4 material = getMaterialTexel(part, 0);
   float brightness = 0.4 + 0.9 * material.g;
   vec3 albedo = mix(material.rgb, ${formatVec3(new Color(colors.deviceOpen).toArray())} * brightness, 0.94 * part.openTint);
-  vec3 faultColor = ${formatVec3(new Color(colors.fault).toArray())} * vec3(1.0, 0.5, 0.5);
+  vec3 faultColor = ${formatVec3(new Color(colors.fault).toArray())} * vec3(0.72, 0.34, 0.34);
   return vec4(mix(albedo, faultColor * brightness, 0.97 * part.faultTint), material.a);
 }
 
-/** Lights the interior, and keeps distant equipment brighter than the gravel. */
+/** Lights the interior, and keeps distant equipment brighter than its supports and the gravel. */
 float getExtraFill(Part part, float depth) {
   if (part.layerIndex == ${LAYERS.indexOf('interior')}) return 0.7;
-  return 0.8 * smoothstep(0.05, 0.18, depth / focalLength);
+  return (part.layerIndex == ${LAYERS.indexOf('equipment')} ? 2.0 : 0.6) * smoothstep(0.05, 0.18, depth / focalLength);
 }
 `;

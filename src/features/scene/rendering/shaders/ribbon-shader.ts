@@ -16,14 +16,15 @@ in float placementIndex;
 
 uniform highp usampler2D ribbonSegments;
 uniform float outlineWidth;
+uniform bool isDepthPass;
 
 out vec3 vPosition;
 out vec3 vTangent;
 out vec4 vAlbedoAndGloss;
 /** Sky visibility, sun visibility, extra fill, metalness. */
 out vec4 vLighting;
-/** In pixels: length, half width multiplied by depth, outline width. */
-out vec3 vShape;
+/** In pixels: length, half width multiplied by depth, outline width, glow width. */
+out vec4 vShape;
 /** Opacity, translucency, highlight, emphasis. */
 out vec4 vState;
 
@@ -48,19 +49,25 @@ void main() {
   float highlight = part.highlight * step(0.8, part.skyVisibility);
   float trueWidth = 2.0 * radius * focalLength / strip.depth;
   // Below one point, width shrinks more slowly than distance grows, so that wires stay visible in the overview.
-  float width = max(max(trueWidth, pow(trueWidth, 0.62)), 0.7 * highlight) * pixelRatio;
+  float width = max(max(trueWidth, pow(trueWidth, 0.62)), 0.9 * highlight) * pixelRatio;
   float halfWidth = 0.5 * max(width, 1.0);
+  if (isDepthPass) {
+    // Only the opaque core writes depth, and from behind the member, so that it cannot hide its own color pass.
+    if (part.translucency == 0.0) emitStripVertex(strip, halfWidth - 0.5, 0.0, -0.02 - 4.0 * radius);
+    return;
+  }
   float outline = highlight * outlineWidth * pixelRatio * smoothstep(0.5, 5.0, trueWidth);
+  float glowWidth = 2.6 * highlight * outlineWidth * pixelRatio;
   // Round caps close the joints of wide ribbons. On thin ones they would show as dots.
   float capLength = halfWidth > 1.0 && part.translucency == 0.0 ? halfWidth + 0.5 : 0.0;
-  emitStripVertex(strip, halfWidth + outline + 0.5, capLength, radius);
+  emitStripVertex(strip, halfWidth + glowWidth + 0.5, capLength, radius);
 
   float opacity = min(width, 1.0) * part.presence * mix(1.0, ${XRAY_OPACITY} + 0.5 * part.highlight, part.translucency);
   vPosition = mix(start, end, strip.fraction);
   vTangent = normalize(end - start + vec3(0.0, 0.000001, 0.0));
   vAlbedoAndGloss = getAlbedoAndGloss(part);
   vLighting = vec4(part.skyVisibility, part.sunVisibility, getExtraFill(part, strip.depth), getMaterialTexel(part, 2).x);
-  vShape = vec3(strip.pixelLength, halfWidth * gl_Position.w, outline);
+  vShape = vec4(strip.pixelLength, halfWidth * gl_Position.w, outline, glowWidth);
   vState = vec4(opacity, part.translucency, highlight * min(outlineWidth, 1.0), part.emphasis);
 }
 `;
@@ -79,7 +86,7 @@ in vec3 vPosition;
 in vec3 vTangent;
 in vec4 vAlbedoAndGloss;
 in vec4 vLighting;
-in vec3 vShape;
+in vec4 vShape;
 in vec4 vState;
 
 out vec4 fragmentColor;
@@ -102,14 +109,18 @@ void main() {
   float roundness = smoothstep(0.6, 2.5, halfWidth);
   vec3 color = shadeCylinder(clamp(point.y / halfWidth, -0.95, 0.95) * roundness);
 
-  // Ribbons write no depth. A thin one fades by opacity, so that it cannot cut a dark line through a nearer one.
+  // A thin ribbon fades by opacity, so that it cannot cut a dark line through a nearer one.
   float fade = getFade(vPosition, vState.w);
   color = mix(color, getBackgroundColor(), fade * roundness);
   float opacity = vState.x * (1.0 - fade * (1.0 - roundness) / (1.0 - fade * roundness));
 
-  float outlineCoverage = overshoot == 0.0 ? clamp(edgeDistance + vShape.z, 0.0, 1.0) : coverage;
-  color = mix(color, SELECTION_COLOR, vState.z * max(1.0 - coverage, 0.7 - 0.7 * roundness));
-  fragmentColor = vec4(color, outlineCoverage * opacity);
+  // The outline stops at the segment's ends, where it would cover the adjoining segment.
+  float glow = max(1.0 + edgeDistance / max(vShape.w, 0.001), 0.0);
+  float outline = clamp(edgeDistance + vShape.z, 0.0, 1.0);
+  float haloOpacity = float(overshoot == 0.0) * vState.z * max(outline, 0.3 * min(glow * glow, 1.0));
+  vec3 haloColor = SELECTION_COLOR * mix(vec3(0.45, 0.7, 1.0), vec3(1.0), outline);
+  color = mix(mix(color, SELECTION_COLOR, 0.3 * vState.z * (1.0 - roundness)), haloColor, vState.z * (1.0 - coverage));
+  fragmentColor = vec4(color, max(coverage, haloOpacity) * opacity);
 }
 `;
 

@@ -48,7 +48,9 @@ vec3 getRadiance(Surface surface, vec3 normal, vec3 viewDirection) {
   float facing = clamp(dot(normal, viewDirection), 0.0, 1.0);
   float sunCosine = max(dot(normal, SUN_DIRECTION), 0.0);
   vec3 ambient = mix(GROUND_COLOR, SKY_COLOR, 0.5 + 0.5 * normal.y) * surface.skyVisibility;
-  vec3 fill = (FILL_COLOR + EXTRA_FILL_COLOR * surface.extraFill) * facing * (0.3 + 0.7 * surface.skyVisibility);
+  float backlight = max(0.2 - 0.9 * dot(viewDirection, SUN_DIRECTION), 0.0);
+  vec3 fillColor = FILL_COLOR + EXTRA_FILL_COLOR * (surface.extraFill + backlight);
+  vec3 fill = fillColor * facing * (0.3 + 0.7 * surface.skyVisibility);
   vec3 diffuse = surface.albedo * (SUN_COLOR * sunCosine * surface.sunVisibility + ambient + fill);
 
   float halfwayCosine = max(dot(normal, normalize(SUN_DIRECTION + viewDirection)), 0.001);
@@ -63,7 +65,7 @@ vec3 getRadiance(Surface surface, vec3 normal, vec3 viewDirection) {
   float rim = (1.0 - facing) * (1.0 - facing) * (1.0 - facing);
   vec3 reflectance = mix(vec3(surface.gloss * (0.035 + 0.3 * rim)), 0.55 * surface.albedo, surface.metalness);
 
-  return diffuse * (1.0 - 0.5 * surface.metalness)
+  return diffuse * (1.0 - 0.42 * surface.metalness)
     + SUN_COLOR * specular * surface.sunVisibility
     + vec3(0.5, 0.56, 0.64) * glaze * surface.skyVisibility
     + environment * reflectance * surface.skyVisibility;

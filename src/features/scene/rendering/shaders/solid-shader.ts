@@ -95,7 +95,9 @@ out vec4 fragmentColor;
 
 float getOpacity(float meshCoverage) {
   float opacity = mix(1.0, mix(${XRAY_OPACITY}, 0.45, vState.z), vState.y);
-  return opacity * mix(1.0, meshCoverage, vFlags.y) * (1.0 - 0.88 * effects.y * vFlags.w);
+  // Siding, walls and roof overlap, so they thin out in a close view and almost vanish around a located device.
+  float wallClearance = max(0.88 * effects.y, 0.65 * distanceFade.z * vState.y);
+  return opacity * mix(1.0, meshCoverage, vFlags.y) * (1.0 - wallClearance * vFlags.w);
 }
 
 void main() {

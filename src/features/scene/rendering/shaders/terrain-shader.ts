@@ -23,6 +23,8 @@ out vec3 vSkyRadiance;
 /** Texture coordinates in the pattern, then in the ground masks. */
 out vec4 vUvs;
 out vec3 vPatternContrast;
+/** A second sample of the pattern: broad patches on top of the slab, and pebbles on its sides. */
+out vec2 vDetailUv;
 /** Translucency, and 1 on the sides of the slab. */
 out vec2 vState;
 
@@ -41,6 +43,7 @@ void main() {
   vSunRadiance = albedo * SUN_COLOR * max(dot(worldNormal, SUN_DIRECTION), 0.2);
   vSkyRadiance = albedo * (mix(GROUND_COLOR, SKY_COLOR, 0.5 + 0.5 * worldNormal.y) + 0.5 * FILL_COLOR);
   vUvs = vec4((isSide ? sidePosition : vPosition.xz) * pattern.w, (vPosition.xz - maskFrame.xy) / maskFrame.zw);
+  vDetailUv = isSide ? vec2(sidePosition.x, vPosition.y) * 0.2 : vPosition.xz * 0.011;
   vPatternContrast = pattern.xyz;
   vState = vec2(part.translucency, float(isSide));
 }
@@ -62,19 +65,21 @@ in vec3 vSunRadiance;
 in vec3 vSkyRadiance;
 in vec4 vUvs;
 in vec3 vPatternContrast;
+in vec2 vDetailUv;
 in vec2 vState;
 
 out vec4 fragmentColor;
 
 vec3 getTerrainRadiance() {
   vec3 pattern = texture(patternTexture, vUvs.xy, -1.1).rgb;
-  float patchiness = textureLod(patternTexture, vPosition.xz * 0.011, 0.0).g;
-  float variation = (1.0 + dot(pattern - 0.5, vPatternContrast)) * (0.84 + 0.32 * patchiness);
+  vec2 detail = texture(patternTexture, vDetailUv).rg - 0.5;
+  float variation = (1.0 + dot(pattern - 0.5, vPatternContrast)) * (1.0 + mix(0.4 * detail.g, 0.9 * detail.r, vState.y));
   vec2 visibility = mix(getGroundVisibility(vUvs.zw, vUvs.zw, 1.0), vec2(1.0), vState.y);
   vec2 centerOffset = vUvs.zw - 0.5;
-  float sunFalloff = 1.25 - 1.3 * dot(centerOffset, centerOffset);
+  float sunFalloff = 1.04 - 0.95 * dot(centerOffset, centerOffset);
+  // The glow is weaker in a close view, which it would otherwise flood.
   vec2 arcOffset = vPosition.xz - arc.xz;
-  float arcGlow = arc.w / (1.0 + dot(arcOffset, arcOffset) / 130.0);
+  float arcGlow = arc.w * smoothstep(-15.0, 28.0, distanceFade.x) / (1.0 + dot(arcOffset, arcOffset) / 130.0);
   vec3 radiance = vSunRadiance * sunFalloff * visibility.x * (0.4 + 0.6 * visibility.y) + vSkyRadiance * visibility.y;
   return (radiance + vec3(0.34, 0.0, 0.012) * arcGlow * arcGlow) * variation;
 }
