@@ -8,6 +8,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/features/startup/app-providers';
+import { checkContentCounts } from '@/features/startup/content-counts';
 
 // Fast Refresh updates the route context only if this component is exported.
 export function App(): ReactElement {
@@ -18,5 +19,6 @@ export function App(): ReactElement {
   );
 }
 
+if (__DEV__) checkContentCounts();
 void SplashScreen.preventAutoHideAsync();
 registerRootComponent(App);
