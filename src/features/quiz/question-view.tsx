@@ -52,7 +52,7 @@ export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: Quest
 
   const prompt = (
     <>
-      {isTablet && <EquipmentPicture componentId={question.componentId} />}
+      {isTablet && <EquipmentPicture componentId={question.pictureComponentId ?? question.componentId} />}
       <View style={styles.prompt}>
         <Text variant="captionMedium" color={topic.color}>
           {topic.name}

@@ -57,7 +57,8 @@ describe.each(quizQuestions)('$id', (question) => {
     );
   });
 
-  test('links to an existing component', () => {
+  test('refers to existing components', () => {
     expect(findComponent(question.componentId)).toBeDefined();
+    expect(findComponent(question.pictureComponentId ?? question.componentId)).toBeDefined();
   });
 });

@@ -15,6 +15,8 @@ export const quizQuestionSchema = z.strictObject({
   correctIndex: optionIndexSchema,
   explanation: textSchema,
   componentId: textSchema,
+  /** Pictured with the prompt instead of `componentId`, whose nameplate would reveal the answer. */
+  pictureComponentId: textSchema.optional(),
 });
 
 const attemptQuestionSchema = z.object({

@@ -115,7 +115,7 @@ export function QuizScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.screen },
-  columns: { flexDirection: 'row', gap: spacing.xxl },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
   section: { gap: spacing.sm },
   title: { marginTop: spacing.sm },
   fill: { flex: 1 },

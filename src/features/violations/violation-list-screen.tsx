@@ -31,7 +31,7 @@ export function ViolationListScreen(): ReactElement {
       <SplitLayout
         list={
           <ScrollContent>
-            <Text color={colors.textSecondary}>What inspectors find, and how it should be.</Text>
+            <Text color={colors.textSecondary}>What inspectors find, and the fix.</Text>
             {violations.map((violation) => (
               <ViolationRow
                 key={violation.id}
