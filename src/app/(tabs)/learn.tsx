@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/components/tab-screen';
-
-export default function LearnRoute(): ReactElement {
-  return <TabScreen tab="learn" title="Learn" />;
-}
+export { LearnScreen as default } from '@/features/learn/learn-screen';

@@ -1,0 +1,58 @@
+import { type Href, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useBreakpoints } from '@/components/breakpoints';
+import { PressableCard } from '@/components/card';
+import type { IconComponent } from '@/components/icon';
+import { IconTile } from '@/components/icon-tile';
+import { Text } from '@/components/text';
+import { colors, sizes, spacing } from '@/components/theme';
+
+export interface LearnModule {
+  title: string;
+  countLabel: string;
+  /** Shown on tablets only. */
+  summary: string;
+  icon: IconComponent;
+  color: string;
+  href: Href;
+}
+
+/** Takes half of a wrapping row, or all of it when large text needs the width. */
+export function ModuleTile({ title, countLabel, summary, icon, color, href }: LearnModule): ReactElement {
+  const { isLandscape, isTablet } = useBreakpoints();
+  const minWidth = sizes.minTileWidth * useWindowDimensions().fontScale;
+  return (
+    <PressableCard
+      onPress={() => router.navigate(href)}
+      style={[
+        styles.tile,
+        isLandscape && styles.horizontalTile,
+        isLandscape && isTablet && styles.fullWidthTile,
+        { minWidth },
+      ]}
+    >
+      <IconTile icon={icon} color={color} />
+      <View style={styles.text}>
+        <Text variant="heading">{title}</Text>
+        <Text variant="caption" color={colors.textTertiary}>
+          {countLabel}
+        </Text>
+        {isTablet && (
+          <Text color={colors.textSecondary} style={styles.summary}>
+            {summary}
+          </Text>
+        )}
+      </View>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.lg },
+  horizontalTile: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  fullWidthTile: { flexBasis: '100%', padding: spacing.lg },
+  text: { flexShrink: 1 },
+  summary: { marginTop: spacing.xs },
+});
