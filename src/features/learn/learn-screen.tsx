@@ -10,6 +10,7 @@ import { ScrollContent } from '@/components/scroll-content';
 import { TabScreen } from '@/components/tab-screen';
 import { hues, spacing } from '@/components/theme';
 import { loadHubCalculators } from '@/features/calculators/calculators';
+import { faultScenarios } from '@/features/faults/fault-scenarios';
 import { glossaryTerms } from '@/features/glossary/glossary-terms';
 import { violations } from '@/features/violations/violations';
 
@@ -20,7 +21,7 @@ import { TourTile } from './tour-tile';
 const MODULES: readonly LearnModule[] = [
   {
     title: 'Fault Simulator',
-    countLabel: '7 scenarios',
+    countLabel: `${faultScenarios.length} scenarios`,
     summary: 'Watch the relays and breakers clear a fault, then restore the station.',
     icon: Zap,
     color: hues.pink,

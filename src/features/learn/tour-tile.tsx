@@ -9,12 +9,12 @@ import { GradientScrim } from '@/components/gradient-scrim';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { colors, radii, sizes, spacing } from '@/components/theme';
-import { getComponentThumbnail } from '@/features/catalog/thumbnails';
+import { tourCoverImage } from '@/features/tour/tour-images';
 
 export function TourTile(): ReactElement {
   return (
     <PressableCard onPress={() => router.navigate('/learn/tour')} style={styles.tile}>
-      <Image source={getComponentThumbnail('power-transformer')} alt="" style={StyleSheet.absoluteFill} />
+      <Image source={tourCoverImage} alt="" style={StyleSheet.absoluteFill} />
       <View style={styles.caption}>
         <GradientScrim edge="bottom" height="250%" color={colors.surface} />
         <View style={styles.text}>
