@@ -13,7 +13,7 @@ async function expectListInsteadOfScene(page: Page) {
 
 for (const [failureName, methodName] of [
   ['a context error', 'getShaderPrecisionFormat'],
-  ['a render exception', 'drawElements'],
+  ['a render exception', 'drawElementsInstanced'],
 ] as const) {
   test(`${failureName} shows the component list`, async ({ page }) => {
     await page.addInitScript((name) => {

@@ -6,6 +6,7 @@ import { containsPoint, getBoundsCenter, mergeBounds, type Bounds } from '@/util
 import { groupBy } from '@/utils/group-by';
 import { getDistance, type Vector } from '@/utils/vector';
 
+import { MAIN_SLOT } from '../geometry/shape-builder';
 import type { ViewHint } from '../model-types';
 import type { StationSection } from '../placement';
 import { createBodyGroups, createJumperGroups, mergePickGroups } from './create-pick-groups';
@@ -39,6 +40,13 @@ function createSceneDevice(volumes: readonly PickGroup[], hint: ViewHint): Scene
   };
 }
 
+function findParentTag({ placements }: StationSection, tag: string): string | undefined {
+  const mainTags = placements
+    .filter(({ tags }) => Object.values(tags).includes(tag))
+    .map(({ tags }) => tags[MAIN_SLOT]);
+  return mainTags.includes(tag) ? undefined : mainTags[0];
+}
+
 function selectSamples(tag: string, points: readonly Vector[]): DevicePoint[] {
   const stride = Math.ceil(points.length / MAX_SAMPLE_COUNT);
   return points.filter((_, index) => index % stride === 0).map((point) => ({ tag, point }));
@@ -54,7 +62,7 @@ export function createSceneManifest(station: StationSection): SceneManifest {
   const manifest: SceneManifest = { devicesByTag: {}, pickGroups };
   for (const [tag, volumes] of groupBy(bodyGroups, (group) => group.tag)) {
     if (tag === null) continue;
-    const device = createSceneDevice(volumes, getViewHint(station, tag));
+    const device = { ...createSceneDevice(volumes, getViewHint(station, tag)), parentTag: findParentTag(station, tag) };
     manifest.devicesByTag[tag] = device;
     const { opaqueGroups } = getVisibleGroups(manifest, { ...NORMAL_RENDER_STATE, highlightedTags: [tag] });
     const samples = selectSamples(tag, getFocusPoints(volumes, device.focusBounds));

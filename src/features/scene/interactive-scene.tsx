@@ -70,8 +70,7 @@ export function InteractiveScene({
   function handleTap(point: ScreenPoint): void {
     const label = findLabelAtPoint(labelPositions.get(), point);
     if (label) return onPressDevice?.(label.tag);
-    const view = camera.getView();
-    const hit = pickDevice(visibleGroups, view.pose, view.viewport, point);
+    const hit = pickDevice(manifest, visibleGroups, camera.getView(), point);
     if (hit) onPressDevice?.(hit.tag, hit.point);
     else onPressBackground?.();
   }

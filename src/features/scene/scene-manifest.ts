@@ -45,6 +45,8 @@ export interface SceneDevice {
   viewDirection: ViewDirection;
   /** A point on the top of the device, for its label and its fault arc. */
   anchor: Vector;
+  /** The device that this one is mounted on, as a bushing is on its transformer. */
+  parentTag?: string;
 }
 
 /** What picking, labels and the camera need from the model. The generator stores it in the glb's scene extras. */

@@ -21,7 +21,7 @@ export const OVERVIEW_FRAMING: Framing = { tags: [] };
 /** Fraction of the uncovered view that framed devices fill. */
 const DEVICE_FILL_RATIO = 0.9;
 /** Keeps some surroundings in view around a small device, in meters from its center to the nearest edge. */
-export const MIN_FRAMED_RADIUS = 0.42;
+export const MIN_FRAMED_RADIUS = 0.3;
 
 /** A view direction, and the points that must be visible around `target`. */
 interface Composition {
@@ -30,7 +30,7 @@ interface Composition {
   points: readonly Vector[];
 }
 
-const NEAR_TOWER_TOP: Vector = [-65, 29, 24];
+const NEAR_TOWER_TOP: Vector = [-65, 28, 27];
 const FAR_TOWER_TOP: Vector = [-65, 31, -24];
 
 /** The overview for each shape of the uncovered view, by its width over its height. The station fills its long side. */

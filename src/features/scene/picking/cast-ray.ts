@@ -15,8 +15,8 @@ export interface DevicePoint {
   point: Vector;
 }
 
-/** Returns the nearest hit. A miss has a null `tag` and an infinite `distance`. */
-export function castRay(groups: readonly PickGroup[], ray: Ray): RayHit {
+/** Returns the nearest hit, passing through cylinders below `minRadius`. A miss has a null `tag`. */
+export function castRay(groups: readonly PickGroup[], ray: Ray, minRadius = 0): RayHit {
   let nearestHit: RayHit = { tag: null, distance: Infinity };
   for (const group of groups) {
     if (intersectBox(ray, group.bounds.min, group.bounds.max) >= nearestHit.distance) continue;
@@ -26,7 +26,9 @@ export function castRay(groups: readonly PickGroup[], ray: Ray): RayHit {
     };
     visitVolumes(group, {
       visitBox: (min, max) => recordHit(intersectBox(ray, min, max)),
-      visitCylinder: (start, end, radius) => recordHit(intersectCylinder(ray, start, end, radius)),
+      visitCylinder: (start, end, radius) => {
+        if (radius >= minRadius) recordHit(intersectCylinder(ray, start, end, radius));
+      },
     });
   }
   return nearestHit;

@@ -2,8 +2,9 @@ import { components } from '@/features/catalog/components';
 import { getComponentDevices } from '@/features/station/devices';
 import { readStationModel } from '@test/station-model';
 
-import { getFramingPose } from '../camera/framing';
-import { getUncoveredRect } from '../camera/viewport';
+import { getFramingPose, OVERVIEW_FRAMING } from '../camera/framing';
+import { createProjection, projectPoint } from '../camera/projection';
+import { getUncoveredRect, NO_INSETS } from '../camera/viewport';
 import { NORMAL_RENDER_STATE } from '../scene-render-state';
 import { pickDevice } from './pick-device';
 import { getVisibleGroups } from './pick-groups';
@@ -21,11 +22,22 @@ async function pickTagsInLocatedView(tag: string) {
   const tapPoints = TAP_FRACTIONS.flatMap((row) =>
     TAP_FRACTIONS.map((column) => ({ x: x + width * column, y: y + height * row })),
   );
-  return new Set(tapPoints.map((point) => pickDevice(groups, pose, PHONE_WITH_CARD, point)?.tag));
+  return new Set(
+    tapPoints.map((point) => pickDevice(manifest, groups, { pose, viewport: PHONE_WITH_CARD }, point)?.tag),
+  );
 }
 
 describe.each(components)('$name', ({ id }) => {
   test.each(getComponentDevices(id))('$tag can be picked from its located view', async ({ tag }) => {
     expect(await pickTagsInLocatedView(tag)).toContain(tag);
   });
+});
+
+test.each(['T1', 'BSH-T1', 'LTC-T1'])('at the overview, a tap on %s picks the transformer', async (tag) => {
+  const { manifest } = await model;
+  const viewport = { ...PHONE_WITH_CARD, insets: NO_INSETS };
+  const pose = getFramingPose(manifest, OVERVIEW_FRAMING, viewport);
+  const tapPoint = projectPoint(createProjection(pose, viewport), manifest.devicesByTag[tag].anchor);
+  const groups = getVisibleGroups(manifest, NORMAL_RENDER_STATE);
+  expect(pickDevice(manifest, groups, { pose, viewport }, tapPoint)?.tag).toBe('T1');
 });

@@ -22,8 +22,9 @@ const HORIZONTAL_WIRE: PickGroup = {
 };
 
 function pickTag(pickGroups: PickGroup[], state: Partial<SceneRenderState> = {}, offsetY = 0) {
-  const groups = getVisibleGroups({ devicesByTag: {}, pickGroups }, { ...NORMAL_RENDER_STATE, ...state });
-  return pickDevice(groups, POSE, VIEWPORT, { x: 200, y: 200 + offsetY })?.tag;
+  const manifest = { devicesByTag: {}, pickGroups };
+  const groups = getVisibleGroups(manifest, { ...NORMAL_RENDER_STATE, ...state });
+  return pickDevice(manifest, groups, { pose: POSE, viewport: VIEWPORT }, { x: 200, y: 200 + offsetY })?.tag;
 }
 
 test('picks the nearer of two devices', () => {

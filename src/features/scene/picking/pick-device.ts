@@ -1,9 +1,9 @@
 import { getDistance, type Vector } from '@/utils/vector';
 
-import type { CameraPose } from '../camera/camera-pose';
+import type { CameraView } from '../camera/camera-controller';
 import { createProjection, getNearDistance, unprojectPoint, type Projection } from '../camera/projection';
-import type { ScreenPoint, Viewport } from '../camera/viewport';
-import type { PickGroup } from '../scene-manifest';
+import type { ScreenPoint } from '../camera/viewport';
+import type { PickGroup, SceneManifest } from '../scene-manifest';
 import { castRay, isObstructed, type DevicePoint } from './cast-ray';
 import { visitVolumes, type VisibleGroups } from './pick-groups';
 import {
@@ -22,12 +22,17 @@ const NEAR_MISS_DEPTH_RATIO = 2;
 /** Bounds the number of rays that one tap casts. */
 const MAX_NEAR_MISS_COUNT = 8;
 
+/** A thinner wire does not intercept a tap on the equipment behind it. */
+const MIN_DIRECT_RADIUS_POINTS = 0.5;
+/** Below this screen size, a finger cannot single out what is mounted on a device. */
+const MIN_PARENT_SIZE_POINTS = 150;
+
 interface NearMiss extends DevicePoint {
   gapPoints: number;
 }
 
-function findDirectHit(groups: readonly PickGroup[], ray: Ray): DevicePoint | undefined {
-  const { tag, distance } = castRay(groups, ray);
+function findDirectHit(groups: readonly PickGroup[], ray: Ray, minRadius = 0): DevicePoint | undefined {
+  const { tag, distance } = castRay(groups, ray, minRadius);
   return tag === null ? undefined : { tag, point: getRayPoint(ray, distance) };
 }
 
@@ -56,22 +61,27 @@ function findNearMisses(groups: readonly PickGroup[], ray: Ray, projection: Proj
 
 /**
  * Returns the device that a tap means: the opaque one under the finger, else the closest unobstructed one within
- * 22 points, else the translucent one under the finger.
+ * 22 points, else the translucent one under the finger. From afar, a mounted device stands for its parent.
  */
 export function pickDevice(
+  { devicesByTag }: SceneManifest,
   { opaqueGroups, translucentGroups }: VisibleGroups,
-  pose: CameraPose,
-  viewport: Viewport,
+  { pose, viewport }: CameraView,
   tapPoint: ScreenPoint,
 ): DevicePoint | undefined {
   const projection = createProjection(pose, viewport);
   const createCameraRay = (point: Vector): Ray => createRay(projection.position, point, getNearDistance(pose));
   const ray = createCameraRay(unprojectPoint(projection, tapPoint, 1));
-  return (
-    findDirectHit(opaqueGroups, ray) ??
+  const metersPerPoint = pose.distance / projection.focalLength;
+  const hit =
+    findDirectHit(opaqueGroups, ray, MIN_DIRECT_RADIUS_POINTS * metersPerPoint) ??
     findNearMisses(opaqueGroups, ray, projection, pose.distance * NEAR_MISS_DEPTH_RATIO).find(
       (nearMiss) => !isObstructed(opaqueGroups, createCameraRay(nearMiss.point), nearMiss),
     ) ??
-    findDirectHit(translucentGroups, ray)
-  );
+    findDirectHit(translucentGroups, ray);
+
+  const parentTag = hit && devicesByTag[hit.tag]?.parentTag;
+  if (!parentTag || !opaqueGroups.some(({ tag }) => tag === parentTag)) return hit;
+  const { min, max } = devicesByTag[parentTag].focusBounds;
+  return getDistance(min, max) < MIN_PARENT_SIZE_POINTS * metersPerPoint ? { ...hit, tag: parentTag } : hit;
 }
