@@ -1,0 +1,196 @@
+import { colors, hues } from '@/components/theme';
+import { interpolateLinear } from '@/utils/math';
+
+import { getSpacedValues, SIDES } from '../../model/geometry/spacing';
+import type { Figure } from '../figure';
+import {
+  defineGradient,
+  drawArrow,
+  drawAt,
+  drawCircle,
+  drawGroup,
+  drawLine,
+  drawRect,
+  drawShape,
+  getOutline,
+} from '../svg';
+import { drawCoreAndCoils, PAPER_COLOR } from './transformer-core';
+
+const PAINT_COLOR = '#C3CDD6';
+const SHADED_PAINT_COLOR = '#7D8B99';
+const OIL_COLOR = '#8A6A22';
+const COVER_Y = 158;
+const PRIMARY_BUSHING_XS = [146, 200, 254];
+const SECONDARY_BUSHING_XS = [173, 227, 281];
+
+const GRADIENTS = [
+  defineGradient('oil', 'y', ['#73561B', '#463818', '#2C2A1C']),
+  defineGradient('paint', 'x', ['#76838F', '#E6ECF1', '#B3BEC8', '#66727E']),
+  defineGradient('porcelain', 'x', ['#5A2412', '#C2683C', '#8F3F1F', '#481C0E']),
+];
+
+function drawOilPipe(path: string, width: number): string {
+  const butt = { 'stroke-linecap': 'butt' };
+  return drawLine(path, PAINT_COLOR, width, butt) + drawLine(path, OIL_COLOR, width - 2.4, butt);
+}
+
+function drawTank(): string[] {
+  return [
+    drawRect([52, 341, 292, 7], '#5F6468', { rx: 1 }),
+    ...[92, 187, 282].map((x) => drawRect([x, 335, 20, 6], SHADED_PAINT_COLOR)),
+    drawRect([72, COVER_Y + 2, 250, 174], 'url(#oil)', { rx: 2, ...getOutline(PAINT_COLOR, 3) }),
+    drawRect([66, COVER_Y - 1, 262, 5], PAINT_COLOR, { rx: 1 }),
+  ];
+}
+
+function drawRadiator(): string[] {
+  const blade = drawShape('M-1 0 L-2.5 -13.5 Q3 -14.5 6.5 -12 L1.5 0 Z', hues.amber);
+  return [
+    ...getSpacedValues(20, 56, 6).map((x) => drawRect([x, 196, 5, 120], 'url(#paint)', { rx: 2 })),
+    ...[194, 318].flatMap((y) => [drawOilPipe(`M18 ${y} H74`, 10), drawRect([16.5, y - 5, 1.6, 10], PAINT_COLOR)]),
+    drawArrow('M82 194 H36', colors.danger, 1.5),
+    drawArrow('M11 206 V250', colors.danger, 1.5),
+    drawArrow('M11 262 V306', hues.blue, 1.5),
+    drawArrow('M34 318 H82', hues.blue, 1.5),
+    drawCircle([40.5, 246], 16, colors.background, getOutline(PAINT_COLOR, 2)),
+    ...getSpacedValues(0, 288, 5).map((angleDeg) => drawAt([40.5, 246], [blade], angleDeg)),
+    drawCircle([40.5, 246], 3, PAINT_COLOR),
+  ];
+}
+
+function drawConservator(): string[] {
+  return [
+    drawLine('M40 108 V140 L71 176 M40 140 L66 159', SHADED_PAINT_COLOR, 2.4),
+    drawCircle([54, 86], 28, OIL_COLOR, getOutline(PAINT_COLOR, 2.6)),
+    drawShape('M29.5 82 A24.8 24.8 0 0 1 78.5 82 Q79 88 68 88 H40 Q29 88 29.5 82', '#23364B', getOutline(hues.blue, 1)),
+    drawOilPipe(`M54 112 V122 Q54 128 60 129 L108 135 Q114 136 114 142 V${COVER_Y + 5}`, 6.5),
+    // Buchholz relay, with its float behind the sight glass.
+    drawRect([77, 119, 20, 22], 'url(#paint)', { rx: 3 }),
+    drawRect([75, 116, 24, 4], SHADED_PAINT_COLOR, { rx: 1 }),
+    drawRect([81.5, 123, 11, 14], OIL_COLOR, { rx: 4, ...getOutline(colors.border, 0.8) }),
+    drawCircle([87, 128], 2.6, colors.textPrimary),
+    // Breather, piped to the air cell.
+    drawLine('M54 62 V54 Q54 50 50 50 H20 Q16 50 16 54 V122', PAINT_COLOR, 1.6),
+    drawRect([11, 122, 10, 20], hues.orange),
+    ...[120, 141].map((y) => drawRect([9.5, y, 13, 3], 'url(#paint)', { rx: 1 })),
+  ];
+}
+
+/** Draws porcelain that rises from `bottomY` to `topY` and tapers from `radius`. */
+function drawPorcelain(bottomY: number, topY: number, radius: number): string[] {
+  const topRadius = radius * 0.68;
+  const sheds = getSpacedValues(0, 1, Math.round((bottomY - topY) / 4.4)).map((fraction) => {
+    const shedRadius = interpolateLinear(radius, topRadius, fraction) + 3.5;
+    const y = interpolateLinear(bottomY - 1, topY + 3, fraction);
+    return drawShape(`M${-shedRadius} ${y} l4 -3 H${shedRadius - 4} l4 3 Z`, 'url(#porcelain)');
+  });
+  return [
+    drawShape(`M${-radius} ${bottomY} L${-topRadius} ${topY} H${topRadius} L${radius} ${bottomY} Z`, '#4E2010'),
+    ...sheds,
+  ];
+}
+
+function drawPrimaryBushing(): string[] {
+  return [
+    drawShape('M-7 4 H7 L3.5 27 H-3.5 Z', 'url(#porcelain)'),
+    drawRect([-5.5, 25, 11, 6], 'url(#paint)', { rx: 3 }),
+    drawRect([-11, -13, 22, 13], 'url(#paint)'),
+    ...drawPorcelain(-16, -100, 9),
+    drawRect([-13.5, -16.5, 27, 3.5], 'url(#paint)', { rx: 1 }),
+    drawRect([-1.5, -124, 3, 12], 'url(#copper)'),
+    drawRect([-7.5, -115, 15, 15], 'url(#paint)', { rx: 2.5 }),
+    drawCircle([0, -107.5], 3, hues.amber, getOutline(SHADED_PAINT_COLOR, 0.8)),
+  ];
+}
+
+/** The foils shorten from the conductor outward, which grades the stress along the bushing. */
+function drawCondenserSection(): string[] {
+  const foils = [
+    { radius: 2.4, topY: -88, bottomY: 20 },
+    { radius: 3.8, topY: -64, bottomY: 14 },
+    { radius: 5.2, topY: -36, bottomY: 7 },
+  ];
+  return [
+    drawShape('M-3.6 -98 H3.6 L6.8 -22 V4 L3 25 H-3 L-6.8 4 V-22 Z', PAPER_COLOR),
+    ...foils.flatMap(({ radius, topY, bottomY }) =>
+      SIDES.map((side) => drawLine(`M${side * radius} ${topY} V${bottomY}`, colors.border, 0.5)),
+    ),
+    drawRect([-1.2, -100, 2.4, 126], '#B8622B'),
+  ];
+}
+
+function drawSecondaryBushing(): string[] {
+  return [
+    drawShape('M-4 4 H4 L2.5 15 H-2.5 Z', 'url(#porcelain)'),
+    drawRect([-7, -6, 14, 6], 'url(#paint)'),
+    ...drawPorcelain(-6, -32, 4.5),
+    drawRect([-1.5, -43, 3, 8], 'url(#copper)'),
+    drawRect([-4, -36, 8, 4.5], 'url(#paint)', { rx: 1 }),
+  ];
+}
+
+function drawLead(path: string, color: string): string {
+  return drawLine(path, colors.background, 3.2) + drawLine(path, color, 2);
+}
+
+function drawLeads(): string[] {
+  const secondaryPaths = [
+    'M173 172 V182 C173 194 166 196 156 196 H142 Q136 196 136 202 V226',
+    'M227 172 V186 C227 198 214 192 214 204 V226',
+    'M281 172 V186 C281 196 291 194 291 204 V226',
+  ];
+  const primaryPaths = [
+    'M146 188 Q146 192 138 192 H102 Q93 192 93 201 V226',
+    'M200 188 Q200 196 190 196 H180 Q171 196 171 205 V226',
+    'M254 188 C254 196 246 194 246 204 V226',
+  ];
+  return [
+    ...secondaryPaths.map((path) => drawLead(path, '#D9844A')),
+    ...primaryPaths.map((path) => drawLead(path, PAPER_COLOR)),
+  ];
+}
+
+function drawTapChanger(): string[] {
+  const contact = drawRect([-2, -18, 4, 6], '#E9A067', { rx: 1 });
+  return [
+    drawLine('M354 272 V292', PAINT_COLOR, 2.4),
+    drawRect([323, 298, 16, 4], SHADED_PAINT_COLOR),
+    drawRect([338, 288, 32, 34], 'url(#paint)', { rx: 2 }),
+    drawCircle([354, 301], 6, colors.textPrimary, getOutline(colors.border, 1.2)),
+    drawLine('M354 301 l2.5 -3.5', colors.border, 1),
+    drawRect([322, 212, 60, 60], '#5A461A', { rx: 2, ...getOutline(PAINT_COLOR, 3) }),
+    drawRect([319.5, 222, 5, 40], '#8F3F1F'),
+    ...getSpacedValues(230, 254, 5).map((y) => drawLine(`M310.5 ${y} H340`, '#D9844A', 1.5)),
+    drawCircle([354, 242], 21, '#2B2417', getOutline(PAPER_COLOR, 0.8)),
+    ...getSpacedValues(0, 320, 9).map((angleDeg) => drawAt([354, 242], [contact], angleDeg)),
+    drawAt([354, 242], [drawLine('M0 0 V-14', colors.textPrimary, 2.6)], 40),
+    drawCircle([354, 242], 3.6, PAINT_COLOR),
+  ];
+}
+
+export const transformerCutaway: Figure = {
+  artwork: drawGroup({}, [
+    ...GRADIENTS,
+    ...drawTank(),
+    ...drawRadiator(),
+    ...drawConservator(),
+    ...drawCoreAndCoils(),
+    ...drawLeads(),
+    ...drawTapChanger(),
+    ...PRIMARY_BUSHING_XS.map((x) => drawAt([x, COVER_Y], drawPrimaryBushing())),
+    drawAt([PRIMARY_BUSHING_XS[2], COVER_Y], drawCondenserSection()),
+    ...SECONDARY_BUSHING_XS.map((x) => drawAt([x, COVER_Y], drawSecondaryBushing())),
+  ]),
+  callouts: [
+    { label: 'Core', position: [266, 358], side: 'bottom', targets: [[275, 286]] },
+    { label: '34.5 kV\nwinding', position: [200, 358], side: 'bottom', targets: [[200, 268]] },
+    { label: '230 kV\nwinding', position: [122, 358], side: 'bottom', targets: [[122, 286]] },
+    { label: 'Pressboard\nbarrier', position: [340, 358], side: 'bottom', targets: [[296.5, 290]] },
+    { label: 'Condenser\nbushing', position: [306, 62], side: 'right', targets: [[257, 104]] },
+    { label: 'Mineral oil', position: [346, 128], side: 'top', targets: [[306, 180]] },
+    { label: 'Load tap\nchanger', position: [364, 194], side: 'top', targets: [[364, 222]] },
+    { label: 'Radiator', position: [38, 358], side: 'bottom', targets: [[30, 292]] },
+    { label: 'Conservator', position: [47, 28], side: 'top', targets: [[42, 74]] },
+    { label: 'Buchholz relay', position: [137, 28], side: 'top', targets: [[90, 118]] },
+  ],
+};

@@ -1,0 +1,73 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useBreakpoints } from '@/components/breakpoints';
+import { PressableSurface } from '@/components/pressable-surface';
+import { ScrollContent } from '@/components/scroll-content';
+import { SectionHeading } from '@/components/section-heading';
+import { StackScreen } from '@/components/stack-screen';
+import { Text } from '@/components/text';
+import { colors, radii, sizes, spacing } from '@/components/theme';
+
+import { getIllustrationImages } from './gallery-images';
+import type { Illustration } from './illustration-schema';
+import { getIllustrationHref, illustrations } from './illustrations';
+
+const SECTIONS: readonly { kind: Illustration['kind']; title: string }[] = [
+  { kind: 'render', title: 'Around the station' },
+  { kind: 'drawing', title: 'How it works' },
+];
+
+/** Above this text scale the grid drops a column, so that no word of a title breaks. */
+const MAX_DENSE_FONT_SCALE = 1.5;
+
+function IllustrationTile({ illustration }: { illustration: Illustration }): ReactElement {
+  return (
+    <PressableSurface role="link" onPress={() => router.push(getIllustrationHref(illustration))} style={styles.tile}>
+      <Image source={getIllustrationImages(illustration).thumbnail} alt="" style={styles.thumbnail} />
+      <Text variant="button">{illustration.title}</Text>
+    </PressableSurface>
+  );
+}
+
+export function GalleryScreen(): ReactElement {
+  const { isWide } = useBreakpoints();
+  const { fontScale } = useWindowDimensions();
+  const columnCount = (isWide ? 3 : 2) - (fontScale > MAX_DENSE_FONT_SCALE ? 1 : 0);
+
+  return (
+    <StackScreen title="Gallery">
+      <ScrollContent isWide>
+        {SECTIONS.map(({ kind, title }) => (
+          <Fragment key={kind}>
+            <SectionHeading title={title} />
+            <View style={styles.grid}>
+              {illustrations
+                .filter((illustration) => illustration.kind === kind)
+                .map((illustration) => (
+                  <View key={illustration.id} style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
+                    <IllustrationTile illustration={illustration} />
+                  </View>
+                ))}
+            </View>
+          </Fragment>
+        ))}
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg, marginHorizontal: -spacing.md / 2 },
+  cell: { flexGrow: 1, paddingHorizontal: spacing.md / 2 },
+  tile: { gap: spacing.sm },
+  thumbnail: {
+    aspectRatio: 1,
+    borderRadius: radii.button,
+    borderWidth: sizes.border,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+});
