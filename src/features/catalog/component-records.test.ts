@@ -47,6 +47,13 @@ describe.each(components)('$id', (component) => {
     expect(labels).toEqual(['Normal', 'Alarm', 'Do', 'Never']);
   });
 
+  test('negates every sentence after the first in the Never paragraph', () => {
+    const [, neverParagraph] = component.operatorNotes.split('Never: ');
+    const [, ...laterSentences] = neverParagraph.split(/[.;]\s+/);
+
+    expect(laterSentences.filter((sentence) => !/^(do not|never) /i.test(sentence))).toEqual([]);
+  });
+
   test('cites only registered standards, each once', () => {
     const cardCitations = component.codeRefs.map(formatCitation);
 
