@@ -17,7 +17,7 @@ export function createCameraGesture(
 ): ComposedGesture {
   // A finger left over from a pinch must not start to orbit.
   let isMultiTouch = false;
-  let zoomPivot: Vector | undefined;
+  let lastPinch: { span: number; pivot: Vector } | undefined;
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -25,7 +25,7 @@ export function createCameraGesture(
     .averageTouches(true)
     .onTouchesDown(({ numberOfTouches }) => {
       isMultiTouch = numberOfTouches > 1;
-      zoomPivot = undefined;
+      lastPinch = undefined;
     })
     .onChange(({ changeX: x, changeY: y, numberOfPointers }) => {
       if (numberOfPointers > 1) camera.applyGesture(({ pose, viewport }) => panPose(pose, { x, y }, viewport));
@@ -35,13 +35,18 @@ export function createCameraGesture(
       if (!isMultiTouch && !isMotionReduced) camera.applyInertia({ x, y });
     });
 
+  // The recognizer's own scale ignores the first 25 to 50 points of finger travel, so the zoom follows the touches.
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX: x, focalY: y, numberOfPointers }) => {
-      if (numberOfPointers < 2) return;
+    .onTouchesMove(({ allTouches }) => {
+      if (allTouches.length !== 2) return;
+      const [first, second] = allTouches;
+      const span = Math.max(Math.hypot(first.x - second.x, first.y - second.y), 1);
+      const focalPoint = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
       camera.applyGesture(({ pose, viewport }) => {
-        zoomPivot ??= findZoomPivot(pose, { x, y }, viewport, opaqueGroups);
-        return zoomPose(pose, scaleChange, zoomPivot);
+        const previous = lastPinch ?? { span, pivot: findZoomPivot(pose, focalPoint, viewport, opaqueGroups) };
+        lastPinch = { ...previous, span };
+        return zoomPose(pose, span / previous.span, previous.pivot);
       });
     });
 
