@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { PinnedFooter } from '@/components/pinned-footer';
 import { ScrollContent } from '@/components/scroll-content';
 import { sizes, spacing } from '@/components/theme';
+import { useLayoutSize } from '@/components/use-layout-size';
 
 import type { CalculatorForm } from './calculator-form';
 import { ChoiceField } from './inputs/choice-field';
@@ -37,11 +38,11 @@ export function CalculatorView({ form, isSideBySide, notice }: CalculatorViewPro
   const { calculator } = form;
   const { isTablet } = useBreakpoints();
   const [scrollController] = useState(createScrollController);
-  const [isFooterPinned, setIsFooterPinned] = useState(true);
+  const [{ height }, handleLayout] = useLayoutSize();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const hasDetailsPane = isSideBySide && isTablet;
-  const minHeightForFooter = MIN_HEIGHT_FOR_FOOTER[isSideBySide ? 'sideBySide' : 'stacked'];
+  const isFooterPinned = height === 0 || height >= MIN_HEIGHT_FOR_FOOTER[isSideBySide ? 'sideBySide' : 'stacked'];
   const saveButton = <SaveButton form={form} onPress={() => setIsDialogOpen(true)} />;
   const footer = isFooterPinned && <PinnedFooter>{saveButton}</PinnedFooter>;
   const isPhoneLandscape = isSideBySide && !hasDetailsPane;
@@ -54,10 +55,7 @@ export function CalculatorView({ form, isSideBySide, notice }: CalculatorViewPro
   );
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => setIsFooterPinned(nativeEvent.layout.height >= minHeightForFooter)}
-      style={[styles.view, isSideBySide && styles.row]}
-    >
+    <View onLayout={handleLayout} style={[styles.view, isSideBySide && styles.row]}>
       <View style={isSideBySide ? styles.sideResultPane : styles.topResultPane}>
         {/* The card scrolls only when large text or the keyboard leaves too little height for it. */}
         <ScrollView

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { applyOpacity, colors, opacities, radii, sizes, spacing } from '@/components/theme';
+import { useLayoutSize } from '@/components/use-layout-size';
 
 import { getScaleFraction } from '../scale';
 import { formatQuantity } from '../units';
@@ -19,7 +20,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
  * because it claims every touch as it starts, so that scrolling across it changes its value.
  */
 export function Slider({ form, input, scrollController }: FieldProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [{ width }, handleLayout] = useLayoutSize();
   const [isDragging, setIsDragging] = useState(false);
 
   const gesture = useMemo(() => {
@@ -46,7 +47,7 @@ export function Slider({ form, input, scrollController }: FieldProps): ReactElem
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View onLayout={handleLayout}>
         <SliderTrack form={form} input={input} isDragging={isDragging} />
       </View>
     </GestureDetector>

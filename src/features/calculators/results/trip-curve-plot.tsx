@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { useStore } from 'zustand';
@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { colors, sizes, spacing, typography } from '@/components/theme';
+import { useLayoutSize } from '@/components/use-layout-size';
 import { formatNumber } from '@/utils/format-number';
 
 import type { CalculatorForm } from '../calculator-form';
@@ -22,13 +23,13 @@ const DESCRIPTION = 'Time-current curve on log-log axes. The relay operates in {
 
 /** The time-current curve of the overcurrent calculator, with its operating point and allowed time. */
 export function TripCurvePlot({ form }: { form: CalculatorForm }): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [{ width }, handleLayout] = useLayoutSize();
   return (
     <Card style={styles.card}>
       <Text variant="caption" color={colors.textTertiary}>
         Trip time (s) vs. current (A)
       </Text>
-      <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.chart}>
+      <View onLayout={handleLayout} style={styles.chart}>
         <Chart form={form} width={width} />
       </View>
     </Card>
