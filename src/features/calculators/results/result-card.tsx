@@ -15,7 +15,7 @@ import { formatUnitSuffix } from '../units';
 import { BAND_APPEARANCES } from './band-appearances';
 import { BandGauge } from './band-gauge';
 
-const MIN_WINDOW_SIDE_FOR_LARGE_TEXT = 375;
+const MIN_REGULAR_WINDOW_SIDE = 375;
 /** A longer result is set smaller, so that the badge stays beside it. */
 const MAX_DISPLAY_CHARACTER_COUNT = 6;
 const INVALID_APPEARANCE = { label: 'Input out of valid range', tone: 'neutral' } as const;
@@ -42,10 +42,10 @@ export function ResultCard({ form }: ResultProps): ReactElement {
   );
 }
 
-/** Small phones get smaller text, so that the card leaves room for the inputs in either orientation. */
+/** On a small phone or at a large system text size, smaller variants leave room for the inputs. */
 function useIsCompact(): boolean {
-  const { width, height } = useWindowDimensions();
-  return Math.min(width, height) < MIN_WINDOW_SIDE_FOR_LARGE_TEXT;
+  const { width, height, fontScale } = useWindowDimensions();
+  return Math.min(width, height) < MIN_REGULAR_WINDOW_SIDE || fontScale > maxBarFontScale;
 }
 
 function ResultLabel({ form }: ResultProps): ReactElement {
