@@ -5,7 +5,7 @@ import { encodePickGroups } from '@/features/scene/model/pick-group-codec';
 import { mergeBounds, type Bounds } from '@/utils/bounds';
 import type { Vector } from '@/utils/vector';
 
-import { MAIN_SLOT, transformPoint } from '../geometry/shape-builder';
+import { transformPoint } from '../geometry/shape-builder';
 import { getConsecutivePairs } from '../geometry/spacing';
 import { createSceneManifest } from '../manifest/create-scene-manifest';
 import type { Material } from '../model-types';
@@ -142,7 +142,6 @@ export function packStation(station: StationSection, quality: BakeQuality): Pack
       max: roundToCentimeters(placementBounds[index].max),
     },
     tags: [...new Set(Object.values(tags))],
-    hostTag: tags[MAIN_SLOT],
   }));
   const detailedFrames = placementRecords.map(({ prototypeIndex }) => detailedSources[prototypeIndex].frame);
 

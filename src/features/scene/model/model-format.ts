@@ -103,8 +103,6 @@ export interface PlacementRecord {
   prototypeIndex: number;
   bounds: Bounds;
   tags: string[];
-  /** The device on which the others in `tags` are mounted. */
-  hostTag?: string;
 }
 
 /** A length of conductor with a single flow direction: a whole jumper, or a run between two attachments. */

@@ -63,9 +63,9 @@ export function createSceneRenderer({
   model,
   outlineWidth = 1.5,
 }: SceneRendererOptions): SceneRenderer {
-  const { layout, manifest } = model;
+  const { manifest } = model;
   let renderState = NORMAL_RENDER_STATE;
-  const deviceStates = new Transition(getDeviceStates(layout, renderState), DEVICE_COLUMN_DURATIONS_MS);
+  const deviceStates = new Transition(getDeviceStates(model, renderState), DEVICE_COLUMN_DURATIONS_MS);
   const layerStates = new Transition(getLayerStates(manifest, renderState), [FADE_DURATION_MS]);
   const effects = new Transition(getEffects(manifest, renderState), [2 * FADE_DURATION_MS, FADE_DURATION_MS]);
   const transitions = [deviceStates, layerStates, effects];
@@ -126,7 +126,7 @@ export function createSceneRenderer({
   return {
     setRenderState(state) {
       renderState = state;
-      deviceStates.setTargets(getDeviceStates(layout, state));
+      deviceStates.setTargets(getDeviceStates(model, state));
       layerStates.setTargets(getLayerStates(manifest, state));
       effects.setTargets(getEffects(manifest, state));
       flowMeshes.setRenderState(state);

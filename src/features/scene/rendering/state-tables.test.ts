@@ -3,14 +3,13 @@ import { computePowerFlow } from '@/features/station/compute-power-flow';
 import { NORMAL_RENDER_STATE } from '../scene-render-state';
 import { getDeviceColumn, getDeviceStates, getEffects } from './state-tables';
 
-const layout = {
-  deviceTags: [null, 'T1', 'BSH-T1', '52-L1', '89-L1A', 'TRN-1'],
-  placements: [{ hostTag: 'T1', tags: ['T1', 'BSH-T1'] }],
+const layout = { deviceTags: [null, 'T1', 'BSH-T1', '52-L1', '89-L1A', 'TRN-1'] };
+const manifest = {
+  devicesByTag: { T1: { layers: ['equipment'] }, 'BSH-T1': { parentTag: 'T1' }, '21-L1': { layers: ['interior'] } },
 };
-const manifest = { devicesByTag: { T1: { layers: ['equipment'] }, '21-L1': { layers: ['interior'] } } };
 
 function getMarkedTags(column, state) {
-  const values = getDeviceColumn(getDeviceStates(layout, { ...NORMAL_RENDER_STATE, ...state }), column);
+  const values = getDeviceColumn(getDeviceStates({ layout, manifest }, { ...NORMAL_RENDER_STATE, ...state }), column);
   return layout.deviceTags.filter((_, index) => values[index] === 1);
 }
 

@@ -1,7 +1,8 @@
 import { getDevice } from '@/features/station/devices';
 
 import { getLayerAppearances } from '../get-layer-appearances';
-import { LAYERS, type ModelLayout, type PlacementRecord } from '../model/model-format';
+import { LAYERS } from '../model/model-format';
+import type { StationModel } from '../model/parse-station-model';
 import { getSceneDevices, type Layer, type SceneManifest } from '../scene-manifest';
 import type { SceneRenderState } from '../scene-render-state';
 
@@ -32,18 +33,16 @@ export type DeviceColumn = keyof typeof DEVICE_COLUMNS;
 export const DEVICE_COLUMN_DURATIONS_MS = Object.values(DEVICE_COLUMNS);
 const DEVICE_COLUMN_NAMES = Object.keys(DEVICE_COLUMNS);
 
-/** Adds what is mounted on `hostTags` and reads as part of them: bushings, CTs, monitors and arresters. */
-function includeAccessories(placements: readonly PlacementRecord[], hostTags: readonly string[]): string[] {
-  const accessoryTags = placements
-    .filter(({ hostTag }) => hostTag && hostTags.includes(hostTag))
-    .flatMap(({ tags }) => tags.filter((tag) => [undefined, 'tap'].includes(getDevice(tag).role)));
-  return [...hostTags, ...accessoryTags];
+/** Adds what is mounted on `parentTags` and reads as part of them: bushings, CTs, monitors and arresters. */
+function includeAccessories({ devicesByTag }: SceneManifest, parentTags: readonly string[]): string[] {
+  const accessoryTags = Object.keys(devicesByTag).filter((tag) => {
+    const { parentTag } = devicesByTag[tag];
+    return parentTag && parentTags.includes(parentTag) && [undefined, 'tap'].includes(getDevice(tag).role);
+  });
+  return [...parentTags, ...accessoryTags];
 }
 
-export function getDeviceStates(
-  layout: Pick<ModelLayout, 'deviceTags' | 'placements'>,
-  state: SceneRenderState,
-): Float32Array {
+export function getDeviceStates({ layout, manifest }: StationModel, state: SceneRenderState): Float32Array {
   const { hiddenComponentIds, highlightedTags, faultedTags, openTags, flow } = state;
   const openBreakerTags = openTags.filter((tag) => getDevice(tag).role === 'breaker');
   const states = new Float32Array(layout.deviceTags.length * DEVICE_COLUMN_NAMES.length);
@@ -60,11 +59,11 @@ export function getDeviceStates(
     'visibility',
     layout.deviceTags.filter((tag) => !tag || !hiddenComponentIds.includes(getDevice(tag).componentId)),
   );
-  setColumn('highlight', includeAccessories(layout.placements, highlightedTags));
-  setColumn('emphasis', includeAccessories(layout.placements, [...highlightedTags, ...faultedTags]));
+  setColumn('highlight', includeAccessories(manifest, highlightedTags));
+  setColumn('emphasis', includeAccessories(manifest, [...highlightedTags, ...faultedTags]));
   setColumn('openFraction', openTags);
   setColumn('faultTint', faultedTags);
-  setColumn('openTint', flow ? includeAccessories(layout.placements, openBreakerTags) : []);
+  setColumn('openTint', flow ? includeAccessories(manifest, openBreakerTags) : []);
   setColumn(
     'coverTranslucency',
     highlightedTags.filter((tag) => getDevice(tag).componentId === COVERED_COMPONENT_ID),
