@@ -27,7 +27,7 @@ export function GlossaryScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [pressedTerm, setPressedTerm] = useState(glossaryTerms[0]);
   const matchingTerms = searchTerms(query).map(({ item }) => item);
-  const selectedTerm = matchingTerms.includes(pressedTerm) ? pressedTerm : (matchingTerms.at(0) ?? pressedTerm);
+  const selectedTerm = matchingTerms.includes(pressedTerm) ? pressedTerm : matchingTerms.at(0);
 
   function openTerm(term: GlossaryTerm): void {
     Keyboard.dismiss();
@@ -65,7 +65,7 @@ export function GlossaryScreen(): ReactElement {
   return (
     <StackScreen
       title="Glossary"
-      action={isWide && <BookmarkButton targetType="term" targetId={selectedTerm.id} isIconOnly />}
+      action={isWide && selectedTerm && <BookmarkButton targetType="term" targetId={selectedTerm.id} isIconOnly />}
     >
       <SplitLayout
         list={
@@ -86,7 +86,7 @@ export function GlossaryScreen(): ReactElement {
             )}
           </>
         }
-        detail={<TermDetail key={selectedTerm.id} term={selectedTerm} />}
+        detail={selectedTerm && <TermDetail key={selectedTerm.id} term={selectedTerm} />}
       />
     </StackScreen>
   );

@@ -7,7 +7,9 @@ import { PressableCard } from '@/components/card';
 import type { IconComponent } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { Text } from '@/components/text';
-import { colors, sizes, spacing } from '@/components/theme';
+import { colors, spacing } from '@/components/theme';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 export interface LearnModule {
   title: string;
@@ -19,19 +21,15 @@ export interface LearnModule {
   href: Href;
 }
 
-/** Takes half of a wrapping row, or all of it when large text needs the width. */
+/** Takes half of a wrapping row, or all of it on a landscape tablet or with large text. */
 export function ModuleTile({ title, countLabel, summary, icon, color, href }: LearnModule): ReactElement {
   const { isLandscape, isTablet } = useBreakpoints();
-  const minWidth = sizes.minTileWidth * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const isFullWidth = (isLandscape && isTablet) || fontScale > MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <PressableCard
       onPress={() => router.navigate(href)}
-      style={[
-        styles.tile,
-        isLandscape && styles.horizontalTile,
-        isLandscape && isTablet && styles.fullWidthTile,
-        { minWidth },
-      ]}
+      style={[styles.tile, isLandscape && styles.horizontalTile, isFullWidth && styles.fullWidthTile]}
     >
       <IconTile icon={icon} color={color} />
       <View style={styles.text}>

@@ -87,7 +87,10 @@ export function QuizScreen(): ReactElement {
 
   return (
     <StackScreen title="Quiz" footer={footer}>
-      <ScrollContent isWide={isLandscape} contentContainerStyle={isLandscape ? styles.columns : styles.stack}>
+      <ScrollContent
+        isWide={isLandscape}
+        contentContainerStyle={isLandscape && [styles.columns, !isShort && styles.centered]}
+      >
         <View style={[styles.section, isLandscape && styles.fill]}>
           {!isShort && <EquipmentPicture componentId="hv-circuit-breaker" />}
           <Text
@@ -98,10 +101,11 @@ export function QuizScreen(): ReactElement {
           <Text color={colors.textSecondary}>
             Every answer is explained and saved as you go, so you can stop at any question.
           </Text>
+        </View>
+        <View style={[styles.section, isLandscape && styles.fill]}>
           {resumableAttempt && <AttemptSection title="In progress" attempt={resumableAttempt} />}
           {lastAttempt && <AttemptSection title="Last score" attempt={lastAttempt} />}
-        </View>
-        <View style={isLandscape && styles.fill}>
+          <SectionHeading title="Topics" />
           <ListGroup>
             {[...questionsByTopic].map(([topic, questions]) => (
               <TopicRow key={topic} topic={topic} questionCount={questions.length} />
@@ -114,8 +118,8 @@ export function QuizScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.screen },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+  centered: { alignItems: 'center' },
+  columns: { flexDirection: 'row', gap: spacing.xxl },
   section: { gap: spacing.sm },
   title: { marginTop: spacing.sm },
   fill: { flex: 1 },
