@@ -90,6 +90,8 @@ export const sizes = {
   waveformHeight: 60,
   minColumnWidth: 300,
   legendColumnWidth: 132,
+  tagColumnWidth: 72,
+  previewHeight: 124,
   maxTabWidth: 120,
   maxMessageWidth: 320,
   toolbarWidth: 300,

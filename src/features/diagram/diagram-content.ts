@@ -7,11 +7,15 @@ import { placeLabels, type DiagramLabel } from './place-labels';
 /** The zoom scale from which CTs, relays and their wiring are drawn. */
 export const MIN_PROTECTION_SCALE = 1.6;
 
+/** Label text grows with this power of the zoom scale: by a third from 1x to 6x. */
+const TEXT_GROWTH_EXPONENT = 0.16;
+
 /** The part of a layout that is drawn at one zoom scale, with its labels. */
 export interface DiagramContent extends DiagramLayout {
   labels: DiagramLabel[];
   /** Points per diagram unit. */
   scale: number;
+  /** Multiplies the size of label text. */
   fontScale: number;
 }
 
@@ -31,14 +35,15 @@ function getObstacles({ width, height, symbols, conductors, wires }: DiagramLayo
   ];
 }
 
-/** Labels keep their size on screen, so more of them fit as `scale` grows. */
+/** Labels grow far more slowly than symbols, so more of them fit as `scale` grows. */
 export function selectDiagramContent(
   layout: DiagramLayout,
   state: DiagramState,
   scale: number,
-  fontScale = 1,
+  systemFontScale = 1,
 ): DiagramContent {
   const priorityTags = new Set([...state.faultedTags, ...state.highlightedTags]);
+  const fontScale = systemFontScale * Math.max(scale, 1) ** TEXT_GROWTH_EXPONENT;
   const hasProtection = scale >= MIN_PROTECTION_SCALE;
   const visibleLayout = {
     ...layout,

@@ -1,0 +1,1 @@
+export { DeviceNumbersScreen as default } from '@/features/device-numbers/device-numbers-screen';

@@ -1,0 +1,28 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+
+import { Divider } from './divider';
+import { useScrollProps } from './scroll-content';
+
+/** In screen heights. A small window keeps a keystroke from rendering rows that are far off screen. */
+const RENDER_WINDOW_SIZE = 5;
+
+/** A virtualized list of search results with dividers. It returns to the top when `data` changes its identity. */
+export function ResultList<Item>({ isWide, ...listProps }: FlatListProps<Item> & { isWide?: boolean }): ReactElement {
+  const listRef = useRef<FlatList<Item>>(null);
+  const scrollProps = useScrollProps({ isWide });
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listProps.data]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      windowSize={RENDER_WINDOW_SIZE}
+      ItemSeparatorComponent={Divider}
+      {...scrollProps}
+      {...listProps}
+    />
+  );
+}

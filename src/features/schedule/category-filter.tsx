@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { FilterChip } from '@/components/filter-chip';
+import { spacing } from '@/components/theme';
+import { categories } from '@/features/catalog/categories';
+import { getCategoryColor } from '@/features/catalog/get-category-color';
+
+interface CategoryFilterProps {
+  /** Undefined selects every category. */
+  categoryId: string | undefined;
+  onChange: (categoryId: string | undefined) => void;
+}
+
+export const CategoryFilter = memo(function CategoryFilter({
+  categoryId,
+  onChange,
+}: CategoryFilterProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Category"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      <FilterChip label="All" isSelected={categoryId === undefined} onPress={() => onChange(undefined)} />
+      {categories.map(({ id, name }) => (
+        <FilterChip
+          key={id}
+          label={name}
+          dotColor={getCategoryColor(id)}
+          isSelected={id === categoryId}
+          onPress={() => onChange(id)}
+        />
+      ))}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+});

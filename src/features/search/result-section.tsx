@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
+import { SectionHeading } from '@/components/section-heading';
+import { Text } from '@/components/text';
+import { colors, sizes, spacing } from '@/components/theme';
+import { NumberBadge } from '@/features/device-numbers/number-badge';
+import { DeviceTagChip } from '@/features/schedule/device-tag-chip';
+
+import type { ResultGroup, SearchResult } from './search-all';
+
+/** Limits the rows that one keystroke renders. */
+const COLLAPSED_ROW_COUNT = 4;
+
+function ResultRow({
+  title,
+  subtitle,
+  image,
+  icon,
+  iconColor,
+  href,
+  device,
+  deviceNumber,
+}: SearchResult): ReactElement {
+  function openResult(): void {
+    Keyboard.dismiss();
+    if (href) router.push(href);
+  }
+
+  const leading = (
+    <>
+      {device && (
+        <View style={styles.tag}>
+          <DeviceTagChip device={device} />
+        </View>
+      )}
+      {deviceNumber && <NumberBadge number={deviceNumber.number} isInStation={deviceNumber.deviceTags !== undefined} />}
+    </>
+  );
+  return <ListRow {...{ title, subtitle, image, icon, iconColor, leading }} onPress={openResult} />;
+}
+
+interface ResultSectionProps {
+  group: ResultGroup;
+  isExpanded: boolean;
+  onExpand: () => void;
+}
+
+export function ResultSection({ group: { title, results }, isExpanded, onExpand }: ResultSectionProps): ReactElement {
+  const visibleResults = isExpanded ? results : results.slice(0, COLLAPSED_ROW_COUNT);
+  const hiddenCount = results.length - visibleResults.length;
+  return (
+    <View style={styles.section}>
+      <SectionHeading
+        title={title}
+        trailing={
+          <Text variant="monoCaption" color={colors.textTertiary}>
+            {results.length}
+          </Text>
+        }
+      />
+      <ListGroup>
+        {visibleResults.map((result) => (
+          <ResultRow key={String(result.href)} {...result} />
+        ))}
+        {hiddenCount > 0 && (
+          <Button
+            label={`Show ${hiddenCount} more`}
+            aria-label={`Show ${hiddenCount} more in ${title}`}
+            variant="ghost"
+            trailingIcon={ChevronDown}
+            onPress={onExpand}
+          />
+        )}
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, paddingBottom: spacing.md },
+  tag: { minWidth: sizes.thumbnail, alignItems: 'flex-start' },
+});

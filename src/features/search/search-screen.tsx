@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/icon-button';
+import { ScreenFrame } from '@/components/screen-frame';
+import { SearchField } from '@/components/search-field';
+import { sizes, spacing } from '@/components/theme';
+
+import { SearchExamples } from './search-examples';
+import { SearchResults } from './search-results';
+
+/** The field takes the place of a title, which leaves room for results above a landscape keyboard. */
+export function SearchScreen(): ReactElement {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+
+  return (
+    <ScreenFrame>
+      <View style={styles.header}>
+        <IconButton icon={ChevronLeft} label="Go back" onPress={() => router.back()} />
+        <View style={styles.field}>
+          <SearchField
+            autoFocus
+            label="Search"
+            placeholder="Name, tag, number or standard"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      </View>
+      {deferredQuery === '' ? (
+        <SearchExamples onSelectQuery={setQuery} />
+      ) : (
+        <SearchResults query={deferredQuery} onChangeQuery={setQuery} />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.header,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.screen,
+  },
+  field: { flex: 1 },
+});
