@@ -15,7 +15,7 @@ it('shows grounding with its figure in a tab, and beside the numbers after rotat
   await renderRoute('/library/device-numbers?query=40');
 
   await userEvent.press(screen.getByRole('tab', { name: 'Grounding' }));
-  expect(screen.getByRole('img', { name: /during a ground fault/ })).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: /Step and touch voltage/ })).toBeOnTheScreen();
   expect(screen.queryByText('Field Relay')).toBeNull();
 
   setScreenSize('phoneLandscape');

@@ -3,24 +3,19 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { ScrollContent } from '@/components/scroll-content';
 import { TagChip } from '@/components/tag-chip';
 import { Text } from '@/components/text';
 import { colors, hues, spacing } from '@/components/theme';
 import { getCalculator } from '@/features/calculators/calculators';
 import { ComponentLink } from '@/features/catalog/component-link';
+import { IllustrationFigure } from '@/features/gallery/illustration-figure';
 
 import type { GroundingTopic } from './device-number-schema';
 import { groundingTopics } from './grounding-topics';
 import { ReferenceNote } from './reference-note';
-import { STEP_TOUCH_SIZE, StepTouchDrawing } from './step-touch-drawing';
-
-const FIGURE_DESCRIPTION =
-  'Three people during a ground fault: one touches a structure, one steps off the edge of the grid, and one far away touches a wire bonded to the grid.';
 
 function TopicSection({ title, text, steps, citation, componentId, calculatorId }: GroundingTopic): ReactElement {
   return (
@@ -58,11 +53,7 @@ function TopicSection({ title, text, steps, citation, componentId, calculatorId 
 export const GroundingSection = memo(function GroundingSection(): ReactElement {
   return (
     <ScrollContent>
-      <Card accessible role="img" aria-label={FIGURE_DESCRIPTION} style={styles.figure}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${STEP_TOUCH_SIZE.width} ${STEP_TOUCH_SIZE.height}`}>
-          <StepTouchDrawing />
-        </Svg>
-      </Card>
+      <IllustrationFigure illustrationId="step-touch-voltage" />
       <Text variant="caption" color={colors.textTertiary}>
         Bonded metal rises to the grid’s voltage. The surface sags between the buried conductors and falls away beyond
         the last one. Each person bridges the gap marked below them.
@@ -76,7 +67,6 @@ export const GroundingSection = memo(function GroundingSection(): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  figure: { width: '100%', aspectRatio: STEP_TOUCH_SIZE.width / STEP_TOUCH_SIZE.height, padding: 0 },
   topic: { gap: spacing.sm, paddingTop: spacing.md },
   heading: {
     flexDirection: 'row',

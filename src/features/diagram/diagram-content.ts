@@ -54,7 +54,7 @@ export function selectDiagramContent(
   };
 
   function getMinLabelScale({ tag, minLabelScale }: DiagramSymbol): number {
-    return priorityTags.has(tag) && Number.isFinite(minLabelScale) ? -1 : minLabelScale;
+    return priorityTags.has(tag) ? -1 : minLabelScale;
   }
 
   const requests = visibleLayout.symbols

@@ -11,6 +11,7 @@ import { TabScreen } from '@/components/tab-screen';
 import { sizes, spacing } from '@/components/theme';
 import { DiagramPreview } from '@/features/diagram/diagram-preview';
 import { galleryCoverImage } from '@/features/gallery/gallery-images';
+import { illustrations } from '@/features/gallery/illustrations';
 import { HIGH_VOLTAGE_KV, MEDIUM_VOLTAGE_KV, onSiteDevices, STATION_NAME } from '@/features/station/devices';
 
 import { LibraryTile } from './library-tile';
@@ -57,7 +58,7 @@ export function LibraryScreen(): ReactElement {
           />
           <LibraryTile
             title="Gallery"
-            summary="Labeled views and cutaways"
+            summary={`${illustrations.length} labeled views and cutaways`}
             href="/library/gallery"
             preview={<Image source={galleryCoverImage} alt="" style={StyleSheet.absoluteFill} />}
             style={pictureTileStyle}

@@ -124,7 +124,7 @@ export function createTransformerBay(sectionNumber: number): Schematic {
   const breakerFailure = placeRelay(`50BF-${zone}`, '50BF', { x: innerRelay, y: busSideCt.position.y });
   const failureLockout = placeRelay(`86BF-${zone}`, '86BF', { x: innerRelay, y: transformerSideCt.position.y });
   const backup = placeRelay(`51-${zone}`, '51', { x: middleRelay, y: busSideCt.position.y });
-  const differential = placeRelay(`87T-${zone}`, '87T', { x: middleRelay, y: tankWall.y + 22 });
+  const differential = placeRelay(`87T-${zone}`, '87T', { x: middleRelay, y: ROWS.secondaryArrester });
   const buchholz = placeRelay(`63-${zone}`, '63', { x: outerRelay, y: tankWall.y });
   const lockout = placeRelay(`86T-${zone}`, '86T', { x: outerRelay, y: differential.position.y });
   const mainOvercurrent = placeRelay(`51-${mainZone}`, '51', { x: innerRelay, y: mainTransformerSideCt.position.y });

@@ -79,9 +79,7 @@ export function createRecloserBranch(): Schematic {
 export function createCableBranch(): Schematic {
   const loads = [
     placeSymbol('F4', 'cable', { x: middleBranch, y: ROWS.branchLoad }),
-    placeSymbol('89-F4C', 'switch', { x: middleBranch, y: ROWS.loadSwitch }, { minLabelScale: LABEL_SCALES.tap }),
-    // The load beyond the far-end switch is not a device, and shares that switch's state.
-    { ...placeFeederEnd('89-F4C', middleBranch), minLabelScale: Infinity },
+    placeSymbol('89-F4C', 'farEndSwitch', { x: middleBranch, y: ROWS.loadSwitch }, { minLabelScale: LABEL_SCALES.tap }),
   ];
   return createBranch('F4', { loads, hasGroundElements: true });
 }

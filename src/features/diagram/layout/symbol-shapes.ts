@@ -35,9 +35,12 @@ function drawCoil(top: number, turnCount: number, turnLength: number): string {
   return `M0 ${top}` + `a${turnLength * 0.6} ${turnLength / 2} 0 0 1 0 ${turnLength}`.repeat(turnCount);
 }
 
+function drawArrowhead(y: number): string {
+  return `M-4 ${y - 4}h8l-4 8z`;
+}
+
 const BREAKER_PATH = 'M-5 -7h10q2 0 2 2v10q0 2 -2 2h-10q-2 0 -2 -2v-10q0 -2 2 -2z';
 const BUS_PATH = 'M-67 -1.2h134a1 1.2 0 0 1 0 2.4h-134a1 1.2 0 0 1 0 -2.4z';
-const FEEDER_PATH = 'M-4 -4h8l-4 8z';
 const FUSED_DISCONNECT_PATH = 'M-3 -18h6M0 -18V1M-2.2 -15h4.4v9h-4.4z';
 const FUSE_HINGE_PATH = drawCircle(0, -3, 1.5);
 const SWITCH_HINGE_PATH = drawCircle(0, 6, 1.9);
@@ -129,11 +132,13 @@ const shapes = {
     box: createBox(4, -16),
     strokePath: 'M-4 -16h8l-4 7zM0 -9V9M-4 16h8l-4 -7z',
   },
-  feeder: {
-    name: 'Feeder to load',
-    box: createBox(4, -20, 4),
-    strokePath: `M0 -20V-4${FEEDER_PATH}`,
-    fillPath: FEEDER_PATH,
+  feeder: { name: 'Feeder to load', box: createBox(4, -4), strokePath: drawArrowhead(0), fillPath: drawArrowhead(0) },
+  farEndSwitch: {
+    name: 'Far-end switch and its load',
+    box: createBox(6, -6, 30),
+    strokePath: `${CLOSED_SWITCH_PATH}V22${drawArrowhead(26)}`,
+    fillPath: SWITCH_HINGE_PATH + drawArrowhead(26),
+    openPaths: { strokePath: `${OPEN_SWITCH_PATH}M0 6V22${drawArrowhead(26)}`, fillPath: SWITCH_HINGE_PATH },
   },
   bus: { name: 'Bus', box: createBox(68, -1.2), strokePath: BUS_PATH, fillPath: BUS_PATH },
 } satisfies Record<string, SymbolShape>;
