@@ -54,7 +54,7 @@ export const hues = {
 /** Indexed by a category's `order` minus 1. */
 export const categoryColors: readonly string[] = Object.values(hues);
 
-export const opacities = { subtleTint: 0.08, tint: 0.14, disabled: 0.4, pressed: 0.65, scrim: 0.7 } as const;
+export const opacities = { subtleTint: 0.08, tint: 0.14, disabled: 0.4, pressed: 0.65, scrim: 0.85 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 } as const;
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBreakpoints } from '@/components/breakpoints';
 import { ColorDot } from '@/components/color-dot';
 import { TagChip } from '@/components/tag-chip';
 import { Text } from '@/components/text';
@@ -31,6 +32,7 @@ export function DeviceTags({ device, onSelectDevice }: DeviceSelection): ReactEl
 }
 
 export function CardHeading({ trailing, ...selection }: DeviceSelection & { trailing?: ReactNode }): ReactElement {
+  const { isNarrow } = useBreakpoints();
   const { componentId, tag } = selection.device;
   const { name, categoryId } = getComponent(componentId);
   return (
@@ -41,7 +43,7 @@ export function CardHeading({ trailing, ...selection }: DeviceSelection & { trai
           <Text variant="caption" color={colors.textSecondary} style={styles.category}>
             {getCategory(categoryId).name}
           </Text>
-          {getComponentDevices(componentId).length === MAX_TAG_COUNT ? (
+          {getComponentDevices(componentId).length === MAX_TAG_COUNT && !isNarrow ? (
             <DeviceTags {...selection} />
           ) : (
             <TagChip label={tag} color={colors.selection} />

@@ -1,14 +1,17 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Divider } from '@/components/divider';
 import { Text } from '@/components/text';
-import { colors, sizes, spacing } from '@/components/theme';
+import { colors, radii, sizes, spacing } from '@/components/theme';
 import { BookmarkButton } from '@/features/bookmarks/bookmark-button';
 import type { CatalogComponent } from '@/features/catalog/catalog-schema';
 import { AddNoteButton } from '@/features/notes/add-note-button';
+
+/** In a narrower window, three labeled actions do not fit one row. */
+const MIN_LABELED_ACTIONS_WIDTH = 370;
 
 /** The card's actions, voltage level and classification. */
 export function CardSummary({
@@ -18,12 +21,14 @@ export function CardSummary({
   component: CatalogComponent;
   onLocate: () => void;
 }): ReactElement {
+  const isIconOnly = useWindowDimensions().width < MIN_LABELED_ACTIONS_WIDTH;
+  const recordProps = { isIconOnly, style: isIconOnly ? styles.iconAction : styles.action };
   return (
     <View style={styles.summary}>
       <View style={styles.actions}>
         <Button label="Locate in 3D" icon={LocateFixed} onPress={onLocate} style={styles.action} />
-        <BookmarkButton targetType="component" targetId={component.id} style={styles.action} />
-        <AddNoteButton componentId={component.id} style={styles.action} />
+        <BookmarkButton targetType="component" targetId={component.id} {...recordProps} />
+        <AddNoteButton componentId={component.id} {...recordProps} />
       </View>
       <Divider />
       <View style={styles.facts}>
@@ -49,6 +54,7 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  iconAction: { borderRadius: radii.button, backgroundColor: colors.surfaceRaised },
   facts: { flexDirection: 'row', gap: spacing.lg },
   voltage: { maxWidth: '48%' },
   classification: { flex: 1, paddingLeft: spacing.lg, borderLeftWidth: sizes.border, borderLeftColor: colors.divider },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { useBreakpoints } from '@/components/breakpoints';
 import { PressableSurface } from '@/components/pressable-surface';
 import { Text } from '@/components/text';
 import { colors, maxBarFontScale, sizes, spacing } from '@/components/theme';
@@ -15,6 +16,7 @@ interface SectionBarProps {
 
 /** Jumps between the card's sections. It lies at the bottom, within thumb reach. */
 export function SectionBar({ labels, activeIndex, onSelect, bottomInset }: SectionBarProps): ReactElement {
+  const { isNarrow } = useBreakpoints();
   return (
     <View role="tablist" aria-label="Card sections" style={[styles.bar, { paddingBottom: bottomInset }]}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
@@ -27,7 +29,7 @@ export function SectionBar({ labels, activeIndex, onSelect, bottomInset }: Secti
             style={[styles.tab, index === activeIndex && styles.activeTab]}
           >
             <Text
-              variant="captionMedium"
+              variant={isNarrow ? 'label' : 'captionMedium'}
               color={index === activeIndex ? colors.accent : colors.textSecondary}
               maxFontSizeMultiplier={maxBarFontScale}
             >

@@ -10,7 +10,24 @@ const AREAS: Pick<SceneLabel, 'tag' | 'text' | 'position'>[] = [
   { tag: 'F3', text: 'Feeders' },
 ];
 
+/** These stand on or beside a transformer or breaker, whose own label matters more. */
+const ACCESSORY_COMPONENT_IDS = [
+  'transformer-bushing',
+  'load-tap-changer',
+  'surge-arrester',
+  'oil-containment',
+  'current-transformer',
+  'disconnect-switch',
+];
+
 export const EXPLORE_LABELS: readonly SceneLabel[] = [
   ...AREAS.map((area): SceneLabel => ({ ...area, id: area.text, kind: 'area' })),
-  ...onSiteDevices.map(({ tag, name }): SceneLabel => ({ id: tag, tag, tagText: tag, text: name, kind: 'device' })),
+  ...onSiteDevices.map(({ tag, name, componentId }): SceneLabel => ({
+    id: tag,
+    tag,
+    tagText: tag,
+    text: name,
+    kind: 'device',
+    isMinor: ACCESSORY_COMPONENT_IDS.includes(componentId),
+  })),
 ];

@@ -57,10 +57,11 @@ export function ExploreScene({ selection, layout, ...filterProps }: ExploreScene
 
   // The camera allows a fixed margin for the controls, so that the legend and the hint do not shift the station.
   const { top, right, bottom } = coveredInsets;
+  const headerMargin = hasHeader ? HEADER_MARGIN : 0;
   const toolbarMargin = hasToolbar ? TOOLBAR_MARGIN : 0;
   const cameraInsets = isShort
-    ? { ...coveredInsets, right: right + toolbarMargin }
-    : { ...coveredInsets, top: top + (hasHeader ? HEADER_MARGIN : 0), bottom: bottom + toolbarMargin };
+    ? { ...coveredInsets, top: top + headerMargin / 2, right: right + toolbarMargin }
+    : { ...coveredInsets, top: top + headerMargin, bottom: bottom + toolbarMargin };
   const toolbar = hasToolbar && <Toolbar {...filterProps} onResetCamera={resetCamera} />;
 
   return (
@@ -75,7 +76,7 @@ export function ExploreScene({ selection, layout, ...filterProps }: ExploreScene
         onPressBackground={clearSelection}
       />
       {isEverythingHidden && <View style={[StyleSheet.absoluteFill, styles.backdrop]} />}
-      <GradientScrim edge="top" height={top + HEADER_MARGIN * 2} maxOpacity={opacities.scrim} />
+      <GradientScrim edge="top" height={(top + headerMargin) * 2} maxOpacity={opacities.scrim} />
       <View style={[styles.overlay, coveredInsets]}>
         <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.header}>
           {hasHeader && <ExploreHeader />}

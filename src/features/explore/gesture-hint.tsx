@@ -28,5 +28,5 @@ export function GestureHint(): ReactElement {
 
 const styles = StyleSheet.create({
   hint: { gap: spacing.sm, padding: spacing.xs, paddingLeft: spacing.lg },
-  text: { flexShrink: 1, paddingLeft: spacing.xs },
+  text: { flexShrink: 1, padding: spacing.xs },
 });

@@ -74,11 +74,11 @@ export function Toolbar({ areFiltersOpen, onToggleFilters, onResetCamera }: Tool
 }
 
 const styles = StyleSheet.create({
-  toolbar: { padding: spacing.xs },
-  row: { width: '100%', maxWidth: sizes.toolbarWidth, gap: spacing.xs },
+  toolbar: { gap: spacing.xs, padding: spacing.xs },
+  row: { width: '100%', maxWidth: sizes.toolbarWidth },
   column: { flexDirection: 'column', alignItems: 'stretch' },
   rowButton: { flex: 1, minHeight: sizes.largeButton },
-  columnButton: { minWidth: sizes.listRow, minHeight: sizes.touchTarget + spacing.xs },
+  columnButton: { minHeight: sizes.touchTarget + spacing.xs, paddingHorizontal: spacing.sm },
   button: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
@@ -15,6 +16,7 @@ interface SubstationSceneProps extends SceneProps {
 
 /** The 3D station, filling its parent. Render it only while `useSceneStatus().isAvailable`, which a failure clears. */
 export function SubstationScene({ insets = NO_INSETS, ...sceneProps }: SubstationSceneProps): ReactElement {
+  const isFocused = useIsFocused();
   const { reportFailure } = useSceneStatus();
   const [model, setModel] = useState<StationModel>();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
@@ -25,8 +27,9 @@ export function SubstationScene({ insets = NO_INSETS, ...sceneProps }: Substatio
   );
 
   useEffect(() => {
-    loadStationModel().then(setModel, reportFailure);
-  }, [reportFailure]);
+    // A link to another screen mounts Explore beneath it, which need not load the model.
+    if (isFocused) loadStationModel().then(setModel, reportFailure);
+  }, [isFocused, reportFailure]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that the navigator hides reports no size, and must keep its camera.

@@ -49,8 +49,8 @@ const OVERVIEWS: readonly (Composition & { minAspectRatio: number })[] = [
   },
   {
     minAspectRatio: 1.75,
-    target: [-2, 2, 4],
-    direction: { azimuthDeg: 72, elevationDeg: 25 },
+    target: [-5, 4, 4],
+    direction: { azimuthDeg: 68, elevationDeg: 24 },
     points: [NEAR_TOWER_TOP, FAR_TOWER_TOP, [70, 0, -30], [56, 0, 32]],
   },
 ];

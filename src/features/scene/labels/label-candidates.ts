@@ -1,3 +1,4 @@
+import type { Bounds } from '@/utils/bounds';
 import { getDistance, type Vector } from '@/utils/vector';
 
 import type { VisibleGroups } from '../picking/pick-groups';
@@ -8,7 +9,8 @@ import type { SceneLabel } from './scene-label';
 export interface LabelCandidate {
   label: SceneLabel;
   anchor: Vector;
-  /** In meters. */
+  bounds: Bounds;
+  /** The diagonal of `bounds`, in meters. */
   deviceSize: number;
   /** In points. */
   width: number;
@@ -28,6 +30,12 @@ export function createLabelCandidates(
     .map((label) => {
       const { anchor, focusBounds } = manifest.devicesByTag[label.tag];
       const deviceSize = getDistance(focusBounds.min, focusBounds.max);
-      return { label, anchor: label.position ?? anchor, deviceSize, ...getLabelSize(label, fontScale) };
+      return {
+        label,
+        anchor: label.position ?? anchor,
+        bounds: focusBounds,
+        deviceSize,
+        ...getLabelSize(label, fontScale),
+      };
     });
 }

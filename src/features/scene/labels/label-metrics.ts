@@ -2,7 +2,7 @@ import { maxBarFontScale, sizes, spacing, typography } from '@/components/theme'
 
 import type { SceneLabel } from './scene-label';
 
-export const LABEL_PADDING = { horizontal: spacing.sm, vertical: spacing.xs, gap: spacing.xs };
+export const LABEL_PADDING = { horizontal: spacing.sm, vertical: spacing.xs, gap: spacing.sm };
 
 // Upper bounds of the advance widths in IBM Plex, as fractions of the font size.
 const MONO_ADVANCE = 0.6;

@@ -1,9 +1,9 @@
 import type { CameraView } from '../camera/camera-controller';
 import { createProjection, getNearDistance, projectPoint } from '../camera/projection';
 import type { ScreenRect } from '../camera/viewport';
-import { isObstructed } from '../picking/cast-ray';
+import { castRay } from '../picking/cast-ray';
 import type { VisibleGroups } from '../picking/pick-groups';
-import { createRay } from '../picking/ray';
+import { createRay, intersectBox } from '../picking/ray';
 import type { LabelCandidate } from './label-candidates';
 import { findLabelPosition, type LabelPosition } from './position-labels';
 import type { SceneLabel } from './scene-label';
@@ -13,9 +13,16 @@ const AREA_DISTANCE = 115;
 const MIN_DEVICE_SIZE_POINTS = 48;
 /** Beyond this multiple of the orbit distance, the scene fades into the background. */
 const MAX_DEPTH_RATIO = 1.35;
-const MAX_DEVICE_LABEL_COUNT = 7;
+/** The area in square points that allows one device label. */
+const AREA_PER_DEVICE_LABEL = 40_000;
+const MAX_DEVICE_LABEL_COUNT = 9;
 /** Bounds the number of obstruction rays that one selection casts. */
 const MAX_DEVICE_CANDIDATE_COUNT = 14;
+/** In meters. Wires and bus tubes are thinner, and hide nothing. */
+const MIN_OBSTRUCTION_RADIUS = 0.12;
+/** In meters. Keeps a device's own outermost face from counting as an obstruction. */
+const BOUNDS_MARGIN = 0.05;
+const MINOR_RANK_FACTOR = 3;
 
 /** Returns the device labels worth showing, favoring large devices near the center of the view. */
 function rankDeviceCandidates(candidates: readonly LabelCandidate[], { pose, viewport }: CameraView): LabelCandidate[] {
@@ -26,7 +33,8 @@ function rankDeviceCandidates(candidates: readonly LabelCandidate[], { pose, vie
     const sizePoints = (candidate.deviceSize * projection.focalLength) / depth;
     if (depth > pose.distance * MAX_DEPTH_RATIO || sizePoints < MIN_DEVICE_SIZE_POINTS) continue;
     const centerDistance = Math.hypot(x - projection.center.x, y - projection.center.y);
-    entries.push({ candidate, rank: (centerDistance + viewport.width / 2) / Math.sqrt(sizePoints) });
+    const rank = (centerDistance + viewport.width / 2) / Math.sqrt(sizePoints);
+    entries.push({ candidate, rank: candidate.label.isMinor ? rank * MINOR_RANK_FACTOR : rank });
   }
   return entries.sort((a, b) => a.rank - b.rank).map((entry) => entry.candidate);
 }
@@ -46,14 +54,16 @@ export function selectLabels(
   const projection = createProjection(pose, viewport);
   const deviceCandidates: LabelCandidate[] = [];
   const positions: LabelPosition[] = [];
+  const maxLabelCount = Math.min((area.width * area.height) / AREA_PER_DEVICE_LABEL, MAX_DEVICE_LABEL_COUNT);
   let rayCount = 0;
   for (const candidate of rankDeviceCandidates(getCandidates('device'), view)) {
-    if (deviceCandidates.length === MAX_DEVICE_LABEL_COUNT || rayCount === MAX_DEVICE_CANDIDATE_COUNT) break;
+    if (deviceCandidates.length >= maxLabelCount || rayCount === MAX_DEVICE_CANDIDATE_COUNT) break;
     const position = findLabelPosition(candidate, projection, area, positions);
     if (!position) continue;
     rayCount += 1;
     const ray = createRay(projection.position, candidate.anchor, getNearDistance(pose));
-    if (isObstructed(opaqueGroups, ray, { tag: candidate.label.tag, point: candidate.anchor })) continue;
+    const deviceDistance = intersectBox(ray, candidate.bounds.min, candidate.bounds.max, BOUNDS_MARGIN);
+    if (castRay(opaqueGroups, ray, MIN_OBSTRUCTION_RADIUS).distance < deviceDistance) continue;
     deviceCandidates.push(candidate);
     positions.push(position);
   }
