@@ -27,5 +27,5 @@ export function projectCallouts({ camera, callouts }: AnnotatedRender, placement
     return [x, y];
   }
 
-  return callouts.map((callout) => ({ ...callout, targets: callout.targets.map(projectTarget) }));
+  return callouts.map((callout) => ({ ...callout, target: projectTarget(callout.target) }));
 }

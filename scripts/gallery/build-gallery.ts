@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { chromium, type Page } from '@playwright/test';
+import { chromium, type Browser } from '@playwright/test';
 import sharp from 'sharp';
 
 import { getIllustration, illustrations } from '@/features/gallery/illustrations';
@@ -18,7 +18,8 @@ import { createElement } from './svg';
 
 const OUTPUT_DIRECTORY = 'assets/gallery';
 const PICTURE_SIZE_PX = 2400;
-const THUMBNAIL_SIZE_PX = 560;
+const THUMBNAIL_SIZE_PX = 600;
+const PAGE_TIMEOUT_MS = 120_000;
 const RENDER_PIXEL_RATIO = 2;
 const RENDER_SIZE_PT = PICTURE_SIZE_PX / RENDER_PIXEL_RATIO;
 
@@ -47,14 +48,17 @@ async function renderFigures(ids: readonly string[]): Promise<Record<string, Fig
   );
 }
 
-async function captureFigure(page: Page, figure: Figure): Promise<Buffer> {
+async function writeFigure(browser: Browser, figure: Figure, sizePx: number, name: string): Promise<void> {
+  const page = await browser.newPage({
+    viewport: { width: FIGURE_SIZE, height: FIGURE_SIZE },
+    deviceScaleFactor: sizePx / FIGURE_SIZE,
+  });
+  page.setDefaultTimeout(PAGE_TIMEOUT_MS);
   await page.setContent(createFigurePage(figure));
-  return page.screenshot();
-}
-
-async function writeWebp(png: Buffer, sizePx: number, name: string): Promise<void> {
+  const png = await page.screenshot();
+  await page.close();
   const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.webp`);
-  const { size } = await sharp(png).resize(sizePx).webp({ quality: 72, smartSubsample: true }).toFile(outputPath);
+  const { size } = await sharp(png).webp({ quality: 52, smartSubsample: true, effort: 6 }).toFile(outputPath);
   console.log(`Wrote ${outputPath} (${size} bytes)`);
 }
 
@@ -64,14 +68,9 @@ async function buildGallery(ids: readonly string[]): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const browser = await chromium.launch(getChromiumLaunchOptions(['--disable-gpu']));
   try {
-    const page = await browser.newPage({
-      viewport: { width: FIGURE_SIZE, height: FIGURE_SIZE },
-      deviceScaleFactor: PICTURE_SIZE_PX / FIGURE_SIZE,
-    });
     for (const id of ids) {
-      const figure = figuresById[id];
-      await writeWebp(await captureFigure(page, figure), PICTURE_SIZE_PX, id);
-      await writeWebp(await captureFigure(page, { ...figure, callouts: [] }), THUMBNAIL_SIZE_PX, `${id}-thumbnail`);
+      await writeFigure(browser, figuresById[id], PICTURE_SIZE_PX, id);
+      await writeFigure(browser, { ...figuresById[id], callouts: [] }, THUMBNAIL_SIZE_PX, `${id}-thumbnail`);
     }
   } finally {
     await browser.close();

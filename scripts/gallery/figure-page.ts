@@ -20,12 +20,12 @@ const FONT_FACES = Object.entries(FONT_MODULES).map(([family, moduleName]) => {
 const LABEL_TRANSLATIONS = { top: '-50% -100%', right: '0 -50%', bottom: '-50% 0', left: '-100% -50%' };
 
 /** The dark casing keeps a leader line visible over light equipment. */
-function drawLeaderLines({ position, targets }: Callout): string[] {
-  return targets.flatMap((target) => [
+function drawLeaderLine({ position, target }: Callout): string[] {
+  return [
     drawLine(`M${position} L${target}`, applyOpacity(colors.background, 0.6), 1.9),
     drawLine(`M${position} L${target}`, colors.textPrimary, 0.7),
     drawCircle(target, 1.9, colors.textPrimary, getOutline(colors.background, 0.9)),
-  ]);
+  ];
 }
 
 function createLabel({ label, position: [x, y], side }: Callout): string {
@@ -47,7 +47,7 @@ export function createFigurePage({ artwork, callouts }: Figure): string {
       }
     </style>
     <svg viewBox="0 0 ${FIGURE_SIZE} ${FIGURE_SIZE}">
-      ${ARROWHEAD_MARKER}${artwork}${callouts.flatMap(drawLeaderLines).join('')}
+      ${ARROWHEAD_MARKER}${artwork}${callouts.flatMap(drawLeaderLine).join('')}
     </svg>
     ${callouts.map(createLabel).join('')}`;
 }

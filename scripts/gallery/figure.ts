@@ -3,15 +3,15 @@ export const FIGURE_SIZE = 400;
 
 export type Point = readonly [x: number, y: number];
 
-/** A part's label and its leader lines. */
+/** A part's label and its leader line. */
 export interface Callout<Target = Point> {
   /** The `label` of a part in illustrations.json, in which a newline may replace a space. */
   label: string;
-  /** Where the leader lines meet the label. */
+  /** Where the leader line meets the label. */
   position: Point;
   /** The side of `position` on which the label lies. */
   side: 'top' | 'right' | 'bottom' | 'left';
-  targets: readonly Target[];
+  target: Target;
 }
 
 export interface Figure {

@@ -152,7 +152,7 @@ export const protectionZones: Figure = {
     ],
   ),
   callouts: [
-    { label: 'Overlap', position: [118, 164], side: 'right', targets: [[87.5, 158]] },
-    { label: 'CT', position: [282, 170], side: 'left', targets: [[316, 170]] },
+    { label: 'Overlap', position: [118, 164], side: 'right', target: [87.5, 158] },
+    { label: 'CT', position: [282, 170], side: 'left', target: [316, 170] },
   ],
 };

@@ -178,8 +178,8 @@ function drawVoltagePlot(): string[] {
     drawVoltageSpan(stepSpanX, rearFootY, frontFootY, step),
     drawVoltageSpan(X.transferred, Y.gridVoltage, getSurfaceVoltageY(X.transferred), transferred),
     drawLabel([X.touch, getSurfaceVoltageY(X.touch) + 13], 'Touch voltage', touch, 'middle'),
-    drawLabel([stepSpanX + 8, rearFootY + 12], 'Step\nvoltage', step, 'start'),
-    drawLabel([X.transferred - 7, 314], 'Transferred\nvoltage', transferred, 'end'),
+    drawLabel([stepSpanX + 8, rearFootY + 16], 'Step\nvoltage', step, 'start'),
+    drawLabel([X.transferred - 7, 278], 'Transferred\nvoltage', transferred, 'end'),
     drawLabel([X.transferred - 8, Y.gridVoltage - 11], 'Ground potential rise', COPPER_COLOR, 'end'),
     drawLabel([14, Y.remoteEarth + 12], 'Remote earth, 0 V', colors.textSecondary, 'start'),
   ];
@@ -199,8 +199,8 @@ export const stepTouchVoltage: Figure = {
     drawText([X.transferred, 89], 'Transfer', { ...textStyles.label, fill: HAZARD_COLORS.transferred }),
   ]),
   callouts: [
-    { label: 'Crushed rock', position: [266, 200], side: 'right', targets: [[243, 172]] },
-    { label: 'Grid conductor', position: [138, 231], side: 'bottom', targets: [[128, Y.grid]] },
-    { label: 'Surface voltage', position: [150, 336], side: 'bottom', targets: [[150, getSurfaceVoltageY(150)]] },
+    { label: 'Crushed rock', position: [266, 200], side: 'right', target: [243, 172] },
+    { label: 'Grid conductor', position: [138, 231], side: 'bottom', target: [128, Y.grid] },
+    { label: 'Surface voltage', position: [150, 336], side: 'bottom', target: [150, getSurfaceVoltageY(150)] },
   ],
 };

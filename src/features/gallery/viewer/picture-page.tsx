@@ -3,9 +3,10 @@ import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } f
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { ResumableZoom, useTransformationState, type ResumableZoomRefType, type Size } from 'react-native-zoom-toolkit';
+import { ResumableZoom, useTransformationState, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { spacing } from '@/components/theme';
+import type { Size } from '@/components/use-layout-size';
 
 import { getIllustrationImages } from '../gallery-images';
 import type { Illustration } from '../illustration-schema';
@@ -29,7 +30,7 @@ interface PicturePageProps {
   illustration: Illustration;
   index: number;
   isActive: boolean;
-  viewport: Size<number>;
+  viewport: Size;
   /** The pager's position, in pages. */
   scrollPosition: SharedValue<number>;
   /** A worklet. Receives the points that the picture is dragged past its edge. */

@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp, Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { durationsMs } from '@/components/theme';
+import { useLayoutSize } from '@/components/use-layout-size';
 
 import { illustrations } from '../illustrations';
 import { getPageStep } from './get-page-step';
@@ -31,7 +32,7 @@ export function PicturePager({
   onZoomChange,
   ref,
 }: PicturePagerProps): ReactElement {
-  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const [viewport, handleLayout] = useLayoutSize();
   const scrollPosition = useSharedValue(activeIndex);
   const lastOverflowX = useSharedValue(0);
   const pageWidth = viewport.width;
@@ -55,7 +56,7 @@ export function PicturePager({
   }
 
   return (
-    <View style={styles.pager} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
+    <View style={styles.pager} onLayout={handleLayout}>
       {illustrations.map(
         (illustration, index) =>
           Math.abs(index - activeIndex) <= 1 && (

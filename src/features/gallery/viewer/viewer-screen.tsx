@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   picture: { flex: 4 },
   caption: { flex: 3 },
   sideCaption: { maxWidth: sizes.sidePanelWidth },
-  bottomCaption: { borderBottomWidth: sizes.border, borderColor: colors.divider },
+  bottomCaption: { borderTopWidth: sizes.border, borderBottomWidth: sizes.border, borderColor: colors.divider },
 });
