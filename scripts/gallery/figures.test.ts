@@ -10,6 +10,8 @@ import { FIGURE_SIZE } from './figure';
 import { drawingsById, rendersById } from './figures';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../assets/gallery');
+/** Matches T1, BUS-A and 52-L1, but not a bare device number such as 87B. */
+const DEVICE_TAG_PATTERN = /^([A-Z]\d|[A-Z\d]+-[A-Z\d]+)$/;
 
 const { placements } = createStation();
 
@@ -51,7 +53,9 @@ test('a leader line follows its device when the device moves', () => {
 });
 
 test('the protection zones name only devices of the station', () => {
-  const tags = getPrintedTexts(drawingsById['protection-zones'].artwork).filter((text) => /^[A-Z\d-]+$/.test(text));
+  const tags = getPrintedTexts(drawingsById['protection-zones'].artwork).filter((text) =>
+    DEVICE_TAG_PATTERN.test(text),
+  );
 
   expect(tags).toContain('52-BT');
   expect(tags.filter((tag) => !findDevice(tag))).toEqual([]);
