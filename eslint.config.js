@@ -99,6 +99,12 @@ module.exports = defineConfig([
             ' > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
           message: 'Iterator helpers are not available in every Hermes version. Spread the iterator into an array.',
         },
+        {
+          selector:
+            'CallExpression[callee.property.name=/^on(Begin|Start|Update|Change|End|Finalize|Touches.+)$/]' +
+            ' AssignmentExpression[left.type="Identifier"]',
+          message: 'A gesture callback is a worklet, and gets a copy of each captured variable. Assign to a property.',
+        },
       ],
       'no-restricted-imports': [
         'error',

@@ -9,30 +9,35 @@ import { findZoomPivot, orbitPose, panPose, zoomPose } from './camera-moves';
 /** A touch that travels this many points is a drag, and never a tap. */
 export const DRAG_THRESHOLD_POINTS = 8;
 
+interface TouchState {
+  /** Stays true for a finger left over from a pinch, which must not start to orbit. */
+  isMultiTouch: boolean;
+  lastPinch?: { span: number; pivot: Vector };
+}
+
 /** One finger orbits, with inertia. Two fingers pan, and pinch toward the point between them. */
 export function createCameraGesture(
   camera: CameraController,
   opaqueGroups: readonly PickGroup[],
   isMotionReduced: boolean,
 ): ComposedGesture {
-  // A finger left over from a pinch must not start to orbit.
-  let isMultiTouch = false;
-  let lastPinch: { span: number; pivot: Vector } | undefined;
+  // The worklets Babel plugin gives each gesture callback its own copy of a captured variable, even with `runOnJS`.
+  const state: TouchState = { isMultiTouch: false };
 
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(DRAG_THRESHOLD_POINTS)
     .averageTouches(true)
     .onTouchesDown(({ numberOfTouches }) => {
-      isMultiTouch = numberOfTouches > 1;
-      lastPinch = undefined;
+      state.isMultiTouch = numberOfTouches > 1;
+      state.lastPinch = undefined;
     })
     .onChange(({ changeX: x, changeY: y, numberOfPointers }) => {
       if (numberOfPointers > 1) camera.applyGesture(({ pose, viewport }) => panPose(pose, { x, y }, viewport));
-      else if (!isMultiTouch) camera.applyGesture(({ pose }) => orbitPose(pose, { x, y }));
+      else if (!state.isMultiTouch) camera.applyGesture(({ pose }) => orbitPose(pose, { x, y }));
     })
     .onEnd(({ velocityX: x, velocityY: y }) => {
-      if (!isMultiTouch && !isMotionReduced) camera.applyInertia({ x, y });
+      if (!state.isMultiTouch && !isMotionReduced) camera.applyInertia({ x, y });
     });
 
   // The recognizer's own scale ignores the first 25 to 50 points of finger travel, so the zoom follows the touches.
@@ -44,8 +49,8 @@ export function createCameraGesture(
       const span = Math.max(Math.hypot(first.x - second.x, first.y - second.y), 1);
       const focalPoint = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
       camera.applyGesture(({ pose, viewport }) => {
-        const previous = lastPinch ?? { span, pivot: findZoomPivot(pose, focalPoint, viewport, opaqueGroups) };
-        lastPinch = { ...previous, span };
+        const previous = state.lastPinch ?? { span, pivot: findZoomPivot(pose, focalPoint, viewport, opaqueGroups) };
+        state.lastPinch = { ...previous, span };
         return zoomPose(pose, span / previous.span, previous.pivot);
       });
     });
