@@ -45,7 +45,7 @@ const OVERVIEWS: readonly (Composition & { minAspectRatio: number })[] = [
     minAspectRatio: 0.95,
     target: [2, 1, 2],
     direction: { azimuthDeg: 42, elevationDeg: 30 },
-    points: [NEAR_TOWER_TOP, FAR_TOWER_TOP, [56, 0, -30], [56, 0, 32]],
+    points: [[-65, 28, 19], FAR_TOWER_TOP, [52, 0, -28], [56, 0, 32]],
   },
   {
     minAspectRatio: 1.75,

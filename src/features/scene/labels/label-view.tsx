@@ -48,10 +48,16 @@ export function LabelView({ candidate, positions, isPressed, onActivate }: Label
       ],
     };
   });
+  const dotStyle = useAnimatedStyle(() => {
+    const rect = position.get();
+    if (!rect) return {};
+    return { transform: [{ translateX: rect.anchor.x - rect.x }, { translateY: rect.anchor.y - rect.y }] };
+  });
 
   return (
     <Animated.View style={[styles.box, { width: candidate.width }, boxStyle]}>
       <Animated.View style={[styles.leader, { backgroundColor: color }, leaderStyle]} />
+      <Animated.View style={[styles.dot, { backgroundColor: color }, dotStyle]} />
       <View
         accessible
         role="button"
@@ -75,7 +81,17 @@ export function LabelView({ candidate, positions, isPressed, onActivate }: Label
 
 const styles = StyleSheet.create({
   box: { position: 'absolute', top: 0, left: 0, alignItems: 'center' },
-  leader: { position: 'absolute', left: 0, width: sizes.border, height: sizes.border, opacity: opacities.pressed },
+  leader: { position: 'absolute', top: 0, left: -sizes.border, width: 2 * sizes.border, height: sizes.border },
+  dot: {
+    position: 'absolute',
+    top: -sizes.dot / 2,
+    left: -sizes.dot / 2,
+    width: sizes.dot,
+    height: sizes.dot,
+    borderRadius: radii.pill,
+    borderWidth: sizes.border,
+    borderColor: colors.background,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

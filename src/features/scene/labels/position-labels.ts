@@ -8,7 +8,7 @@ import type { LabelCandidate } from './label-candidates';
 import type { SceneLabel } from './scene-label';
 
 const LABEL_GAP = spacing.xs;
-const LEADER_LENGTH = spacing.md;
+const LEADER_LENGTH = spacing.lg;
 /** The rows that a label tries, counted in label heights above its anchor. Negative rows lie below the anchor. */
 const ROWS_BY_KIND: Record<SceneLabel['kind'], number[]> = {
   area: [0, -1],

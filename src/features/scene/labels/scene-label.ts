@@ -17,7 +17,7 @@ export interface SceneLabel {
    * - `pinned`: shown at any distance and through obstructions, moving along its leader line to find room.
    */
   kind: 'area' | 'device' | 'pinned';
-  /** A minor device label takes only the room that the others leave. */
+  /** A minor device label appears only from closer by, and yields to the others. */
   isMinor?: boolean;
   /** Replaces the device's anchor. */
   position?: Vector;

@@ -22,7 +22,8 @@ const MAX_DEVICE_CANDIDATE_COUNT = 14;
 const MIN_OBSTRUCTION_RADIUS = 0.12;
 /** In meters. Keeps a device's own outermost face from counting as an obstruction. */
 const BOUNDS_MARGIN = 0.05;
-const MINOR_RANK_FACTOR = 3;
+/** A minor label's device counts as this fraction of its size. */
+const MINOR_SIZE_RATIO = 0.3;
 
 /** Returns the device labels worth showing, favoring large devices near the center of the view. */
 function rankDeviceCandidates(candidates: readonly LabelCandidate[], { pose, viewport }: CameraView): LabelCandidate[] {
@@ -30,11 +31,11 @@ function rankDeviceCandidates(candidates: readonly LabelCandidate[], { pose, vie
   const entries: { candidate: LabelCandidate; rank: number }[] = [];
   for (const candidate of candidates) {
     const { x, y, depth } = projectPoint(projection, candidate.anchor);
-    const sizePoints = (candidate.deviceSize * projection.focalLength) / depth;
+    const sizeRatio = candidate.label.isMinor ? MINOR_SIZE_RATIO : 1;
+    const sizePoints = (candidate.deviceSize * sizeRatio * projection.focalLength) / depth;
     if (depth > pose.distance * MAX_DEPTH_RATIO || sizePoints < MIN_DEVICE_SIZE_POINTS) continue;
     const centerDistance = Math.hypot(x - projection.center.x, y - projection.center.y);
-    const rank = (centerDistance + viewport.width / 2) / Math.sqrt(sizePoints);
-    entries.push({ candidate, rank: candidate.label.isMinor ? rank * MINOR_RANK_FACTOR : rank });
+    entries.push({ candidate, rank: (centerDistance + viewport.width / 2) / Math.sqrt(sizePoints * sizeRatio) });
   }
   return entries.sort((a, b) => a.rank - b.rank).map((entry) => entry.candidate);
 }
