@@ -4,6 +4,9 @@ import { readModelBytes } from '@test/station-model';
 
 import { loadStationModel } from './load-station-model';
 
+// The shared Jest setup replaces this module for the screen tests.
+jest.unmock('./load-station-model');
+
 test('a failed load can be retried, and a successful one is never repeated', async () => {
   jest.spyOn(Asset, 'fromModule').mockReturnValue({ downloadAsync: async () => ({ localUri: 'file:///model.glb' }) });
   const fetchMock = jest
