@@ -81,17 +81,19 @@ export function Dialog({ isOpen, ...panelProps }: DialogProps): ReactElement {
       onRequestClose={() => panelProps.onCancel()}
     >
       <SafeAreaProvider style={styles.backdrop}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <SafeAreaView edges={['top', 'left', 'right']} style={styles.viewport}>
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={() => panelProps.onCancel()}
-              style={StyleSheet.absoluteFill}
-            />
-            <DialogPanel {...panelProps} />
-          </SafeAreaView>
-        </KeyboardAvoidingView>
+        <SafeAreaView style={styles.fill}>
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <View style={styles.viewport}>
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={() => panelProps.onCancel()}
+                style={StyleSheet.absoluteFill}
+              />
+              <DialogPanel {...panelProps} />
+            </View>
+          </KeyboardAvoidingView>
+        </SafeAreaView>
         {isOpen && <ModalToastHost />}
       </SafeAreaProvider>
     </Modal>
