@@ -35,6 +35,7 @@ const vec3 GROUND_COLOR = vec3(1.0, 0.9, 0.8) * 0.13;
 const vec3 FILL_COLOR = vec3(0.08, 0.1, 0.13);
 const vec3 EXTRA_FILL_COLOR = vec3(0.3, 0.27, 0.22);
 
+/** Adreno drivers give struct members in a fragment shader 16 bits, so keep positions out of this one. */
 struct Surface {
   vec3 albedo;
   float gloss;
