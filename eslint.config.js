@@ -105,6 +105,14 @@ module.exports = defineConfig([
             ' AssignmentExpression[left.type="Identifier"]',
           message: 'A gesture callback is a worklet, and gets a copy of each captured variable. Assign to a property.',
         },
+        {
+          selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+          message: 'iOS ignores it. Use accessibilityRole="adjustable".',
+        },
+        {
+          selector: 'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]',
+          message: 'The native Text ignores it. Use accessibilityLiveRegion or useAnnouncement.',
+        },
       ],
       'no-restricted-imports': [
         'error',

@@ -22,7 +22,7 @@ test.each([
   await renderRoute(`/tools/${id}`);
 
   expect(getResultCard().getByText(bandLabel)).toBeOnTheScreen();
-  expect(screen.getAllByRole('slider')).toHaveLength(inputs.filter((input) => !input.choices).length);
+  expect(screen.getAllByRole('adjustable')).toHaveLength(inputs.filter((input) => !input.choices).length);
   expect(screen.getByText(standard)).toBeOnTheScreen();
   expect(screen.getByText(DISCLAIMER)).toBeOnTheScreen();
 });
@@ -55,12 +55,12 @@ test('the step buttons and the screen reader actions move by one step', async ()
   await renderRoute('/tools/voltage-drop');
 
   await pressButton('Increase Reactance');
-  fireEvent(screen.getByRole('slider', { name: 'Power factor' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Power factor' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 
   expect(screen.getByLabelText('Reactance, Ω/km')).toHaveDisplayValue('0.405');
-  expect(screen.getByRole('slider', { name: 'Power factor' })).toHaveAccessibilityValue({ text: '0.94' });
+  expect(screen.getByRole('adjustable', { name: 'Power factor' })).toHaveAccessibilityValue({ text: '0.94' });
 });
 
 test('choosing a curve moves the operating point', async () => {

@@ -16,7 +16,7 @@ import { useViewState } from './view-store';
 function VisibleCount(): ReactElement {
   const hiddenCount = useViewState((state) => state.hiddenComponentIds.length);
   return (
-    <Text aria-live="polite" variant="caption" color={colors.textSecondary}>
+    <Text accessibilityLiveRegion="polite" variant="caption" color={colors.textSecondary}>
       {`${components.length - hiddenCount} of ${components.length} components shown`}
     </Text>
   );

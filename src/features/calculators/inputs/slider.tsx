@@ -66,7 +66,8 @@ function SliderTrack({
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps `role="slider"` to no trait, so VoiceOver would not offer its adjust gestures.
+      accessibilityRole="adjustable"
       aria-label={input.label}
       // The native props take integers only. Screen readers speak the text.
       aria-valuemin={Math.floor(input.min)}
