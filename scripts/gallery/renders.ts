@@ -72,7 +72,7 @@ export const transformer: AnnotatedRender = {
 };
 
 export const controlRoom: AnnotatedRender = {
-  camera: { target: [4.9, 1.2, 24.6], azimuthDeg: 52, elevationDeg: 31, distance: 21.5 },
+  camera: { target: [3.8, 1.7, 23.75], azimuthDeg: 56, elevationDeg: 35, distance: 23.8 },
   state: {
     hiddenComponentIds: [
       'control-building',
@@ -88,14 +88,14 @@ export const controlRoom: AnnotatedRender = {
     ],
   },
   callouts: [
-    { label: 'Station battery', position: [60, 90], side: 'top', target: ['BAT-1', [0, 1, -0.2]] },
-    { label: 'AC panel', position: [108, 284], side: 'bottom', target: ['ACP-1', [0, 0.7, 0.4]] },
-    { label: 'Charger and\nDC panel', position: [170, 234], side: 'bottom', target: ['CHG-1', [0, 0.7, 0.5]] },
-    { label: '230 kV relays', position: [166, 64], side: 'top', target: ['87B-A', [0, 1.8, 0]] },
-    { label: 'Control panel', position: [252, 92], side: 'top', target: ['CP-1', [0, 1.6, 0]] },
-    { label: '34.5 kV relays', position: [340, 120], side: 'top', target: ['51-F1', [0, 1.8, 0]] },
-    { label: 'SCADA and\nnetwork', position: [356, 340], side: 'bottom', target: ['RTU-1', [0.3, 1.3, 0]] },
-    { label: 'Operator HMI', position: [250, 366], side: 'bottom', target: ['HMI-1', [0, 0.9, 0]] },
+    { label: 'Station battery', position: [54, 124], side: 'top', target: ['BAT-1', [-0.5, 0.9, 1.75]] },
+    { label: 'AC panel', position: [56, 286], side: 'bottom', target: ['ACP-1', [0, 0.7, 0.4]] },
+    { label: 'Charger and\nDC panel', position: [112, 320], side: 'bottom', target: ['CHG-1', [0, 0.7, 0.5]] },
+    { label: '230 kV relays', position: [166, 96], side: 'top', target: ['87B-A', [0, 1.8, 0]] },
+    { label: 'Control panel', position: [254, 124], side: 'top', target: ['CP-1', [0, 1.6, 0]] },
+    { label: '34.5 kV relays', position: [342, 152], side: 'top', target: ['51-F1', [0, 1.8, 0]] },
+    { label: 'SCADA and\nnetwork', position: [358, 338], side: 'bottom', target: ['RTU-1', [0.3, 1.3, 0]] },
+    { label: 'Operator HMI', position: [214, 372], side: 'bottom', target: ['HMI-1', [0, 0.9, 0]] },
   ],
 };
 

@@ -39,7 +39,7 @@ function getGridPoints(xs: readonly number[], ys: readonly number[]): Point[] {
 const RADIAL_CIRCUITS = [-32, 32].flatMap((x) => [drawCircuit([x, 54], 'v-54'), drawCircuit([x, 54], 'v54')]);
 const RADIAL_BREAKERS = getGridPoints([-32, 32], [30, 78]);
 const TWO_BUSES = drawBus('M-52 2 H52 M-52 106 H52', COLOR);
-const TRANSFER_CIRCUIT_XS = [-41, -18, 5, 28];
+const TRANSFER_CIRCUIT_XS = [-37, -15, 7, 29];
 const DOUBLE_BREAKER_XS = [-45, -19, 7, 33];
 
 const ARRANGEMENTS: readonly Arrangement[] = [
@@ -57,8 +57,8 @@ const ARRANGEMENTS: readonly Arrangement[] = [
   {
     title: 'Main and\ntransfer bus',
     conductors: [
-      drawBus('M-52 2 H52', COLOR),
-      drawBus('M-45 88 H52', colors.textTertiary),
+      drawBus('M-56 2 H54', COLOR),
+      drawBus('M-56 88 H54', colors.textTertiary),
       drawWire('M48 2 V28'),
       drawLine('M48 28 V88', colors.textTertiary, WIRE_WIDTH),
       ...TRANSFER_CIRCUIT_XS.flatMap((x) => [

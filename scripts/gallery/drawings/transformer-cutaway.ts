@@ -44,7 +44,7 @@ function drawTank(): string[] {
 }
 
 function drawRadiator(): string[] {
-  const blade = drawShape('M-1 0 L-2.5 -13.5 Q3 -14.5 6.5 -12 L1.5 0 Z', hues.amber);
+  const blade = drawShape('M-1.5 0 Q-4 -8 1 -14 Q6 -13 9 -10.5 Q3 -7 1.5 0 Z', SHADED_PAINT_COLOR);
   return [
     ...getSpacedValues(20, 56, 6).map((x) => drawRect([x, 196, 5, 120], 'url(#paint)', { rx: 2 })),
     ...[194, 318].flatMap((y) => [drawOilPipe(`M18 ${y} H74`, 10), drawRect([16.5, y - 5, 1.6, 10], PAINT_COLOR)]),

@@ -17,12 +17,12 @@ import type { PictureControls } from './picture-page';
 import { PicturePager } from './picture-pager';
 import { ViewerToolbar } from './viewer-toolbar';
 
-/** In portrait, the picture takes the full width unless it would exceed this fraction of the window's height. */
+/** In portrait, the picture takes the full width up to this fraction of the height. Larger text lowers the limit. */
 const MAX_PICTURE_HEIGHT_FRACTION = 0.62;
 
 function Viewer({ initialIndex }: { initialIndex: number }): ReactElement {
   const { isLandscape, isShort } = useBreakpoints();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const paddingBottom = useSafeAreaInsets().bottom;
   const pictureRef = useRef<PictureControls>(null);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
@@ -31,7 +31,7 @@ function Viewer({ initialIndex }: { initialIndex: number }): ReactElement {
   const [isCaptionVisible, setIsCaptionVisible] = useState(true);
   const illustration = illustrations[activeIndex];
   const isToolbarVertical = isLandscape && isShort;
-  const minHeight = isLandscape ? 0 : Math.min(width, height * MAX_PICTURE_HEIGHT_FRACTION);
+  const minHeight = isLandscape ? 0 : Math.min(width, (height * MAX_PICTURE_HEIGHT_FRACTION) / fontScale);
 
   useAnnouncement(illustration.title);
 
