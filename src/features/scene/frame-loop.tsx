@@ -80,8 +80,10 @@ export function FrameLoop({ model, renderState, camera, onFrame, onDrawn, onErro
     try {
       drawFrame(elapsedSeconds);
     } catch (error) {
+      // Android destroys the context on navigation, even during a frame. Every GL call then returns undefined.
+      const isContextDestroyed = gl.getContext().getError() === undefined;
       // An exception in an animation frame would bypass the error boundary.
-      onError(error);
+      if (!isContextDestroyed) onError(error);
     }
   }, RENDER_PRIORITY);
 
