@@ -7,4 +7,12 @@ export const SCREEN_SIZES = {
   tabletLandscape: { width: 1194, height: 834 },
 };
 
+export const SAFE_AREA_INSETS = {
+  small: { top: 20, bottom: 0, left: 0, right: 0 },
+  phone: { top: 47, bottom: 34, left: 0, right: 0 },
+  phoneLandscape: { top: 0, bottom: 21, left: 47, right: 47 },
+  tablet: { top: 24, bottom: 20, left: 0, right: 0 },
+  tabletLandscape: { top: 24, bottom: 20, left: 0, right: 0 },
+};
+
 export type ScreenSizeName = keyof typeof SCREEN_SIZES;

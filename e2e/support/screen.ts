@@ -1,15 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { maxBarFontScale } from '@/components/theme';
-import { SCREEN_SIZES, type ScreenSizeName } from '@test/screen-sizes';
-
-const SAFE_AREA_INSETS = {
-  small: { top: 20, bottom: 0, left: 0, right: 0 },
-  phone: { top: 47, bottom: 34, left: 0, right: 0 },
-  phoneLandscape: { top: 0, bottom: 21, left: 47, right: 47 },
-  tablet: { top: 24, bottom: 20, left: 0, right: 0 },
-  tabletLandscape: { top: 24, bottom: 20, left: 0, right: 0 },
-};
+import { SAFE_AREA_INSETS, SCREEN_SIZES, type ScreenSizeName } from '@test/screen-sizes';
 
 /** Sets the window size and the safe-area insets of a device. On a loaded page this is a rotation. */
 export async function emulateScreen(page: Page, sizeName: ScreenSizeName) {

@@ -6,8 +6,7 @@ import sharp from 'sharp';
 import { faultScenarios } from '@/features/faults/fault-scenarios';
 import type { FaultScenario } from '@/features/faults/fault-schema';
 import { getFaultRenderState } from '@/features/faults/fault-state';
-import { computePowerFlow } from '@/features/station/compute-power-flow';
-import { normallyOpenTags } from '@/features/station/devices';
+import { NORMAL_FLOW } from '@/features/station/compute-power-flow';
 
 import type { RenderView } from './render-view';
 import { renderViews } from './render-views';
@@ -20,7 +19,7 @@ const TOUR_COVER_VIEW: RenderView = {
   pixelRatio: 2,
   camera: { tags: ['T1'] },
   insets: { top: 30, bottom: 70 },
-  state: { highlightedTags: ['T1'], flow: computePowerFlow(normallyOpenTags) },
+  state: { highlightedTags: ['T1'], flow: NORMAL_FLOW },
   outlineWidth: 0,
 };
 

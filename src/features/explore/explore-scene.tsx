@@ -11,8 +11,7 @@ import { components } from '@/features/catalog/components';
 import type { SceneLabel } from '@/features/scene/labels/scene-label';
 import { NORMAL_RENDER_STATE, type SceneRenderState } from '@/features/scene/scene-render-state';
 import { SubstationScene } from '@/features/scene/substation-scene';
-import { computePowerFlow } from '@/features/station/compute-power-flow';
-import { normallyOpenTags } from '@/features/station/devices';
+import { NORMAL_FLOW } from '@/features/station/compute-power-flow';
 import { VoltageLegend } from '@/features/station/voltage-legend';
 
 import { ExploreHeader } from './explore-header';
@@ -23,7 +22,6 @@ import { Toolbar, type ToolbarProps } from './toolbar';
 import type { Selection } from './use-selection';
 import { useViewState } from './view-store';
 
-const NORMAL_FLOW = computePowerFlow(normallyOpenTags);
 const NO_LABELS: readonly SceneLabel[] = [];
 const HEADER_MARGIN = sizes.header + spacing.md;
 const TOOLBAR_MARGIN = sizes.listRow + spacing.screen;

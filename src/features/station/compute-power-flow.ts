@@ -1,5 +1,5 @@
 import { connections, getConnectionId, getNeighborTags } from './connections';
-import { devices, getDevice, type DeviceRole } from './devices';
+import { devices, getDevice, normallyOpenTags, type DeviceRole } from './devices';
 
 /** 1 runs from a connection's `fromTag` to its `toTag`, -1 runs the other way, and 0 is energized without load. */
 export type FlowDirection = 1 | -1 | 0;
@@ -18,8 +18,8 @@ const LOAD_ROLES: readonly (DeviceRole | undefined)[] = ['feeder', 'shunt', 'ser
 const sourceTags = devices.filter((device) => device.role === 'source').map((device) => device.tag);
 
 /**
- * Traces every path from a source through closed devices. `openDeviceTags` is the complete set of open devices, so
- * the normal state is `computePowerFlow(normallyOpenTags)`.
+ * Traces every path from a source through closed devices. `openDeviceTags` is the complete set of open devices,
+ * including the normally open ones.
  *
  * This is a connectivity result, not a load-flow study. Where paths cross a connection in both directions, as at the
  * 230 kV tie with both lines in service, the direction that reaches more loads wins, and then the forward one.
@@ -67,3 +67,5 @@ export function computePowerFlow(openDeviceTags: Iterable<string>): PowerFlow {
   );
   return { energizedTags, loadCarryingTags, directionByConnectionId };
 }
+
+export const NORMAL_FLOW = computePowerFlow(normallyOpenTags);

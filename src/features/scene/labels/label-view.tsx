@@ -8,14 +8,7 @@ import { colors, maxBarFontScale, opacities, radii, sizes } from '@/components/t
 import type { LabelCandidate } from './label-candidates';
 import { LABEL_PADDING } from './label-metrics';
 import type { LabelPosition } from './position-labels';
-import type { LabelTone } from './scene-label';
-
-const TONE_COLORS: Record<LabelTone, string> = {
-  neutral: colors.textPrimary,
-  fault: colors.fault,
-  open: colors.deviceOpen,
-  warning: colors.warning,
-};
+import { LABEL_TONE_COLORS } from './scene-label';
 
 interface LabelViewProps {
   candidate: LabelCandidate;
@@ -27,7 +20,7 @@ interface LabelViewProps {
 
 export function LabelView({ candidate, positions, isPressed, onActivate }: LabelViewProps): ReactElement {
   const { id, text, tagText, tone = 'neutral' } = candidate.label;
-  const color = TONE_COLORS[tone];
+  const color = LABEL_TONE_COLORS[tone];
   const position = useDerivedValue(() => positions.get().find((entry) => entry.id === id));
 
   const boxStyle = useAnimatedStyle(() => {

@@ -1,6 +1,14 @@
+import { colors } from '@/components/theme';
 import type { Vector } from '@/utils/vector';
 
 export type LabelTone = 'neutral' | 'fault' | 'open' | 'warning';
+
+export const LABEL_TONE_COLORS: Record<LabelTone, string> = {
+  neutral: colors.textPrimary,
+  fault: colors.fault,
+  open: colors.deviceOpen,
+  warning: colors.warning,
+};
 
 /** A caption attached to a device. Where labels compete for room, the earlier one in the list wins. */
 export interface SceneLabel {

@@ -1,0 +1,1 @@
+export { FaultListScreen as default } from '@/features/faults/fault-list-screen';

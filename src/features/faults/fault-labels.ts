@@ -1,0 +1,37 @@
+import type { SceneLabel } from '@/features/scene/labels/scene-label';
+import { getNeighborTags } from '@/features/station/connections';
+import { getDevice } from '@/features/station/devices';
+
+import { EVENT_DEFINITIONS, getEventKey, getStepEvents, type FaultEvent } from './fault-events';
+import type { FaultScenario } from './fault-schema';
+import { getStandingEvents, getSwitchingState } from './fault-state';
+
+function createEventLabel(event: FaultEvent): SceneLabel {
+  const { tag, type } = event;
+  const { text, tone } = EVENT_DEFINITIONS[type];
+  const label: SceneLabel = { id: getEventKey(event), tag, tagText: tag, text, tone, kind: 'pinned' };
+  if (!getDevice(tag).isOffSite) return label;
+  // An off-site device has no mesh, so its label points at the line or cable that leads to it.
+  const [conductorTag] = getNeighborTags(tag).filter((neighborTag) => !getDevice(neighborTag).isOffSite);
+  return { ...label, tag: conductorTag, text: `${text} (far end)` };
+}
+
+function createNameLabel(tag: string, openTags: readonly string[]): SceneLabel {
+  const label: SceneLabel = { id: tag, tag, text: tag, kind: 'pinned' };
+  if (getDevice(tag).role !== 'breaker') return label;
+  return { ...label, tagText: tag, text: openTags.includes(tag) ? 'open' : 'closed' };
+}
+
+/** Labels, in order of priority: what the step changes, what it highlights, and what earlier steps left abnormal. */
+export function getFaultLabels(scenario: FaultScenario, stepIndex: number): SceneLabel[] {
+  const step = scenario.steps[stepIndex];
+  const { openTags } = getSwitchingState(scenario, stepIndex);
+  const stepEvents = getStepEvents(step);
+  const standingEvents = getStandingEvents(scenario, stepIndex);
+  const eventTags = [...stepEvents, ...standingEvents].map(({ tag }) => tag);
+  return [
+    ...stepEvents.map(createEventLabel),
+    ...step.highlightedTags.filter((tag) => !eventTags.includes(tag)).map((tag) => createNameLabel(tag, openTags)),
+    ...standingEvents.map(createEventLabel),
+  ];
+}

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBreakpoints } from '@/components/breakpoints';
+import { ListRow } from '@/components/list-row';
+import { Text } from '@/components/text';
+import { colors, maxBarFontScale, spacing } from '@/components/theme';
+import { StepPanel } from '@/features/lesson/step-panel';
+import type { StepState } from '@/features/lesson/step-store';
+
+import { EventChips } from './event-chips';
+import { EventPane, EventSection } from './event-sequence';
+import { getStepEvents } from './fault-events';
+import { imagesByScenarioId } from './fault-images';
+import { faultScenarios } from './fault-scenarios';
+import type { FaultScenario, FaultStep } from './fault-schema';
+import { getStandingEvents } from './fault-state';
+import { formatCycles, formatEventTime } from './format-event-time';
+import { PlaybackControls } from './playback-controls';
+import { RelayResponses } from './relay-responses';
+
+const STAGE_NAMES: Record<FaultStep['stage'], string> = {
+  inception: 'Inception',
+  pickup: 'Relay pickup',
+  trip: 'Trip',
+  'breaker-open': 'Breaker open',
+  isolation: 'Isolation',
+  restoration: 'Restoration',
+};
+
+function StepTime({ timeMs }: { timeMs: number }): ReactElement {
+  const cycles = formatCycles(timeMs);
+  return (
+    <View accessible style={styles.time}>
+      <Text variant="mono" color={colors.accent} maxFontSizeMultiplier={maxBarFontScale}>
+        {formatEventTime(timeMs)}
+      </Text>
+      {cycles !== undefined && (
+        <Text variant="monoCaption" color={colors.textTertiary} maxFontSizeMultiplier={maxBarFontScale}>
+          {cycles}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function NextScenarioRow({ scenario }: { scenario: FaultScenario }): ReactElement {
+  const { id, title, location } = faultScenarios[(faultScenarios.indexOf(scenario) + 1) % faultScenarios.length];
+  return (
+    <ListRow
+      title={`Try next: ${title}`}
+      subtitle={location}
+      image={imagesByScenarioId[id]}
+      onPress={() => router.replace(`/learn/faults/${id}`)}
+    />
+  );
+}
+
+export function FaultPanel({ scenario, playback }: { scenario: FaultScenario; playback: StepState }): ReactElement {
+  const { isTablet, isLandscape, isNarrow } = useBreakpoints();
+  const { stepIndex } = playback;
+  const stepCount = scenario.steps.length;
+  const step = scenario.steps[stepIndex];
+  const elapsedSteps = scenario.steps.slice(0, stepIndex + 1);
+  const isLastStep = stepIndex === stepCount - 1;
+  const position = isNarrow ? `${step.order}/${stepCount}` : `Step ${step.order} of ${stepCount}`;
+  // The diagram draws neither, and in 3D the device may be out of view.
+  const lockoutsAndGrounds = getStandingEvents(scenario, stepIndex).filter(
+    ({ type }) => type === 'trip-lockout' || type === 'apply-grounds',
+  );
+
+  return (
+    <StepPanel
+      stepIndex={stepIndex}
+      stepCount={stepCount}
+      progressLabel={`${position} · ${STAGE_NAMES[step.stage]}`}
+      readout={<StepTime timeMs={step.timeMs} />}
+      title={step.title}
+      text={step.text}
+      aside={isTablet && !isLandscape && <EventPane steps={elapsedSteps} />}
+      controls={<PlaybackControls playback={playback} isLastStep={isLastStep} />}
+    >
+      <RelayResponses relays={step.relays} />
+      <EventChips events={[...getStepEvents(step), ...lockoutsAndGrounds]} />
+      {isLastStep && <NextScenarioRow scenario={scenario} />}
+      {!isTablet && <EventSection steps={elapsedSteps} />}
+    </StepPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+});

@@ -1,0 +1,63 @@
+import { renderRoute, setScreenSize } from '@test/render';
+
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { CRASH_MARKER_KEY } from '@/features/scene/scene-status-store';
+import { InMemoryStorage } from '@test/in-memory-storage';
+import { pressButton } from '@test/user-actions';
+
+import { tourStages } from './tour-stages';
+
+const ROUTE = '/learn/tour';
+
+async function selectStage(name: RegExp) {
+  await userEvent.press(screen.getByRole('radio', { name }));
+}
+
+test('Next visits every stage in order and stores nothing', async () => {
+  const { storage } = await renderRoute(ROUTE);
+  expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled();
+  for (const { caption } of tourStages) {
+    expect(screen.getByText(caption)).toBeOnTheScreen();
+    await pressButton('Next');
+  }
+  expect(screen.getByText('Tour complete')).toBeOnTheScreen();
+  expect(storage.items).toEqual(new InMemoryStorage().items);
+});
+
+test.each([
+  [/^Take the quiz/, '/learn/quiz'],
+  [/^Fault Simulator/, '/learn/faults'],
+])('at the ending, %s leads to %s', async (buttonName, expectedPathname) => {
+  const app = await renderRoute(ROUTE);
+  await selectStage(/Grounding/);
+  await pressButton('Next');
+  await pressButton(buttonName);
+  expect(app.getPathname()).toBe(expectedPathname);
+});
+
+test('a card opens from its stage and returns to it', async () => {
+  const app = await renderRoute(ROUTE);
+  await selectStage(/Transformer/);
+  await pressButton(/^Load Tap Changer/);
+  expect(app.getPathname()).toBe('/components/load-tap-changer');
+  await pressButton('Go back');
+  expect(screen.getByText('Stage 5 of 11')).toBeOnTheScreen();
+});
+
+test('rotation keeps the stage and its links', async () => {
+  setScreenSize('tabletLandscape');
+  await renderRoute(ROUTE);
+  await pressButton('Next');
+  setScreenSize('tablet');
+  expect(screen.getByText('Stage 2 of 11')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Surge Arrester/ })).toBeOnTheScreen();
+});
+
+test('without 3D, the controls work beside the diagram', async () => {
+  await renderRoute(ROUTE, new InMemoryStorage({ [CRASH_MARKER_KEY]: 'true' }));
+  await selectStage(/Feeders/);
+  await pressButton('Back');
+  expect(screen.getByText('Stage 7 of 11')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Single-line diagram')).toBeOnTheScreen();
+});
