@@ -42,10 +42,10 @@ export async function getCameraPosition(page: Page) {
   return new Vector3().setFromMatrixPosition(view.invert()).multiplyScalar(100).round().divideScalar(100).toArray();
 }
 
-/** Returns where a world point is drawn, for a canvas that fills the window. */
+/** Returns where a world point is drawn, for a canvas at the top left corner of the window. */
 export async function getScreenPoint(page: Page, worldPoint: Vector) {
   const { view, projection } = await getMatrices(page);
-  const { width, height } = page.viewportSize()!;
+  const { width, height } = (await page.locator('canvas').boundingBox())!;
   const { x, y } = new Vector3(...worldPoint).applyMatrix4(view).applyMatrix4(projection);
   return { x: Math.round(((1 + x) * width) / 2), y: Math.round(((1 - y) * height) / 2) };
 }

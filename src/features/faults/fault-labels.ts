@@ -22,12 +22,20 @@ function createNameLabel(tag: string, openTags: readonly string[]): SceneLabel {
   return { ...label, tagText: tag, text: openTags.includes(tag) ? 'open' : 'closed' };
 }
 
+/** Earlier switching is labeled only on framed devices, because a label for each would cover a phone's view. */
+function isStandingEventLabeled({ type, tag }: FaultEvent, framedTags: readonly string[]): boolean {
+  if (type === 'open' || type === 'close') return framedTags.includes(tag);
+  return type !== 'block-reclosing';
+}
+
 /** Labels, in order of priority: what the step changes, what it highlights, and what earlier steps left abnormal. */
 export function getFaultLabels(scenario: FaultScenario, stepIndex: number): SceneLabel[] {
   const step = scenario.steps[stepIndex];
   const { openTags } = getSwitchingState(scenario, stepIndex);
   const stepEvents = getStepEvents(step);
-  const standingEvents = getStandingEvents(scenario, stepIndex);
+  const standingEvents = getStandingEvents(scenario, stepIndex).filter((event) =>
+    isStandingEventLabeled(event, step.cameraPreset.tags),
+  );
   const eventTags = [...stepEvents, ...standingEvents].map(({ tag }) => tag);
   return [
     ...stepEvents.map(createEventLabel),

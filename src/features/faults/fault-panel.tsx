@@ -11,7 +11,7 @@ import type { StepState } from '@/features/lesson/step-store';
 
 import { EventChips } from './event-chips';
 import { EventPane, EventSection } from './event-sequence';
-import { getStepEvents } from './fault-events';
+import { getStepEvents, type EventType } from './fault-events';
 import { imagesByScenarioId } from './fault-images';
 import { faultScenarios } from './fault-scenarios';
 import type { FaultScenario, FaultStep } from './fault-schema';
@@ -28,6 +28,9 @@ const STAGE_NAMES: Record<FaultStep['stage'], string> = {
   isolation: 'Isolation',
   restoration: 'Restoration',
 };
+
+/** Listed for as long as they apply, because the diagram draws none of them and the 3D label may be out of view. */
+const RESTRICTION_TYPES: readonly EventType[] = ['trip-lockout', 'apply-grounds', 'block-reclosing'];
 
 function StepTime({ timeMs }: { timeMs: number }): ReactElement {
   const cycles = formatCycles(timeMs);
@@ -65,10 +68,7 @@ export function FaultPanel({ scenario, playback }: { scenario: FaultScenario; pl
   const elapsedSteps = scenario.steps.slice(0, stepIndex + 1);
   const isLastStep = stepIndex === stepCount - 1;
   const position = isNarrow ? `${step.order}/${stepCount}` : `Step ${step.order} of ${stepCount}`;
-  // The diagram draws neither, and in 3D the device may be out of view.
-  const lockoutsAndGrounds = getStandingEvents(scenario, stepIndex).filter(
-    ({ type }) => type === 'trip-lockout' || type === 'apply-grounds',
-  );
+  const restrictions = getStandingEvents(scenario, stepIndex).filter(({ type }) => RESTRICTION_TYPES.includes(type));
 
   return (
     <StepPanel
@@ -82,7 +82,7 @@ export function FaultPanel({ scenario, playback }: { scenario: FaultScenario; pl
       controls={<PlaybackControls playback={playback} isLastStep={isLastStep} />}
     >
       <RelayResponses relays={step.relays} />
-      <EventChips events={[...getStepEvents(step), ...lockoutsAndGrounds]} />
+      <EventChips events={[...getStepEvents(step), ...restrictions]} />
       {isLastStep && <NextScenarioRow scenario={scenario} />}
       {!isTablet && <EventSection steps={elapsedSteps} />}
     </StepPanel>
