@@ -99,6 +99,8 @@ export const sizes = {
   filterPanelWidth: 332,
   sidePanelWidth: 400,
   lessonPanel: 368,
+  minLabeledControlsWidth: 336,
+  playButtonWidth: 112,
   tallLessonPanel: 460,
   eventTimeWidth: 92,
   maxDialogWidth: 440,

@@ -32,5 +32,5 @@ export function PlaybackControls({ playback, isLastStep }: { playback: StepState
 
 const styles = StyleSheet.create({
   // A fixed basis keeps the buttons in place when the label changes.
-  playButton: { flexGrow: 2, flexBasis: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  playButton: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.playButtonWidth, paddingHorizontal: spacing.sm },
 });

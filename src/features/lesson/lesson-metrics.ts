@@ -18,18 +18,23 @@ export interface LessonMetrics {
   sceneInsets: ViewportInsets;
   /** The safe-area insets that fall within the panel. */
   panelInsets: ViewportInsets;
+  /** Whether three labeled buttons fit across the panel. */
+  hasRoomForLabels: boolean;
 }
 
 export function getLessonMetrics(window: Omit<ScaledSize, 'scale'>, safeArea: ViewportInsets): LessonMetrics {
   const { isLandscape, isTablet } = getBreakpoints(window);
   const textScale = Math.max(window.fontScale, 1);
+  const minLabeledWidth = sizes.minLabeledControlsWidth * textScale;
   if (isLandscape) {
     const preferredWidth = sizes.sidePanelWidth * textScale + safeArea.right;
+    const panelSize = Math.round(Math.min(preferredWidth, window.width * MAX_PANEL_RATIOS.landscape));
     return {
-      panelSize: Math.round(Math.min(preferredWidth, window.width * MAX_PANEL_RATIOS.landscape)),
+      panelSize,
       panelOverlap: 0,
       sceneInsets: { ...safeArea, right: 0 },
       panelInsets: { ...safeArea, left: 0 },
+      hasRoomForLabels: panelSize - safeArea.right >= minLabeledWidth,
     };
   }
   const maxRatio = MAX_PANEL_RATIOS[window.fontScale > maxBarFontScale ? 'portraitLargeText' : 'portrait'];
@@ -40,6 +45,7 @@ export function getLessonMetrics(window: Omit<ScaledSize, 'scale'>, safeArea: Vi
     panelOverlap: radii.sheet,
     sceneInsets: { ...safeArea, bottom: radii.sheet },
     panelInsets: { ...safeArea, top: 0 },
+    hasRoomForLabels: window.width >= minLabeledWidth,
   };
 }
 

@@ -1,12 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useBreakpoints } from '@/components/breakpoints';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
-import { colors, maxBarFontScale, radii, sizes, spacing } from '@/components/theme';
+import { colors, radii, sizes, spacing } from '@/components/theme';
+
+import { useLessonMetrics } from './lesson-metrics';
 
 interface StepButtonProps {
   label: 'Back' | 'Next';
@@ -16,10 +17,9 @@ interface StepButtonProps {
 
 /** Shrinks to its arrow where the label would crowd the primary button. */
 export function StepButton(props: StepButtonProps): ReactElement {
-  const { isNarrow } = useBreakpoints();
-  const { fontScale } = useWindowDimensions();
+  const { hasRoomForLabels } = useLessonMetrics();
   const isBack = props.label === 'Back';
-  if (isNarrow || fontScale > maxBarFontScale) {
+  if (!hasRoomForLabels) {
     return <IconButton {...props} icon={isBack ? ChevronLeft : ChevronRight} style={styles.arrowButton} />;
   }
   const iconProps = isBack ? { icon: ChevronLeft } : { trailingIcon: ChevronRight };
@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.surfaceRaised,
   },
-  labeledButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  labeledButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });
