@@ -71,6 +71,7 @@ export const sizes = {
   listRow: 56,
   thumbnail: 56,
   scoreRing: 104,
+  minTileWidth: 128,
   coverTile: 200,
   header: 52,
   tabBar: 56,

@@ -8,7 +8,7 @@ import { Button } from '@/components/button';
 import { ScrollContent } from '@/components/scroll-content';
 import { TagChip } from '@/components/tag-chip';
 import { Text } from '@/components/text';
-import { colors, hues, spacing } from '@/components/theme';
+import { colors, hues, sizes, spacing } from '@/components/theme';
 import { getCalculator } from '@/features/calculators/calculators';
 import { ComponentLink } from '@/features/catalog/component-link';
 import { IllustrationFigure } from '@/features/gallery/illustration-figure';
@@ -53,7 +53,9 @@ function TopicSection({ title, text, steps, citation, componentId, calculatorId 
 export const GroundingSection = memo(function GroundingSection(): ReactElement {
   return (
     <ScrollContent>
-      <IllustrationFigure illustrationId="step-touch-voltage" />
+      <View style={styles.figure}>
+        <IllustrationFigure illustrationId="step-touch-voltage" />
+      </View>
       <Text variant="caption" color={colors.textTertiary}>
         Bonded metal rises to the grid’s voltage. The surface sags between the buried conductors and falls away beyond
         the last one. Each person bridges the gap marked below them.
@@ -67,6 +69,7 @@ export const GroundingSection = memo(function GroundingSection(): ReactElement {
 });
 
 const styles = StyleSheet.create({
+  figure: { width: '100%', maxWidth: sizes.maxDialogWidth, alignSelf: 'center' },
   topic: { gap: spacing.sm, paddingTop: spacing.md },
   heading: {
     flexDirection: 'row',

@@ -8,23 +8,20 @@ import { selectDiagramContent } from './diagram-content';
 import { createDiagramState } from './diagram-state';
 import { DiagramDrawing } from './drawing/diagram-drawing';
 import { createDiagramLayout } from './layout/diagram-layout';
-import { DIAGRAM_WIDTH, ROWS } from './layout/grid';
-
-/** Between the 230 kV buses and the transformers, so that a short preview shows both. */
-const CENTER_Y = (ROWS.highVoltageBus + ROWS.transformer) / 2;
 
 function PreviewDrawing({ width, height }: Size): ReactElement {
-  const scale = width / DIAGRAM_WIDTH;
+  const layout = useMemo(() => createDiagramLayout('landscape'), []);
   const state = useMemo(() => createDiagramState(), []);
-  const content = useMemo(() => selectDiagramContent(createDiagramLayout('portrait'), state, scale), [state, scale]);
+  const scale = Math.max(width / layout.width, height / layout.height);
+  const content = useMemo(() => selectDiagramContent(layout, state, scale), [layout, state, scale]);
   return (
-    <Svg width={width} height={height} viewBox={`0 ${Math.max(CENTER_Y * scale - height / 2, 0)} ${width} ${height}`}>
+    <Svg width={width} height={height} viewBox={`${(layout.width * scale - width) / 2} 0 ${width} ${height}`}>
       <DiagramDrawing content={content} state={state} />
     </Svg>
   );
 }
 
-/** A still, full-width band of the diagram that fills its parent. */
+/** A still diagram that covers its parent, cropped at the bottom or at both sides. */
 export function DiagramPreview(): ReactElement {
   const [{ width, height }, handleLayout] = useLayoutSize();
   return (

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
@@ -10,12 +9,11 @@ import { ScrollContent } from '@/components/scroll-content';
 import { TabScreen } from '@/components/tab-screen';
 import { sizes, spacing } from '@/components/theme';
 import { DiagramPreview } from '@/features/diagram/diagram-preview';
-import { galleryCoverImage } from '@/features/gallery/gallery-images';
 import { illustrations } from '@/features/gallery/illustrations';
 import { HIGH_VOLTAGE_KV, MEDIUM_VOLTAGE_KV, onSiteDevices, STATION_NAME } from '@/features/station/devices';
 
 import { LibraryTile } from './library-tile';
-import { DeviceNumbersPreview, SchedulePreview } from './previews';
+import { DeviceNumbersPreview, GalleryPreview, SchedulePreview } from './previews';
 
 export function LibraryScreen(): ReactElement {
   const { isLandscape, isShort } = useBreakpoints();
@@ -44,14 +42,14 @@ export function LibraryScreen(): ReactElement {
           />
           <LibraryTile
             title="Equipment schedule"
-            summary={`${onSiteDevices.length} devices with their ratings`}
+            summary={`${onSiteDevices.length} devices`}
             href="/library/schedule"
             preview={<SchedulePreview />}
             style={listTileStyle}
           />
           <LibraryTile
             title="C37.2 quick reference"
-            summary="Device numbers and grounding"
+            summary="With grounding"
             href="/library/device-numbers"
             preview={<DeviceNumbersPreview />}
             style={listTileStyle}
@@ -60,7 +58,7 @@ export function LibraryScreen(): ReactElement {
             title="Gallery"
             summary={`${illustrations.length} labeled views and cutaways`}
             href="/library/gallery"
-            preview={<Image source={galleryCoverImage} alt="" style={StyleSheet.absoluteFill} />}
+            preview={<GalleryPreview />}
             style={pictureTileStyle}
           />
         </View>

@@ -25,7 +25,7 @@ export function LibraryTile({ title, summary, href, preview, style }: LibraryTil
     >
       <View aria-hidden style={styles.preview}>
         <View style={StyleSheet.absoluteFill}>{preview}</View>
-        <GradientScrim edge="bottom" height={spacing.xl} color={colors.surface} />
+        <GradientScrim edge="bottom" height={spacing.lg} color={colors.surface} />
       </View>
       <View style={styles.text}>
         <Text variant="heading">{title}</Text>

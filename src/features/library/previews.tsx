@@ -1,49 +1,20 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { colors, sizes, spacing } from '@/components/theme';
 import { NumberBadge } from '@/features/device-numbers/number-badge';
+import { galleryCoverImage, getIllustrationImages } from '@/features/gallery/gallery-images';
+import { getIllustration } from '@/features/gallery/illustrations';
 import { DeviceTagChip } from '@/features/schedule/device-tag-chip';
 import { getDevice } from '@/features/station/devices';
 
 // Long enough to fill a tablet's tile. A phone's tile clips the rest.
-const PREVIEW_TAGS = [
-  '52-L1',
-  '21-L1',
-  'RTU-1',
-  'BAT-1',
-  '57-L1',
-  'CLK-1',
-  'REC-1',
-  'DFR-1',
-  'CAP-1',
-  '87B-A',
-  'HMI-1',
-  'GEN-1',
-];
-const PREVIEW_NUMBERS = [
-  '21',
-  '52',
-  '87T',
-  '86',
-  '50',
-  '51',
-  '79',
-  '25',
-  '63',
-  '89',
-  '59N',
-  '50BF',
-  '87B',
-  '57',
-  '90',
-  '49',
-  '61',
-  '83',
-  '85',
-  '43',
-];
+const PREVIEW_TAGS = 'T1 F1 CLK-1 RTU-1 BAT-1 21-L1 57-L1 52-L1 DFR-1 REC-1 87B-A GEN-1'.split(' ');
+const PREVIEW_NUMBERS =
+  '21 52 87T 86 50 51 79 25 63 89 59N 50BF 87B 57 90 49 61 83 85 43 30 51N 86T 71 26 64 62 84 11 16'.split(' ');
+const PREVIEW_ILLUSTRATION_IDS = ['breaker', 'sf6-interrupter', 'yard'];
 
 export function SchedulePreview(): ReactElement {
   return (
@@ -70,6 +41,17 @@ export function DeviceNumbersPreview(): ReactElement {
   );
 }
 
+export function GalleryPreview(): ReactElement {
+  const thumbnails = PREVIEW_ILLUSTRATION_IDS.map((id) => getIllustrationImages(getIllustration(id)).thumbnail);
+  return (
+    <View style={styles.pictures}>
+      {[galleryCoverImage, ...thumbnails].map((source, index) => (
+        <Image key={index} source={source} alt="" style={styles.picture} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   table: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
   row: {
@@ -85,8 +67,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: spacing.md,
-    paddingTop: spacing.lg,
+    gap: spacing.sm,
+    paddingTop: spacing.md,
     paddingHorizontal: spacing.sm,
   },
+  pictures: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  picture: { height: '100%', aspectRatio: 1 },
 });

@@ -15,7 +15,7 @@ import {
 } from './placement';
 import { symbolShapes } from './symbol-shapes';
 
-const { trunk, tap, innerRelay, middleRelay, outerRelay, busRelay, tie } = COLUMNS;
+const { trunk, tap, innerRelay, middleRelay, outerRelay, busRelay } = COLUMNS;
 
 function placeTrunkBreaker(zone: string, y: number): Placement[] {
   return placeBreaker(zone, { x: trunk, y });
