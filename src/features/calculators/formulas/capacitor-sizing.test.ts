@@ -19,6 +19,19 @@ test('warns of resonance at a characteristic harmonic', () => {
 });
 
 test.each([
+  [1, 800, undefined],
+  [1, 1400, 'Overcorrects to a leading power factor below the target.'],
+  [0.95, 1050, undefined],
+  [0.95, 1100, 'Overcorrects to a leading power factor below the target.'],
+])(
+  'a target of %d and a %d kvar bank on a 750 kvar load give the warning %p',
+  (targetPowerFactor, bankKvar, expectedWarning) => {
+    const inputs = { loadKw: 1000, existingPowerFactor: 0.8, targetPowerFactor, bankKvar };
+    expect(evaluateInputs(inputs).warning).toBe(expectedWarning);
+  },
+);
+
+test.each([
   [1501, 'caution'],
   [1500, 'ok'],
   [750, 'ok'],
