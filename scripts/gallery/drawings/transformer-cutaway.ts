@@ -151,6 +151,12 @@ function drawLeads(): string[] {
 }
 
 function drawTapChanger(): string[] {
+  // The taps leave the bottom of the secondary winding and pass under the primary.
+  const tapPaths = [
+    'M293 299 V309.2 H313 V234 H340',
+    'M291 299 V311.4 H315.2 V242 H340',
+    'M289 299 V313.6 H317.4 V250 H340',
+  ];
   const contact = drawRect([-2, -18, 4, 6], '#E9A067', { rx: 1 });
   return [
     drawLine('M354 272 V292', PAINT_COLOR, 2.4),
@@ -160,7 +166,7 @@ function drawTapChanger(): string[] {
     drawLine('M354 301 l2.5 -3.5', colors.border, 1),
     drawRect([322, 212, 60, 60], '#5A461A', { rx: 2, ...getOutline(PAINT_COLOR, 3) }),
     drawRect([319.5, 222, 5, 40], '#8F3F1F'),
-    ...getSpacedValues(230, 254, 5).map((y) => drawLine(`M310.5 ${y} H340`, '#D9844A', 1.5)),
+    ...tapPaths.map((path) => drawLine(path, '#D9844A', 1.2)),
     drawCircle([354, 242], 21, '#2B2417', getOutline(PAPER_COLOR, 0.8)),
     ...getSpacedValues(0, 320, 9).map((angleDeg) => drawAt([354, 242], [contact], angleDeg)),
     drawAt([354, 242], [drawLine('M0 0 V-14', colors.textPrimary, 2.6)], 40),
