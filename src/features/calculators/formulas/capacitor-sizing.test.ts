@@ -12,7 +12,7 @@ test('requires nothing when the target is already met', () => {
 });
 
 test('warns of resonance at a characteristic harmonic', () => {
-  expect(evaluateInputs({ bankKvar: 16000, shortCircuitMva: 400 })).toMatchObject({
+  expect(evaluateInputs({ loadKw: 43200, bankKvar: 16000, shortCircuitMva: 400 })).toMatchObject({
     values: { resonantHarmonic: 5, voltageRisePercent: 4 },
     warning: 'Resonance near harmonic 5 needs a study.',
   });
