@@ -130,4 +130,22 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['index.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/*-schema.ts'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^zod$|-schema$',
+              allowTypeImports: true,
+              message: 'Zod 4 bundles every locale, so it checks content in tests only. The app uses "zod/v3".',
+            },
+          ],
+        },
+      ],
+    },
+  },
 ]);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 import { createPersistedCollection } from '@/utils/storage/persisted-collection';
@@ -15,7 +15,7 @@ export function openEntries(storage: KeyValueStorage) {
   return createPersistedCollection(storage, {
     storageKey: ENTRIES_KEY,
     pluralName: 'entries',
-    recordSchema: z.object({ id: z.string(), text: z.string(), createdAt: z.iso.datetime() }),
+    recordSchema: z.object({ id: z.string(), text: z.string(), createdAt: z.string().datetime() }),
     getTimestamp: (entry) => entry.createdAt,
   });
 }

@@ -1,5 +1,5 @@
 import { quizQuestions } from '@/features/quiz/quiz-questions';
-import type { QuizAttempt } from '@/features/quiz/quiz-schema';
+import type { QuizAttempt } from '@/features/quiz/quiz-attempt-record';
 
 import { InMemoryStorage } from './in-memory-storage';
 import { createCollectionItem } from './stored-items';

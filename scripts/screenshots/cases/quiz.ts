@@ -1,5 +1,5 @@
 import { quizQuestions } from '@/features/quiz/quiz-questions';
-import type { QuizAttempt } from '@/features/quiz/quiz-schema';
+import type { QuizAttempt } from '@/features/quiz/quiz-attempt-record';
 import { createUnshuffledAttempt, QUIZ_ATTEMPTS_KEY } from '@test/quiz-attempts';
 import { createCollectionItem } from '@test/stored-items';
 

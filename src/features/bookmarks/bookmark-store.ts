@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createStoreContext } from '@/utils/create-store-context';
 import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
@@ -8,7 +8,7 @@ const bookmarkSchema = z.object({
   id: z.string().min(1),
   targetType: z.enum(['component', 'term', 'violation']),
   targetId: z.string().min(1),
-  createdAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
 });
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;

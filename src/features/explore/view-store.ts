@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useStore, type StoreApi } from 'zustand';
 
 import { components, findComponent } from '@/features/catalog/components';

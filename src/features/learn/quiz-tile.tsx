@@ -12,7 +12,7 @@ import { formatResumeLabel, formatScore } from '@/features/quiz/attempt-results'
 import { findLastFullAttempt, findResumableAttempt } from '@/features/quiz/quiz-attempt';
 import { useQuizAttemptStore } from '@/features/quiz/quiz-attempt-store';
 import { quizQuestions } from '@/features/quiz/quiz-questions';
-import type { QuizAttempt } from '@/features/quiz/quiz-schema';
+import type { QuizAttempt } from '@/features/quiz/quiz-attempt-record';
 import { useRecords } from '@/utils/storage/use-records';
 
 interface QuizStatus {

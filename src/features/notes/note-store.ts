@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { countCharacters } from '@/utils/count-characters';
 import { createStoreContext } from '@/utils/create-store-context';
@@ -25,8 +25,8 @@ const noteSchema = z.object({
   id: z.string().min(1),
   componentId: z.string().min(1),
   body: z.string().refine((body) => getNoteBodyError(body) === undefined),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
+  updatedAt: z.string().datetime(),
 });
 
 export type Note = z.infer<typeof noteSchema>;

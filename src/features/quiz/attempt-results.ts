@@ -1,11 +1,7 @@
 import { getAttemptQuestion } from './quiz-attempt';
-import {
-  type QuizAnswer,
-  type QuizAttempt,
-  type QuizQuestion,
-  quizQuestionSchema,
-  type QuizTopic,
-} from './quiz-schema';
+import type { QuizAnswer, QuizAttempt } from './quiz-attempt-record';
+import type { QuizQuestion, QuizTopic } from './quiz-schema';
+import { QUIZ_TOPICS } from './quiz-topics';
 
 export interface AnsweredQuestion extends QuizAnswer {
   question: QuizQuestion;
@@ -34,7 +30,7 @@ export function getMissedQuestions(attempt: QuizAttempt): AnsweredQuestion[] {
 /** Omits the topics of which the attempt has no question. */
 export function getTopicScores(attempt: QuizAttempt): TopicScore[] {
   const answeredQuestions = getAnsweredQuestions(attempt);
-  return quizQuestionSchema.shape.topic.options
+  return (Object.keys(QUIZ_TOPICS) as QuizTopic[])
     .map((topic) => {
       const topicAnswers = answeredQuestions.filter(({ question }) => question.topic === topic);
       return { topic, score: topicAnswers.filter(({ correct }) => correct).length, questionCount: topicAnswers.length };

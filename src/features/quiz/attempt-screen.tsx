@@ -8,7 +8,7 @@ import { useRecords } from '@/utils/storage/use-records';
 import { QuestionView } from './question-view';
 import { applyAnswer, hasKnownQuestions } from './quiz-attempt';
 import { useQuizAttemptStore } from './quiz-attempt-store';
-import type { QuizAttempt } from './quiz-schema';
+import type { QuizAttempt } from './quiz-attempt-record';
 import { ResultsView } from './results-view';
 
 function AttemptFlow({ attempt }: { attempt: QuizAttempt }): ReactElement {

@@ -16,7 +16,7 @@ import { AnswerFeedback } from './answer-feedback';
 import { AnswerOption, type Verdict } from './answer-option';
 import { EquipmentPicture } from './equipment-picture';
 import { getAttemptQuestion } from './quiz-attempt';
-import type { QuizAnswer, QuizAttempt } from './quiz-schema';
+import type { QuizAnswer, QuizAttempt } from './quiz-attempt-record';
 import { QUIZ_TOPICS } from './quiz-topics';
 
 const OPTION_LETTERS = ['A', 'B', 'C', 'D'];

@@ -9,7 +9,7 @@ import { getMissedQuestions } from './attempt-results';
 import { applyAnswer, createAttempt, findResumableAttempt, getAttemptQuestion } from './quiz-attempt';
 import { createQuizAttemptStore, saveNewAttempt } from './quiz-attempt-store';
 import { getQuestion, quizQuestions } from './quiz-questions';
-import type { QuizAttempt } from './quiz-schema';
+import type { QuizAttempt } from './quiz-attempt-record';
 
 /** Answers every question of `newAttempt`, checks each against the bundled answer key, and returns the stored result. */
 async function completeAttempt(

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 import { createPersistedCollection, type PersistedCollection } from '@/utils/storage/persisted-collection';
 import type { SaveResult } from '@/utils/storage/save-result';
 
-import { type QuizAttempt, quizAttemptSchema } from './quiz-schema';
+import { type QuizAttempt, quizAttemptSchema } from './quiz-attempt-record';
 
 export type QuizAttemptStore = PersistedCollection<QuizAttempt>;
 

@@ -2,7 +2,8 @@ import { createId } from '@/utils/create-id';
 import { shuffleItems } from '@/utils/shuffle-items';
 
 import { findQuestion, getQuestion } from './quiz-questions';
-import type { QuizAttempt, QuizMode, QuizQuestion } from './quiz-schema';
+import type { QuizAttempt, QuizMode } from './quiz-attempt-record';
+import type { QuizQuestion } from './quiz-schema';
 
 export function createAttempt(
   mode: QuizMode,

@@ -20,7 +20,7 @@ import { formatScore, getMissedQuestions, isPerfectScore } from './attempt-resul
 import { DoubleTapGuard } from './double-tap-guard';
 import { MissedQuestionCard } from './missed-question-card';
 import { quizQuestions } from './quiz-questions';
-import type { QuizAttempt } from './quiz-schema';
+import type { QuizAttempt } from './quiz-attempt-record';
 import { ScoreSummary } from './score-summary';
 import { useStartAttempt } from './use-start-attempt';
 

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { colors, sizes } from '@/components/theme';
 
-import type { QuizAnswer, QuizAttempt } from './quiz-schema';
+import type { QuizAnswer, QuizAttempt } from './quiz-attempt-record';
 
 // In units of the 100 × 100 view box.
 const RADIUS = 46;

@@ -17,7 +17,7 @@ import {
   isPerfectScore,
   type TopicScore,
 } from './attempt-results';
-import type { QuizAttempt } from './quiz-schema';
+import type { QuizAttempt } from './quiz-attempt-record';
 import { QUIZ_TOPICS } from './quiz-topics';
 import { ScoreRing } from './score-ring';
 

@@ -7,7 +7,8 @@ import { useOpenTab } from '@/components/use-open-tab';
 import { getAttemptHref } from './get-attempt-href';
 import { createAttempt } from './quiz-attempt';
 import { saveNewAttempt, useQuizAttemptStore } from './quiz-attempt-store';
-import type { QuizMode, QuizQuestion } from './quiz-schema';
+import type { QuizMode } from './quiz-attempt-record';
+import type { QuizQuestion } from './quiz-schema';
 
 /** Returns a function that saves a new attempt and replaces the current screen with it. A double tap starts one. */
 export function useStartAttempt(): (mode: QuizMode, questions: readonly QuizQuestion[]) => Promise<void> {

@@ -9,7 +9,7 @@ import { describeAttempt } from '@/features/quiz/attempt-results';
 import { getAttemptHref } from '@/features/quiz/get-attempt-href';
 import { hasKnownQuestions } from '@/features/quiz/quiz-attempt';
 import { useQuizAttemptStore } from '@/features/quiz/quiz-attempt-store';
-import type { QuizAttempt } from '@/features/quiz/quiz-schema';
+import type { QuizAttempt } from '@/features/quiz/quiz-attempt-record';
 import { ScoreRing } from '@/features/quiz/score-ring';
 
 import { NothingSaved } from './nothing-saved';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { InMemoryStorage } from '@test/in-memory-storage';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { countCharacters } from '@/utils/count-characters';
 import { createStoreContext } from '@/utils/create-store-context';
@@ -18,10 +18,10 @@ const scenarioSchema = z.object({
   id: z.string().min(1),
   calculatorId: z.string().min(1),
   name: z.string().refine((name) => getScenarioNameError(name) === undefined),
-  inputs: z.record(z.string(), z.number()),
+  inputs: z.record(z.string(), z.number().finite()),
   /** The primary result at the time of saving, unrounded. */
-  result: z.number(),
-  createdAt: z.iso.datetime(),
+  result: z.number().finite(),
+  createdAt: z.string().datetime(),
 });
 
 export type Scenario = z.infer<typeof scenarioSchema>;
