@@ -55,7 +55,7 @@ export function FaultListScreen(): ReactElement {
         </Text>
         <View style={styles.grid}>
           {faultScenarios.map((scenario) => (
-            <View key={scenario.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            <View key={scenario.id} style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
               <ScenarioCard {...scenario} />
             </View>
           ))}
