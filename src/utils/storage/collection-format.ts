@@ -11,7 +11,7 @@ export interface CollectionDefinition<Item extends StoredRecord> {
   /** What the user calls the records, in lower case, as in "quiz attempts". */
   pluralName: string;
   /** Only validates: a record is kept as it was stored, so that fields unknown to this release survive a rewrite. */
-  recordSchema: z.ZodType<Item, Item>;
+  recordSchema: z.ZodType<Item>;
   /** Returns the ISO 8601 UTC time by which records are ordered. */
   getTimestamp: (record: Item) => string;
   /** Saving a record replaces the one with the same unique key. Defaults to the record's `id`. */
