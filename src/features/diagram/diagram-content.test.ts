@@ -56,6 +56,10 @@ describe.each(['portrait', 'landscape'] as const)('the %s diagram', (orientation
     expect(labeledTags).toEqual(expect.arrayContaining(tags.filter((tag) => /^(52-|BUS-|T\d)/.test(tag))));
   });
 
+  it.each(['BUS-A', 'BUS-2'])('labels %s on the smallest phone', (tag) => {
+    expect(getLabelLines(tag, 0.62)).toEqual([tag]);
+  });
+
   it('adds CTs and relays with zoom', () => {
     expect(selectContent(1).symbols.filter(isProtectionSymbol)).toEqual([]);
     expect(selectContent(MIN_PROTECTION_SCALE).symbols).toEqual(layout.symbols);

@@ -4,11 +4,11 @@ export const DIAGRAM_WIDTH = 400;
 export const DIAGRAM_HEIGHT = 664;
 
 export const COLUMNS = {
-  serviceTransformer: 26,
-  busVoltageTransformer: 46,
+  serviceTransformer: 22,
+  busVoltageTransformer: 39,
   outerRelay: 40,
   middleRelay: 62,
-  busCenter: 82,
+  busLabel: 72,
   innerRelay: 84,
   trunk: 106,
   tap: 126,

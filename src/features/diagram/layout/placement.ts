@@ -90,7 +90,7 @@ export function placeTieBreaker(zone: string, y: number): Placement[] {
 }
 
 export function placeBus(tag: string, y: number): Placement {
-  return placeSymbol(tag, 'bus', { x: COLUMNS.busCenter, y }, { labelDirection: UP });
+  return placeSymbol(tag, 'bus', { x: COLUMNS.busLabel, y }, { labelDirection: UP });
 }
 
 /** Returns the A and B disconnect switches of `zone`, on either side of `breaker`. */

@@ -40,7 +40,7 @@ function drawArrowhead(y: number): string {
 }
 
 const BREAKER_PATH = 'M-5 -7h10q2 0 2 2v10q0 2 -2 2h-10q-2 0 -2 -2v-10q0 -2 2 -2z';
-const BUS_PATH = 'M-67 -1.2h134a1 1.2 0 0 1 0 2.4h-134a1 1.2 0 0 1 0 -2.4z';
+const BUS_PATH = 'M-57 -1.2h134a1 1.2 0 0 1 0 2.4h-134a1 1.2 0 0 1 0 -2.4z';
 const FUSED_DISCONNECT_PATH = 'M-3 -18h6M0 -18V1M-2.2 -15h4.4v9h-4.4z';
 const FUSE_HINGE_PATH = drawCircle(0, -3, 1.5);
 const SWITCH_HINGE_PATH = drawCircle(0, 6, 1.9);
@@ -140,7 +140,8 @@ const shapes = {
     fillPath: SWITCH_HINGE_PATH + drawArrowhead(26),
     openPaths: { strokePath: `${OPEN_SWITCH_PATH}M0 6V22${drawArrowhead(26)}`, fillPath: SWITCH_HINGE_PATH },
   },
-  bus: { name: 'Bus', box: createBox(68, -1.2), strokePath: BUS_PATH, fillPath: BUS_PATH },
+  // The origin is off center, where the label has room.
+  bus: { name: 'Bus', box: { left: -58, top: -1.2, right: 78, bottom: 1.2 }, strokePath: BUS_PATH, fillPath: BUS_PATH },
 } satisfies Record<string, SymbolShape>;
 
 export type SymbolKind = keyof typeof shapes;
