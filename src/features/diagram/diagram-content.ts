@@ -1,11 +1,14 @@
 import type { DiagramState } from './diagram-state';
 import { getLabelTexts } from './label-texts';
 import { isProtectionSymbol, type DiagramLayout, type DiagramSymbol } from './layout/diagram-layout';
-import { getBoundingBox, getDistanceToBox, type Box, type Point } from './layout/geometry';
+import { expandBox, getBoundingBox, getDistanceToBox, type Box, type Point } from './layout/geometry';
 import { placeLabels, type DiagramLabel } from './place-labels';
 
 /** The zoom scale from which CTs, relays and their wiring are drawn. */
 export const MIN_PROTECTION_SCALE = 1.6;
+
+/** The box of a faulted or highlighted symbol is enlarged by this many diagram units, and drawn as its outline. */
+export const OUTLINE_MARGIN = 3;
 
 /** Label text grows with this power of the zoom scale: by a third from 1x to 6x. */
 const TEXT_GROWTH_EXPONENT = 0.16;
@@ -47,9 +50,11 @@ export function selectDiagramContent(
   const hasProtection = scale >= MIN_PROTECTION_SCALE;
   const visibleLayout = {
     ...layout,
-    symbols: layout.symbols.filter(
-      (symbol) => hasProtection || !isProtectionSymbol(symbol) || priorityTags.has(symbol.tag),
-    ),
+    symbols: layout.symbols
+      .filter((symbol) => hasProtection || !isProtectionSymbol(symbol) || priorityTags.has(symbol.tag))
+      .map((symbol) =>
+        priorityTags.has(symbol.tag) ? { ...symbol, box: expandBox(symbol.box, OUTLINE_MARGIN) } : symbol,
+      ),
     wires: hasProtection ? layout.wires : [],
   };
 

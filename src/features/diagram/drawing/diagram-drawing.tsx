@@ -3,10 +3,10 @@ import { G, Rect } from 'react-native-svg';
 
 import { colors, opacities } from '@/components/theme';
 
-import type { DiagramContent } from '../diagram-content';
+import { OUTLINE_MARGIN, type DiagramContent } from '../diagram-content';
 import { getDeviceStatus, type DiagramState } from '../diagram-state';
 import { isProtectionSymbol, type DiagramSymbol } from '../layout/diagram-layout';
-import { expandBox, getBoxSize } from '../layout/geometry';
+import { getBoxSize } from '../layout/geometry';
 import { ConductorPaths, WirePaths } from './circuit-paths';
 import { LabelText, SymbolCaption } from './diagram-text';
 import { SymbolPaths } from './symbol-paths';
@@ -14,10 +14,9 @@ import { SymbolPaths } from './symbol-paths';
 /** In diagram units, at scale 1. */
 const PRIMARY_STROKE_WIDTH = 1.4;
 const SECONDARY_STROKE_RATIO = 0.55;
-const OUTLINE_MARGIN = 3;
 
 function SymbolOutline({ symbol, color }: { symbol: DiagramSymbol; color: string }): ReactElement {
-  const box = expandBox(symbol.box, OUTLINE_MARGIN);
+  const { box } = symbol;
   return (
     <Rect
       x={box.left}
