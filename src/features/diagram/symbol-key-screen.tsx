@@ -63,7 +63,8 @@ export function SymbolKeyScreen(): ReactElement {
       <ScrollContent isWide>
         <Text color={colors.textSecondary} style={styles.introduction}>
           One line stands for all three phases. Zoom in on the diagram for ratings, CTs and relays. Solid violet lines
-          are CT and VT circuits; dashed ones are trip and control signals.
+          are CT and VT circuits; dashed ones are trip and control signals. Wiring to the breakers and most VT circuits
+          are left out.
         </Text>
         <View style={styles.grid}>
           {groupSymbols(state).map(([name, symbols]) => {
