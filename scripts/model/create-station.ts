@@ -10,5 +10,5 @@ import { placeTagPlates } from './tag-plates';
 export function createStation(): StationSection {
   const aboveGrade = mergeSections([createHvYard(), createMvYard(), createSite(), createControlBuilding()]);
   const station = mergeSections([aboveGrade, createGroundGrid(aboveGrade.placements)]);
-  return { ...station, placements: [...station.placements, placeTagPlates(station.placements)] };
+  return mergeSections([station, { placements: [placeTagPlates(station.placements)] }]);
 }

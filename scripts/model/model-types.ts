@@ -38,7 +38,7 @@ export interface Hinge {
 
 /** The state that a shape follows at run time. */
 export interface Part {
-  /** Key into a placement's `tags`. A slot without a tag belongs to no device. */
+  /** Key into a placement's `tags`, `main` by default. A slot without a tag belongs to no device. */
   slot: string;
   layer: Layer;
   /** In prototype coordinates. Applies to solids only. */

@@ -64,11 +64,11 @@ export function getTerminalPoints(placement: Placement, terminalName: string): V
   return toWorldPoints(placement, terminal.points);
 }
 
-export function mergeSections(sections: readonly StationSection[]): StationSection {
+export function mergeSections(sections: readonly Partial<StationSection>[]): StationSection {
   return {
-    placements: sections.flatMap((section) => section.placements),
-    jumpers: sections.flatMap((section) => section.jumpers),
-    runs: sections.flatMap((section) => section.runs),
+    placements: sections.flatMap((section) => section.placements ?? []),
+    jumpers: sections.flatMap((section) => section.jumpers ?? []),
+    runs: sections.flatMap((section) => section.runs ?? []),
     viewHintsByTag: Object.fromEntries(sections.flatMap((section) => Object.entries(section.viewHintsByTag ?? {}))),
   };
 }

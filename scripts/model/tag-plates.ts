@@ -30,13 +30,14 @@ export function placeTagPlates(placements: readonly Placement[]): Placement {
             .withTransform(position, [0, rotationDeg, 0])
             .withTransform(center);
           if (builder.isDetailed) addLabel(plate, { text: tag, center: [0, 0, 0], textHeight, background: material });
-          else
+          else {
             plate.addQuad({
               center: [0, 0, COARSE_LIFT],
               width: getTextWidth(tag, textHeight),
               height: textHeight,
               material,
             });
+          }
         }
       },
     },

@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { components } from '@/features/catalog/components';
-import { MIN_FRAMED_RADIUS } from '@/features/scene/camera/framing';
+import { MIN_FRAMED_RADIUS } from '@/features/scene/camera/fit-pose';
 import { parseStationModel } from '@/features/scene/model/parse-station-model';
 import type { SceneManifest } from '@/features/scene/scene-manifest';
 import type { PowerFlow } from '@/features/station/compute-power-flow';

@@ -1,3 +1,4 @@
+import { clamp } from './math';
 import { interpolateVectors, type Vector } from './vector';
 
 /** An axis-aligned bounding box. */
@@ -33,4 +34,9 @@ export function getBoundsCorners({ min, max }: Bounds): Vector[] {
 /** Whether `point` lies inside the bounds or within `margin` of them. */
 export function containsPoint({ min, max }: Bounds, point: Vector, margin = 0): boolean {
   return point.every((coordinate, axis) => coordinate >= min[axis] - margin && coordinate <= max[axis] + margin);
+}
+
+/** Returns the point of the bounds that is closest to `point`. */
+export function clampPoint({ min, max }: Bounds, point: Vector): Vector {
+  return [clamp(point[0], min[0], max[0]), clamp(point[1], min[1], max[1]), clamp(point[2], min[2], max[2])];
 }

@@ -1,6 +1,7 @@
 import type { Vector } from '@/utils/vector';
 
 import { createArchPath } from '../geometry/curves';
+import { FACING_UP } from '../geometry/rotations';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
@@ -50,7 +51,7 @@ function addCell(builder: ShapeBuilder): void {
   const { width, height, depth, coverHeight } = CELL;
   builder.addBox({ center: [0, height / 2, 0], size: [width, height, depth], material: jar });
   addJarContents(new FaceBuilder(builder).withOrigin([0, height / 2], depth / 2));
-  const top = new FaceBuilder(builder.withTransform([0, height, 0], [-90, 0, 0]));
+  const top = new FaceBuilder(builder.withTransform([0, height, 0], FACING_UP));
   const material = interiorMaterials.charcoal;
   if (!builder.isDetailed) {
     top.withOrigin([0, 0], coverHeight).addDecal({ size: [width, depth], material });
@@ -65,7 +66,7 @@ function addCellRow(builder: ShapeBuilder, positiveSide: number): void {
   const cellXs = getSpacedValues(-END_CELL_X, END_CELL_X, CELLS_PER_STEP);
   for (const x of cellXs) addCell(builder.withTransform([x, 0, 0]));
   if (!builder.isDetailed) return;
-  const covers = new FaceBuilder(builder.withTransform([0, CELL.height + CELL.coverHeight, 0], [-90, 0, 0]));
+  const covers = new FaceBuilder(builder.withTransform([0, CELL.height + CELL.coverHeight, 0], FACING_UP));
   for (const x of cellXs) {
     for (const side of SIDES) {
       const material = side === positiveSide ? materials.red : materials.blue;
@@ -99,7 +100,7 @@ function addStepFrame(builder: ShapeBuilder, { y, z }: { y: number; z: number })
 
 function addSpillTray(builder: ShapeBuilder): void {
   const [length, width, curbHeight, curbWidth] = [RACK_LENGTH + 0.1, 0.8, 0.09, 0.025];
-  const floor = new FaceBuilder(builder.withTransform([0, 0, 0], [-90, 0, 0]));
+  const floor = new FaceBuilder(builder.withTransform([0, 0, 0], FACING_UP));
   const material = materials.yellow;
   for (const side of SIDES) {
     floor.addBlock({

@@ -66,11 +66,11 @@ function addWall(builder: ShapeBuilder, { width, peakY }: { width: number; peakY
 /** Adds the half of the standing-seam roof that drains toward +Z, with its gutter and downspouts. */
 function addRoofSlope(builder: ShapeBuilder): void {
   const { length, width, eaveY, ridgeY } = BUILDING;
-  const pitchAngle = Math.atan2(ridgeY - eaveY, width / 2);
+  const pitchRad = Math.atan2(ridgeY - eaveY, width / 2);
   const edgeZ = width / 2 + ROOF.eaveOverhang;
-  const slopeLength = edgeZ / Math.cos(pitchAngle);
+  const slopeLength = edgeZ / Math.cos(pitchRad);
   const roofLength = length + 2 * ROOF.gableOverhang;
-  const slope = builder.withTransform([0, ridgeY, 0], [MathUtils.radToDeg(pitchAngle), 0, 0]);
+  const slope = builder.withTransform([0, ridgeY, 0], [MathUtils.radToDeg(pitchRad), 0, 0]);
   slope.addBox({
     center: [0, ROOF.thickness / 2, slopeLength / 2],
     size: [roofLength, ROOF.thickness, slopeLength],
@@ -88,7 +88,7 @@ function addRoofSlope(builder: ShapeBuilder): void {
     });
   }
 
-  const gutterY = ridgeY - edgeZ * Math.tan(pitchAngle) - 0.03;
+  const gutterY = ridgeY - edgeZ * Math.tan(pitchRad) - 0.03;
   builder.addBox({ center: [0, gutterY, edgeZ + 0.04], size: [roofLength, 0.11, 0.12], material: materials.white });
   for (const side of SIDES) {
     const x = side * (length / 2 - 0.2);

@@ -1,4 +1,5 @@
 import { getCirclePoints } from '../geometry/curves';
+import { FACING_UP } from '../geometry/rotations';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
@@ -173,6 +174,6 @@ export const operatorDesk: Prototype = {
     if (!builder.isDetailed) return;
     addOneLineDiagram(diagramScreen);
     addEventList(eventScreen);
-    addInputDevices(new FaceBuilder(interior.withTransform([0, DESK.topY, 0], [-90, 0, 0])));
+    addInputDevices(new FaceBuilder(interior.withTransform([0, DESK.topY, 0], FACING_UP)));
   },
 };

@@ -57,8 +57,9 @@ export function placeRelayPanel({ title, rows }: PanelDefinition, x: number): Pl
         for (const row of rows) topY -= addRow(door.withOrigin([0, topY]), row) + ROW_GAP;
         addBlankingPlates(door, topY);
         addCabinetVent(door, 0);
-        if (builder.isDetailed)
+        if (builder.isDetailed) {
           door.addBlock({ center: [0.263, 1.1], size: [0.016, 0.13, 0.025], material: materials.black });
+        }
       },
     },
   };

@@ -1,3 +1,4 @@
+import { FACING_UP } from '../geometry/rotations';
 import { CORNERS, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
@@ -18,7 +19,7 @@ export const floorSlab: Prototype = {
   triangleBudget: { coarse: 30, detailed: 30 },
   addShapes(builder) {
     const { length, width, floorY } = BUILDING;
-    const grade = new FaceBuilder(builder.withPart({ layer: 'interior' }).withTransform([0, 0, 0], [-90, 0, 0]));
+    const grade = new FaceBuilder(builder.withPart({ layer: 'interior' }).withTransform([0, 0, 0], FACING_UP));
     const floor = grade.addBlock({ size: [length - 0.1, width - 0.1, floorY], material: floorCoating });
     const matWidth = 0.9;
     floor.addBlock({
@@ -67,7 +68,7 @@ export const printTable: Prototype = {
       const leg = table.withTransform([xSide * 0.74, 0, zSide * 0.34]);
       leg.addRod({ from: [0, 0, 0], to: [0, legHeight, 0], radius: 0.022, material: materials.darkPaint });
     }
-    const top = new FaceBuilder(table.withTransform([0, legHeight, 0], [-90, 0, 0])).addBlock({
+    const top = new FaceBuilder(table.withTransform([0, legHeight, 0], FACING_UP)).addBlock({
       size: [1.6, 0.8, 0.035],
       material: interiorMaterials.cabinet,
     });

@@ -1,6 +1,7 @@
 import type { ViewDirection } from '@/features/scene/scene-manifest';
 import type { Vector } from '@/utils/vector';
 
+import { FACING_UP } from '../geometry/rotations';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
@@ -36,7 +37,7 @@ function addEnclosure(
   if (!builder.isDetailed) return door;
   addNameplate(door, { text: title, center: [0, height / 2 - 0.1], textHeight: 0.042 });
   door.addBlock({ center: [width / 2 - 0.05, 0], size: [0.02, 0.14, 0.03], material: materials.black });
-  const top = new FaceBuilder(wall.builder.withTransform([0, PLINTH_HEIGHT + height, depth / 2], [-90, 0, 0]));
+  const top = new FaceBuilder(wall.builder.withTransform([0, PLINTH_HEIGHT + height, depth / 2], FACING_UP));
   for (const side of SIDES) {
     const hub = top.addDisc({ center: [side * 0.12, 0], radius: 0.036, depth: 0.04, material: materials.fastener });
     const conduit: Vector[] = [

@@ -3,6 +3,10 @@ import { addVectors, getDistance, interpolateVectors, type Vector } from '@/util
 import { getConsecutivePairs, getSpacedValues } from './spacing';
 
 const DEFAULT_SEGMENT_COUNT = 8;
+/** Positions of an arch's two control points along its chord. */
+const ARCH_CONTROL_FRACTIONS = [0.12, 0.88];
+/** Under half of a segment, so that the bends at its two ends cannot overlap. */
+const MAX_BEND_FRACTION = 0.45;
 
 function evaluateBezier(controlPoints: readonly Vector[], fraction: number): Vector {
   if (controlPoints.length === 1) return controlPoints[0];
@@ -23,7 +27,8 @@ export function createSagPath(from: Vector, to: Vector, sag: number, segmentCoun
 
 /** Returns a stiff jumper that leaves both terminals upward, and whose midpoint is `rise` above the chord. */
 export function createArchPath(from: Vector, to: Vector, rise: number, segmentCount?: number): Vector[] {
-  const controlPoints = [0.12, 0.88].map((fraction) =>
+  // A cubic curve reaches three quarters of the height of its control points.
+  const controlPoints = ARCH_CONTROL_FRACTIONS.map((fraction) =>
     addVectors(interpolateVectors(from, to, fraction), [0, (rise * 4) / 3, 0]),
   );
   return createBezierPath([from, ...controlPoints, to], segmentCount);
@@ -34,7 +39,7 @@ export function createBentPath(points: readonly Vector[], bendLength: number): V
   return points.flatMap((corner, index) => {
     if (index === 0 || index === points.length - 1) return [corner];
     const [bendStart, bendEnd] = [points[index - 1], points[index + 1]].map((neighbor) =>
-      interpolateVectors(corner, neighbor, Math.min(bendLength / getDistance(corner, neighbor), 0.45)),
+      interpolateVectors(corner, neighbor, Math.min(bendLength / getDistance(corner, neighbor), MAX_BEND_FRACTION)),
     );
     return createBezierPath([bendStart, corner, bendEnd], 3);
   });
@@ -42,8 +47,8 @@ export function createBentPath(points: readonly Vector[], bendLength: number): V
 
 /** Returns a closed horizontal circle: its last point repeats its first. */
 export function createCirclePath(center: Vector, radius: number, segmentCount: number): Vector[] {
-  return getSpacedValues(0, 2 * Math.PI, segmentCount + 1).map((angle) =>
-    addVectors(center, [radius * Math.cos(angle), 0, radius * Math.sin(angle)]),
+  return getSpacedValues(0, 2 * Math.PI, segmentCount + 1).map((angleRad) =>
+    addVectors(center, [radius * Math.cos(angleRad), 0, radius * Math.sin(angleRad)]),
   );
 }
 

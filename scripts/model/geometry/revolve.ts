@@ -25,9 +25,9 @@ export function createRevolvedGeometry(bands: readonly Band[], sideCount: number
     const vertexCount = radius === 0 ? 1 : sideCount;
     const radialScale = radius === 0 ? 0 : radialNormal;
     for (let side = 0; side < vertexCount; side++) {
-      const angle = (side / sideCount) * 2 * Math.PI;
-      positions.push(radius * Math.sin(angle), y, radius * Math.cos(angle));
-      normals.push(...normalizeVector([radialScale * Math.sin(angle), yNormal, radialScale * Math.cos(angle)]));
+      const angleRad = (side / sideCount) * 2 * Math.PI;
+      positions.push(radius * Math.sin(angleRad), y, radius * Math.cos(angleRad));
+      normals.push(...normalizeVector([radialScale * Math.sin(angleRad), yNormal, radialScale * Math.cos(angleRad)]));
     }
     return Array.from({ length: sideCount }, (_, side) => firstIndex + (side % vertexCount));
   }

@@ -23,8 +23,6 @@ import type { Material, Part, Shapes, Tube } from '../model-types';
 import { createRevolvedGeometry, type ProfilePoint } from './revolve';
 import { getConsecutivePairs } from './spacing';
 
-export const MAIN_SLOT = 'main';
-
 const ORIGIN: Vector = [0, 0, 0];
 const UP: Vector = [0, 1, 0];
 
@@ -52,7 +50,7 @@ export class ShapeBuilder {
     private readonly shapes: Shapes,
     readonly isDetailed: boolean,
     private readonly matrix: Matrix4 = new Matrix4(),
-    private readonly part: Part = { slot: MAIN_SLOT, layer: 'equipment' },
+    private readonly part: Part = { slot: 'main', layer: 'equipment' },
   ) {}
 
   withPart(part: Partial<Part>): ShapeBuilder {

@@ -64,10 +64,7 @@ export function createTieBay(): StationSection {
   );
   const sunlitTags = [switchA.tags.main, breaker.tags.main, breaker.tags.currentTransformers, switchB.tags.main];
   const viewHintsByTag = Object.fromEntries(sunlitTags.map((tag) => [tag, { direction: TIE_BAY_VIEW_DIRECTION }]));
-  return mergeSections([
-    createBreakerPosition(switchA, breaker, switchB),
-    { placements: [], runs: [], jumpers: drops, viewHintsByTag },
-  ]);
+  return mergeSections([createBreakerPosition(switchA, breaker, switchB), { jumpers: drops, viewHintsByTag }]);
 }
 
 function placeTransformer(tag: 'T1' | 'T2'): Placement {

@@ -13,27 +13,27 @@ export const TANK = { centerY: 2.15, radius: 0.44, halfLength: 1.35, spacing: 1.
 
 const BUSHING = { rootX: 0.76, tiltDeg: 15, outerPoleRollDeg: 22 };
 /** Distances along a bushing from the axis of its tank. */
-const BUSHING_STATIONS = { ctBottom: 0.64, ctTop: 1.2, porcelainBottom: 1.3, porcelainTop: 3.5, tip: 3.88 };
+const BUSHING_DISTANCES = { ctBottom: 0.64, ctTop: 1.2, porcelainBottom: 1.3, porcelainTop: 3.5, tip: 3.88 };
 
 const { aluminum, darkPaint, tankPaint } = materials;
 
 function getBushingPoint(poleSide: number, endSide: number, distance: number): Vector {
-  const tilt = toRadians(BUSHING.tiltDeg);
-  const roll = toRadians(poleSide * BUSHING.outerPoleRollDeg);
-  const radialDistance = distance * Math.cos(tilt);
+  const tiltRad = toRadians(BUSHING.tiltDeg);
+  const rollRad = toRadians(poleSide * BUSHING.outerPoleRollDeg);
+  const radialDistance = distance * Math.cos(tiltRad);
   return [
-    endSide * (BUSHING.rootX + distance * Math.sin(tilt)),
-    TANK.centerY + radialDistance * Math.cos(roll),
-    poleSide * TANK.spacing + radialDistance * Math.sin(roll),
+    endSide * (BUSHING.rootX + distance * Math.sin(tiltRad)),
+    TANK.centerY + radialDistance * Math.cos(rollRad),
+    poleSide * TANK.spacing + radialDistance * Math.sin(rollRad),
   ];
 }
 
 /** Each pole's current path: down one bushing, through the interrupter and up the other. */
 export const BREAKER_POLE_PATHS: Vector[][] = POLE_SIDES.map((poleSide) => [
-  getBushingPoint(poleSide, -1, BUSHING_STATIONS.tip),
+  getBushingPoint(poleSide, -1, BUSHING_DISTANCES.tip),
   getBushingPoint(poleSide, -1, 0),
   getBushingPoint(poleSide, 1, 0),
-  getBushingPoint(poleSide, 1, BUSHING_STATIONS.tip),
+  getBushingPoint(poleSide, 1, BUSHING_DISTANCES.tip),
 ]);
 
 /** Adds one interrupter tank along X, with the origin at its center. */
@@ -57,12 +57,13 @@ function addTank(builder: ShapeBuilder): void {
       ],
       material: tankPaint,
     });
-    if (builder.isDetailed)
+    if (builder.isDetailed) {
       builder.addBox({
         center: [side * TANK.saddleX, -radius + 0.02, 0],
         size: [0.14, 0.22, 0.6],
         material: tankPaint,
       });
+    }
   }
   if (!builder.isDetailed) return;
   const ruptureDisc = { from: [halfLength + 0.18, 0, 0] as Vector, to: [halfLength + 0.29, 0, 0] as Vector };
@@ -71,7 +72,7 @@ function addTank(builder: ShapeBuilder): void {
 
 /** Adds the housing of the CT cores around the foot of a bushing, with its secondary terminal box toward +Z. */
 function addCurrentTransformer(builder: ShapeBuilder): void {
-  const { ctBottom, ctTop } = BUSHING_STATIONS;
+  const { ctBottom, ctTop } = BUSHING_DISTANCES;
   const radius = 0.42;
   const shell = [
     [radius, ctBottom],
@@ -115,7 +116,7 @@ function addCurrentTransformer(builder: ShapeBuilder): void {
 }
 
 function addBushing(builder: ShapeBuilder): void {
-  const { porcelainBottom, porcelainTop, tip } = BUSHING_STATIONS;
+  const { porcelainBottom, porcelainTop, tip } = BUSHING_DISTANCES;
   builder.addCylinder({
     from: [0, 0.3, 0],
     to: [0, porcelainBottom, 0],

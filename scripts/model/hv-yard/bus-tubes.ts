@@ -23,8 +23,9 @@ export const busTubes: Prototype = {
       const [from, to] = SIDES.map((side): Vector => [x, MAIN_BUS_HEIGHT, side * HALF_LENGTH]);
       builder.addRod({ from, to, radius: MAIN_BUS_RADIUS, material });
       if (!builder.isDetailed) continue;
-      for (const end of [from, to])
+      for (const end of [from, to]) {
         builder.addGeometry(new SphereGeometry(CORONA_BALL_RADIUS, 8, 5).translate(...end), material);
+      }
     }
   },
 };

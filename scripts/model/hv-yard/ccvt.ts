@@ -1,6 +1,6 @@
 import type { Vector } from '@/utils/vector';
 
-import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getConsecutivePairs, getSpacedValues } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addInsulator } from '../parts/insulator';
@@ -65,5 +65,5 @@ export const ccvtSet: Prototype = {
   addShapes(builder) {
     for (const z of PHASE_ZS) addCcvt(builder.withTransform([0, 0, z]));
   },
-  terminals: { input: { slot: MAIN_SLOT, points: getPhasePoints(TERMINAL.x, TERMINAL.y) } },
+  terminals: { input: { slot: 'main', points: getPhasePoints(TERMINAL.x, TERMINAL.y) } },
 };

@@ -1,6 +1,7 @@
 import { addVectors, type Vector } from '@/utils/vector';
 
-import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
+import { FACING_POSITIVE_X } from '../geometry/rotations';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../parts/control-cabinet';
@@ -10,7 +11,7 @@ import { addWideFlangeBeam } from '../parts/steel-column';
 import type { Prototype } from '../placement';
 import { addPoles, BREAKER_POLE_PATHS, POLE_SIDES, TANK } from './breaker-poles';
 import { addDensityMonitor, DENSITY_MONITOR_INLET } from './density-monitor';
-import { addTubing, FACING_POSITIVE_X } from './fittings';
+import { addTubing } from './fittings';
 
 const PAD = { center: [0, 0.11, 0.55] as Vector, size: [3.2, 0.22, 5.7] as Vector };
 const PAD_TOP_Y = PAD.size[1];
@@ -35,8 +36,9 @@ function addFrame(builder: ShapeBuilder): void {
       sideCount: 4,
       material: steel,
     });
-    if (builder.isDetailed)
+    if (builder.isDetailed) {
       builder.addBox({ center: [x, PAD_TOP_Y + 0.015, z], size: [0.36, 0.03, 0.36], material: steel });
+    }
   }
   for (const x of SIDES.map((side) => side * legX)) {
     addWideFlangeBeam(builder, {
@@ -130,12 +132,12 @@ export const circuitBreaker: Prototype = {
     addGasSystem(builder);
   },
   terminals: {
-    input: { slot: MAIN_SLOT, points: BREAKER_POLE_PATHS.map((path) => path[0]) },
-    output: { slot: MAIN_SLOT, points: BREAKER_POLE_PATHS.map((path) => path[path.length - 1]) },
+    input: { slot: 'main', points: BREAKER_POLE_PATHS.map((path) => path[0]) },
+    output: { slot: 'main', points: BREAKER_POLE_PATHS.map((path) => path[path.length - 1]) },
   },
   tagPlate: { center: addVectors(DOORS_CENTER, [0.36, 0.4, 0]), textHeight: 0.085 },
   viewHintsBySlot: {
-    [MAIN_SLOT]: {
+    main: {
       direction: { azimuthDeg: 68, elevationDeg: 15 },
       focusBounds: { min: [-1.8, 0.2, -2.6], max: [1.8, 5.9, 3] },
     },

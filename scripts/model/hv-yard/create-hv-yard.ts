@@ -15,6 +15,6 @@ export function createHvYard(): StationSection {
   return mergeSections([
     ...YARD_HALVES.flatMap((half) => [createLineBay(half), createMainBus(half), createTransformerBay(half)]),
     createTieBay(),
-    { placements: [wall], jumpers: [], runs: [] },
+    { placements: [wall] },
   ]);
 }

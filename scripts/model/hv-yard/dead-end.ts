@@ -1,7 +1,7 @@
 import { interpolateLinear } from '@/utils/math';
 import type { Vector } from '@/utils/vector';
 
-import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addFooting, FOOTING_HEIGHT } from '../parts/footing';
@@ -45,8 +45,9 @@ function addAFrame(builder: ShapeBuilder): void {
       material,
     });
   }
-  for (const y of STRUT_YS)
+  for (const y of STRUT_YS) {
     builder.addBeam({ from: [-getLegOffset(y), y, 0], to: [getLegOffset(y), y, 0], width: 0.2, material });
+  }
   builder.addBox({ center: [0, BEAM.centerY, 0], size: [1.1, 1.15, 0.5], material });
   builder.addCylinder({
     from: [0, BEAM.centerY, 0],
@@ -79,5 +80,5 @@ export const deadEnd: Prototype = {
     });
     for (const strainString of STRAIN_STRINGS) addStrainString(builder.withPart({ slot: 'strings' }), strainString);
   },
-  viewHintsBySlot: { [MAIN_SLOT]: { direction: { azimuthDeg: 48, elevationDeg: 16 } } },
+  viewHintsBySlot: { main: { direction: { azimuthDeg: 48, elevationDeg: 16 } } },
 };

@@ -1,6 +1,6 @@
 import { addVectors, type Vector } from '@/utils/vector';
 
-import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../parts/control-cabinet';
@@ -143,8 +143,9 @@ function addOperatingMechanism(builder: ShapeBuilder): void {
 
   const crank = { width: 0.08, depth: 0.03, material: materials.darkPaint };
   builder.addBeam({ from: [pipeX - 0.05, linkageY, pipeZ], to: [interphaseX, linkageY, pipeZ], ...crank });
-  for (const z of PHASE_ZS)
+  for (const z of PHASE_ZS) {
     builder.addBeam({ from: [interphaseX - 0.05, linkageY, z], to: [POST_XS.rotating, linkageY, z], ...crank });
+  }
   builder.addBox({
     center: [pipeX - 0.06, CROSS_BEAM.centerY, pipeZ],
     size: [0.3, 0.12, 0.18],
@@ -162,15 +163,15 @@ export const disconnectSwitch: Prototype = {
     addOperatingMechanism(builder);
   },
   terminals: {
-    input: { slot: MAIN_SLOT, points: getPhasePoints(-SWITCH_TERMINAL_X, LOW_BUS_HEIGHT) },
-    output: { slot: MAIN_SLOT, points: getPhasePoints(SWITCH_TERMINAL_X, LOW_BUS_HEIGHT) },
+    input: { slot: 'main', points: getPhasePoints(-SWITCH_TERMINAL_X, LOW_BUS_HEIGHT) },
+    output: { slot: 'main', points: getPhasePoints(SWITCH_TERMINAL_X, LOW_BUS_HEIGHT) },
   },
   tagPlate: {
     center: addVectors(OPERATOR.center, [0, 0.2, OPERATOR.size[2] / 2 + CABINET_DOOR_THICKNESS]),
     textHeight: 0.06,
   },
   viewHintsBySlot: {
-    [MAIN_SLOT]: {
+    main: {
       direction: { azimuthDeg: 70, elevationDeg: 20 },
       focusBounds: { min: [-SWITCH_TERMINAL_X, 0.8, -HV_PHASE_SPACING], max: [SWITCH_TERMINAL_X, 7, HV_PHASE_SPACING] },
     },

@@ -7,9 +7,6 @@ import { materials } from '../materials';
 import type { Material, Tube } from '../model-types';
 import { addBoltCircle } from '../parts/bolts';
 
-/** Euler angles that turn a part built facing +Z to face +X. Its own +X then points along -Z. */
-export const FACING_POSITIVE_X: Vector = [0, 90, 0];
-
 /** Adds a flange around the Y axis, with its bolted face at `y`, at the detailed level only. */
 export function addFlange(
   builder: ShapeBuilder,
@@ -63,33 +60,33 @@ export function addTubing(builder: ShapeBuilder, { points, radius, material }: T
 /** Adds a flanged valve on a pipe along the X axis, with its handwheel up, at the detailed level only. */
 export function addGateValve(builder: ShapeBuilder, pipeRadius: number): void {
   if (!builder.isDetailed) return;
-  const scale = (multiple: number): number => multiple * pipeRadius;
+  const scaleRadius = (multiple: number): number => multiple * pipeRadius;
   const material = materials.brass;
   builder.addLathe({
     profile: [
-      [0, scale(-1.6)],
-      [scale(1.4), scale(-1)],
-      [scale(1.4), scale(1.6)],
-      [scale(0.4), scale(2.8)],
-      [scale(0.25), scale(4.4)],
+      [0, scaleRadius(-1.6)],
+      [scaleRadius(1.4), scaleRadius(-1)],
+      [scaleRadius(1.4), scaleRadius(1.6)],
+      [scaleRadius(0.4), scaleRadius(2.8)],
+      [scaleRadius(0.25), scaleRadius(4.4)],
     ],
     sideCount: 8,
     material,
   });
   for (const side of SIDES) {
     builder.addCylinder({
-      from: [side * scale(1.4), 0, 0],
-      to: [side * scale(1.9), 0, 0],
-      radius: scale(1.8),
+      from: [side * scaleRadius(1.4), 0, 0],
+      to: [side * scaleRadius(1.9), 0, 0],
+      radius: scaleRadius(1.8),
       sideCount: 10,
       material,
     });
   }
   addSpokedRing(builder, {
-    y: scale(4.4),
-    hubY: scale(4.3),
-    radius: scale(2),
-    tubeRadius: scale(0.28),
+    y: scaleRadius(4.4),
+    hubY: scaleRadius(4.3),
+    radius: scaleRadius(2),
+    tubeRadius: scaleRadius(0.28),
     material: materials.red,
   });
 }

@@ -1,7 +1,7 @@
 import type { Vector } from '@/utils/vector';
 
 import { createSagPath } from '../geometry/curves';
-import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getConsecutivePairs, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../parts/control-cabinet';
@@ -94,13 +94,13 @@ export const groundingSwitch: Prototype = {
     for (const z of PHASE_ZS) addPole(shaft.withTransform([0, 0, z]));
     addOperator(builder.withTransform([SHAFT.x, 0, OPERATOR_Z]));
   },
-  terminals: { input: { slot: MAIN_SLOT, points: getPhasePoints(SHAFT.x - 0.08, SHAFT.y + BLADE_LENGTH + 0.06) } },
+  terminals: { input: { slot: 'main', points: getPhasePoints(SHAFT.x - 0.08, SHAFT.y + BLADE_LENGTH + 0.06) } },
   tagPlate: {
     center: [SHAFT.x, GEARBOX.center[1] + 0.15, OPERATOR_Z + GEARBOX.size[2] / 2 + CABINET_DOOR_THICKNESS],
     textHeight: 0.052,
   },
   viewHintsBySlot: {
-    [MAIN_SLOT]: {
+    main: {
       direction: { azimuthDeg: 76, elevationDeg: 18 },
       focusBounds: { min: [SHAFT.x - BLADE_LENGTH, 0.8, 0], max: [SHAFT.x + 0.8, 5.9, OPERATOR_Z] },
     },

@@ -1,6 +1,6 @@
 import type { Vector } from '@/utils/vector';
 
-import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getPhaseOffsets, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Prototype } from '../placement';
@@ -107,5 +107,5 @@ export const latticeTower: Prototype = {
     addBridge(structure);
     for (const strainString of SIDES.flatMap(getStrainStrings)) addStrainString(builder, strainString);
   },
-  viewHintsBySlot: { [MAIN_SLOT]: { direction: { azimuthDeg: 42, elevationDeg: 14 } } },
+  viewHintsBySlot: { main: { direction: { azimuthDeg: 42, elevationDeg: 14 } } },
 };

@@ -1,7 +1,7 @@
 import { addVectors, type Vector } from '@/utils/vector';
 
 import { createCirclePath, getCirclePoints } from '../geometry/curves';
-import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
@@ -91,10 +91,10 @@ export const lineTraps: Prototype = {
     for (const z of selectOuterPhases(PHASE_ZS)) addLineTrap(builder.withTransform([0, 0, z]));
   },
   terminals: {
-    input: { slot: MAIN_SLOT, points: selectOuterPhases(getPhasePoints(-TERMINAL_X, SPIDER.bottomY)) },
+    input: { slot: 'main', points: selectOuterPhases(getPhasePoints(-TERMINAL_X, SPIDER.bottomY)) },
   },
   viewHintsBySlot: {
-    [MAIN_SLOT]: {
+    main: {
       direction: { azimuthDeg: 42, elevationDeg: 20 },
       focusBounds: {
         min: [-1, CCVT_TOP_Y - 0.9, HV_PHASE_SPACING - 1],

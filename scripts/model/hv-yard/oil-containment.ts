@@ -1,4 +1,4 @@
-import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
@@ -64,7 +64,7 @@ export const oilPit: Prototype = {
     }
     addSump(structure.withTransform([(innerX - SUMP.width) / 2, 0, (innerZ - SUMP.width) / 2]));
   },
-  viewHintsBySlot: { [MAIN_SLOT]: { direction: { azimuthDeg: 66, elevationDeg: 30 } } },
+  viewHintsBySlot: { main: { direction: { azimuthDeg: 66, elevationDeg: 30 } } },
 };
 
 /** Precast panels stacked between slotted columns, along X. */
@@ -97,5 +97,5 @@ export const firewall: Prototype = {
       }
     }
   },
-  viewHintsBySlot: { [MAIN_SLOT]: { direction: { azimuthDeg: 30, elevationDeg: 30 } } },
+  viewHintsBySlot: { main: { direction: { azimuthDeg: 30, elevationDeg: 30 } } },
 };

@@ -1,7 +1,7 @@
 import { addVectors, type Vector } from '@/utils/vector';
 
 import { createBentPath, createSagPath } from '../geometry/curves';
-import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
@@ -67,8 +67,9 @@ function addStorageCoil(builder: ShapeBuilder): void {
     const arm = builder.withTransform([0, 0, -0.05 + side * 0.008], [0, 0, side * 45]);
     const armLength = COIL.radius + 0.05;
     arm.addBox({ center: [0, 0, 0], size: [2 * armLength, 0.06, 0.03], material: materials.darkPaint });
-    for (const end of SIDES)
+    for (const end of SIDES) {
       arm.addBox({ center: [end * armLength, 0, 0.06], size: [0.02, 0.06, 0.16], material: materials.darkPaint });
+    }
   }
   const innerEnd = points[points.length - 1];
   builder.addRibbon({
@@ -128,7 +129,7 @@ export const opgwDownlead: Prototype = {
     addFiberDuct(builder);
   },
   viewHintsBySlot: {
-    [MAIN_SLOT]: {
+    main: {
       direction: { azimuthDeg: 72, elevationDeg: 10 },
       focusBounds: { min: addVectors(COIL_CENTER, [-0.8, -1.2, -0.2]), max: addVectors(COIL_CENTER, [0.8, 1.5, 0.3]) },
     },

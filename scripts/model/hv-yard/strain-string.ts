@@ -54,7 +54,7 @@ export function addStrainString(builder: ShapeBuilder, strainString: StrainStrin
     radius: 0.045,
     material: materials.aluminum,
   });
-  if (builder.isDetailed)
+  if (builder.isDetailed) {
     addSpokedRing(axial, { y: DISCS.lastY, hubY: DISCS.lastY + 0.25, radius: 0.28, tubeRadius: 0.022 });
-  else axial.addRibbon({ points: discAxis, radius: 0.13, material: materials.glass });
+  } else axial.addRibbon({ points: discAxis, radius: 0.13, material: materials.glass });
 }

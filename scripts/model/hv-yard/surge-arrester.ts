@@ -1,4 +1,4 @@
-import { MAIN_SLOT, type ShapeBuilder } from '../geometry/shape-builder';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getConsecutivePairs, getSpacedValues } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addGroundPigtail } from '../parts/footing';
@@ -54,6 +54,6 @@ export const lineArresters: Prototype = {
       if (builder.isDetailed) addDischargeCounter(builder.withTransform([0, 0, z]));
     }
   },
-  terminals: { input: { slot: MAIN_SLOT, points: getPhasePoints(0, PEDESTAL_HEIGHT + ARRESTER_HEIGHT) } },
-  viewHintsBySlot: { [MAIN_SLOT]: { direction: { azimuthDeg: 122, elevationDeg: 16 } } },
+  terminals: { input: { slot: 'main', points: getPhasePoints(0, PEDESTAL_HEIGHT + ARRESTER_HEIGHT) } },
+  viewHintsBySlot: { main: { direction: { azimuthDeg: 122, elevationDeg: 16 } } },
 };

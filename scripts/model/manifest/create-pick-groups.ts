@@ -6,6 +6,7 @@ import { groupBy } from '@/utils/group-by';
 import { addVectors, getDistance, normalizeVector, subtractVectors, type Vector } from '@/utils/vector';
 
 import { transformPoint } from '../geometry/shape-builder';
+import { getConsecutivePairs } from '../geometry/spacing';
 import type { Jumper, Ribbon, Run, Solid, Tube } from '../model-types';
 import { buildShapes, getPlacementMatrix, type Placement, type StationSection } from '../placement';
 
@@ -22,8 +23,7 @@ function getCylinderBounds(start: Vector, end: Vector, radius: number): Bounds {
 
 function createTubeVolumes({ points, radius }: Tube, matrix: Matrix4): Volumes[] {
   const worldPoints = points.map((point) => transformPoint(point, matrix));
-  return worldPoints.slice(1).flatMap((end, index) => {
-    const start = worldPoints[index];
+  return getConsecutivePairs(worldPoints).flatMap(([start, end]) => {
     if (getDistance(start, end) === 0) return [];
     return { bounds: getCylinderBounds(start, end, radius), boxes: [], cylinders: [...start, ...end, radius] };
   });

@@ -6,7 +6,6 @@ import { containsPoint, getBoundsCenter, mergeBounds, type Bounds } from '@/util
 import { groupBy } from '@/utils/group-by';
 import { getDistance, type Vector } from '@/utils/vector';
 
-import { MAIN_SLOT } from '../geometry/shape-builder';
 import type { ViewHint } from '../model-types';
 import type { StationSection } from '../placement';
 import { createBodyGroups, createJumperGroups, mergePickGroups } from './create-pick-groups';
@@ -41,9 +40,7 @@ function createSceneDevice(volumes: readonly PickGroup[], hint: ViewHint): Scene
 }
 
 function findParentTag({ placements }: StationSection, tag: string): string | undefined {
-  const mainTags = placements
-    .filter(({ tags }) => Object.values(tags).includes(tag))
-    .map(({ tags }) => tags[MAIN_SLOT]);
+  const mainTags = placements.filter(({ tags }) => Object.values(tags).includes(tag)).map(({ tags }) => tags.main);
   return mainTags.includes(tag) ? undefined : mainTags[0];
 }
 

@@ -1,4 +1,4 @@
-import { fitBounds } from '@/features/scene/camera/framing';
+import { fitBounds } from '@/features/scene/camera/fit-pose';
 import { createProjection, getNearDistance } from '@/features/scene/camera/projection';
 import type { Viewport } from '@/features/scene/camera/viewport';
 import { isObstructed, type DevicePoint } from '@/features/scene/picking/cast-ray';

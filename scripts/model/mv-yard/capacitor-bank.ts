@@ -1,8 +1,10 @@
 import type { Vector } from '@/utils/vector';
 
+import { FACING_POSITIVE_X } from '../geometry/rotations';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
+import { DECAL_LIFT } from '../parts/face-builder';
 import { addFooting, FOOTING_HEIGHT } from '../parts/footing';
 import { createJumper, getTerminal, type JumperEnd } from '../parts/jumper';
 import { addLabel } from '../parts/labels';
@@ -79,7 +81,7 @@ function addRackFrame(builder: ShapeBuilder): void {
     builder.addRod({ from: [-halfLength, TOP_RAIL_Y, z], to: [halfLength, TOP_RAIL_Y, z], ...member });
     for (const y of [sillY, TOP_RAIL_Y]) builder.addRod({ from: [x, y, -halfWidth], to: [x, y, halfWidth], ...member });
   }
-  addLabel(builder.withTransform([halfLength + memberWidth / 2, TOP_RAIL_Y - 0.08, 0], [0, 90, 0]), {
+  addLabel(builder.withTransform([halfLength + memberWidth / 2, TOP_RAIL_Y - 0.08, 0], FACING_POSITIVE_X), {
     text: 'ENERGIZED\nFRAME',
     center: [0, 0, 0],
     textHeight: 0.06,
@@ -114,7 +116,7 @@ function addFusedCan(builder: ShapeBuilder): void {
     material: materials.copper,
   });
   builder.addQuad({
-    center: [0, CAN_BOTTOM_Y + 0.32, CAN.rowZ + CAN.width / 2 + 0.006],
+    center: [0, CAN_BOTTOM_Y + 0.32, CAN.rowZ + CAN.width / 2 + DECAL_LIFT.outdoor],
     width: 0.085,
     height: 0.11,
     material: materials.blue,

@@ -1,7 +1,7 @@
 import { getPointBounds } from '@/utils/bounds';
 import { addVectors, type Vector } from '@/utils/vector';
 
-import type { Jumper, ViewHint } from '../model-types';
+import type { ViewHint } from '../model-types';
 import { createJumper, getTerminal, type JumperEnd } from '../parts/jumper';
 import { mergeSections, type Placement, type StationSection } from '../placement';
 import { createBreakerBay, type BayName } from './breaker-bay';
@@ -35,16 +35,13 @@ const BRANCHES: readonly Branch[] = [
   { name: 'R1', bus: BUS_2, row: 'transformer', createLoad: createShuntReactor },
 ];
 
-function appendJumpers(section: StationSection, jumpers: readonly Jumper[]): StationSection {
-  return { ...section, jumpers: [...section.jumpers, ...jumpers] };
-}
-
 /** Returns one bus section with the main bay and the secondary bus that supply it. */
 function createSuppliedBus(bus: BusSection): StationSection {
   const bay = createBreakerBay(`M${bus.number}`, ROW_X.transformer);
   return mergeSections([
     createSecondaryBus(bus, bay.input),
-    appendJumpers(bay, [createBusFeed(bay.output, bus)]),
+    bay,
+    { jumpers: [createBusFeed(bay.output, bus)] },
     createMainBus(bus),
   ]);
 }
@@ -91,12 +88,12 @@ function createTieBay(): StationSection {
   // The prototypes' own hints rotate with the bay, onto its shaded side.
   const hint: ViewHint = { direction: { azimuthDeg: 28, elevationDeg: 20 } };
   const tags = bay.placements.flatMap((placement) => Object.values(placement.tags));
-  return { ...appendJumpers(bay, jumpers), viewHintsByTag: Object.fromEntries(tags.map((tag) => [tag, hint])) };
+  return mergeSections([bay, { jumpers, viewHintsByTag: Object.fromEntries(tags.map((tag) => [tag, hint])) }]);
 }
 
 function createBranch({ name, bus, row, createLoad }: Branch): StationSection {
   const bay = createBreakerBay(name, ROW_X[row], row === 'feeder' ? '+X' : '-X');
-  return mergeSections([appendJumpers(bay, [createBusTap(bus, bay.input)]), createLoad(bay.output)]);
+  return mergeSections([bay, { jumpers: [createBusTap(bus, bay.input)] }, createLoad(bay.output)]);
 }
 
 /** Returns everything from the transformers' 34.5 kV bushings to the edge of the slab. */

@@ -1,7 +1,9 @@
+import { FACING_UP } from '../geometry/rotations';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getPhaseOffsets, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addGroundPigtail } from '../parts/footing';
+import { addLadder } from '../parts/ladder';
 import { addText } from '../parts/text';
 import type { Prototype } from '../placement';
 import { CABLE } from './cable-termination';
@@ -18,7 +20,7 @@ const SPLICE = { halfLength: 0.5, radius: 0.1 };
 
 /** Adds three ducts on their spacers, along X. */
 export function addDuctBank(builder: ShapeBuilder, startX: number, endX: number): void {
-  for (const z of DUCT_ZS)
+  for (const z of DUCT_ZS) {
     builder.addRibbon({
       points: [
         [startX, DUCT_Y, z],
@@ -26,6 +28,7 @@ export function addDuctBank(builder: ShapeBuilder, startX: number, endX: number)
       ],
       ...DUCT,
     });
+  }
   const spacerCount = Math.round((endX - startX) / SPACER_PITCH);
   for (const x of getSpacedValues(startX + 0.6, endX - 0.9, spacerCount)) {
     builder.addBox({ center: [x, DUCT_Y, 0], size: [0.14, 0.34, 1.25], material: materials.concrete });
@@ -57,26 +60,15 @@ function addVaultShell(vault: ShapeBuilder): void {
   }
 }
 
-function addLadder(vault: ShapeBuilder): void {
-  const ladder = vault.withTransform([MANHOLE.x, 0, VAULT.wallThickness + 0.08 - VAULT.halfWidth]);
-  const member = { radius: 0.018, material: materials.yellow };
-  const halfWidth = 0.2;
-  for (const side of SIDES)
-    ladder.addRibbon({
-      points: [
-        [side * halfWidth, VAULT.floorY, 0],
-        [side * halfWidth, VAULT.roofY, 0],
-      ],
-      ...member,
-    });
-  for (const y of getSpacedValues(VAULT.floorY + 0.3, VAULT.roofY - 0.2, 6))
-    ladder.addRibbon({
-      points: [
-        [-halfWidth, y, 0],
-        [halfWidth, y, 0],
-      ],
-      ...member,
-    });
+function addAccessLadder(vault: ShapeBuilder): void {
+  addLadder(vault.withTransform([MANHOLE.x, 0, VAULT.wallThickness + 0.08 - VAULT.halfWidth]), {
+    width: 0.4,
+    bottomY: VAULT.floorY,
+    topY: VAULT.roofY,
+    rungYs: getSpacedValues(VAULT.floorY + 0.3, VAULT.roofY - 0.2, 6),
+    railRadius: 0.018,
+    material: materials.yellow,
+  });
 }
 
 function addManhole(builder: ShapeBuilder): void {
@@ -86,7 +78,7 @@ function addManhole(builder: ShapeBuilder): void {
   const surface = manhole.withPart({ layer: 'structure' });
   surface.addCylinder({ from: [0, 0, 0], to: [0, 0.08, 0], ...collar });
   surface.addCylinder({ from: [0, 0.08, 0], to: [0, 0.11, 0], radius: MANHOLE.radius, material: materials.darkPaint });
-  addText(surface.withTransform([0, 0.116, 0], [-90, 0, 0]), {
+  addText(surface.withTransform([0, 0.116, 0], FACING_UP), {
     text: 'ELECTRIC',
     center: [0, 0, 0],
     height: 0.09,
@@ -121,7 +113,7 @@ export const spliceVault: Prototype = {
   addShapes(builder) {
     const vault = builder.withPart({ layer: 'underground' });
     addVaultShell(vault);
-    addLadder(vault);
+    addAccessLadder(vault);
     addManhole(builder);
     for (const z of DUCT_ZS) addSplicedCable(vault.withTransform([0, 0, z]));
     for (const side of SIDES) {

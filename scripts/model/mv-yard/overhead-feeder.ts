@@ -87,7 +87,6 @@ function createFeederExit(
           createPath: createReverseElbowPath,
         }),
       ],
-      runs: [],
       viewHintsByTag: { [tag]: createPoleTopHint(pole, 50) },
     },
     createLine(tag, [getLineSupport(frame), getLineSupport(pole), ...farSupports], riserPaths),
@@ -97,10 +96,7 @@ function createFeederExit(
 /** Returns a feeder that runs from `source` to the edge of the slab. */
 export function createOverheadFeeder(tag: 'F2' | 'F3', source: JumperEnd): StationSection {
   const lastPole = placeLinePole(tag, POLE_X.last, BAY_Z[tag]);
-  return mergeSections([
-    createFeederExit(tag, source, getExitSupports(lastPole)),
-    { placements: [lastPole], jumpers: [], runs: [] },
-  ]);
+  return mergeSections([createFeederExit(tag, source, getExitSupports(lastPole)), { placements: [lastPole] }]);
 }
 
 /** Returns F1 from `source`, then REC-1, 89-REC1 and F1-LOAD to the edge of the slab. */

@@ -1,6 +1,7 @@
 import { addVectors, type Vector } from '@/utils/vector';
 
 import { createBezierPath } from '../geometry/curves';
+import { FACING_POSITIVE_X } from '../geometry/rotations';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { materials } from '../materials';
 import type { Hinge } from '../model-types';
@@ -111,7 +112,7 @@ function addRecloser(builder: ShapeBuilder): void {
   }
   if (!builder.isDetailed) return;
   builder.addBox({ center: [x, TANK_TOP_Y - 0.01, 0], size: [depth + 0.05, 0.035, 2 * halfLength + 0.05], material });
-  addTankFittings(builder.withTransform([x + depth / 2, TANK_CENTER_Y - 0.01, 0], [0, 90, 0]));
+  addTankFittings(builder.withTransform([x + depth / 2, TANK_CENTER_Y - 0.01, 0], FACING_POSITIVE_X));
 }
 
 /** Adds the control cabinet at working height on the +Z side of the pole, and its cable up to the tank. */

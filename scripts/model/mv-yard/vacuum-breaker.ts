@@ -1,11 +1,12 @@
 import { getDistance, type Vector } from '@/utils/vector';
 
+import { FACING_POSITIVE_X } from '../geometry/rotations';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getPhaseOffsets, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addBolt } from '../parts/bolts';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../parts/control-cabinet';
-import { DECAL_LIFT, FaceBuilder } from '../parts/face-builder';
+import { createOutdoorFace } from '../parts/face-builder';
 import { addGroundPigtail } from '../parts/footing';
 import { addInsulator } from '../parts/insulator';
 import { addDangerLabel, addLabel } from '../parts/labels';
@@ -65,7 +66,7 @@ function addStand(builder: ShapeBuilder): void {
 }
 
 function addVent(wall: ShapeBuilder, center: Vector): void {
-  const face = new FaceBuilder(wall.withTransform(center), DECAL_LIFT.outdoor);
+  const face = createOutdoorFace(wall, center);
   addLouver(face, { center: [0, 0], size: [0.34, 0.22], bladeCount: 5, material: materials.tankPaint });
 }
 
@@ -106,7 +107,7 @@ function addMechanismFittings(face: ShapeBuilder): void {
 
 function addMechanismHousing(builder: ShapeBuilder): void {
   const { bottomY, topY, halfDepth, halfWidth } = MECHANISM_HOUSING;
-  const doorSide = builder.withTransform([0, 0, 0], [0, 90, 0]);
+  const doorSide = builder.withTransform([0, 0, 0], FACING_POSITIVE_X);
   addControlCabinet(doorSide, {
     center: [0, MECHANISM_CENTER_Y, 0],
     size: [2 * halfWidth, topY - bottomY, 2 * halfDepth],
@@ -157,8 +158,9 @@ function addInterrupterHousing(builder: ShapeBuilder): void {
     material: materials.tankPaint,
   });
   if (!builder.isDetailed) return;
-  for (const side of SIDES)
+  for (const side of SIDES) {
     addAccessPanel(builder.withTransform([side * halfDepth, INTERRUPTER_CENTER_Y, 0], [0, side * 90, 0]));
+  }
 }
 
 function addCurrentTransformer(axial: ShapeBuilder): void {

@@ -4,6 +4,7 @@ import type { ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addControlCabinet } from '../parts/control-cabinet';
+import { DECAL_LIFT } from '../parts/face-builder';
 import { FOOTING_HEIGHT } from '../parts/footing';
 import { addInsulator } from '../parts/insulator';
 import { addSteelColumn, addWideFlangeBeam } from '../parts/steel-column';
@@ -60,7 +61,7 @@ function addWoundUnit(unit: ShapeBuilder): void {
   });
   unit.addBox({ center: [TERMINAL_BOX.x, TERMINAL_BOX.y, 0], size: [0.1, 0.16, 0.22], material: materials.darkPaint });
   unit.addQuad({
-    center: [0, BASE_Y + 0.22, TANK.width / 2 + 0.006],
+    center: [0, BASE_Y + 0.22, TANK.width / 2 + DECAL_LIFT.outdoor],
     width: 0.17,
     height: 0.1,
     material: materials.blue,

@@ -54,8 +54,9 @@ export function addWoodPole(builder: ShapeBuilder, neutralY: number): void {
     sideCount: 8,
     material: materials.white,
   });
-  for (const side of SIDES)
+  for (const side of SIDES) {
     spool.addBox({ center: [0, side * 0.06, 0.04], size: [0.11, 0.012, 0.2], material: materials.steel });
+  }
   addGroundPigtail(structure, [
     getNeutralPoint(neutralY),
     [0.16, neutralY - 0.15, -0.12],

@@ -4,6 +4,7 @@ import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
+import { DECAL_LIFT } from './face-builder';
 
 export interface ControlCabinetOptions {
   center: Vector;
@@ -64,7 +65,7 @@ export function addControlCabinet(builder: ShapeBuilder, options: ControlCabinet
   const openingWidth = width - 2 * DOOR_MARGIN + DOOR_GAP;
   const doorHeight = height - 2 * DOOR_MARGIN;
   cabinet.addQuad({
-    center: [0, 0, depth / 2 + 0.006],
+    center: [0, 0, depth / 2 + DECAL_LIFT.outdoor],
     width: openingWidth + DOOR_GAP,
     height: doorHeight + 2 * DOOR_GAP,
     material: materials.black,

@@ -56,9 +56,9 @@ export function addDialGauge(builder: ShapeBuilder, options: DialGaugeOptions): 
     material: materials.black,
   });
   for (const { from, to, material } of zones) {
-    const startAngle = toRadians(getScaleAngleDeg(to));
-    const sweepAngle = toRadians(getScaleAngleDeg(from)) - startAngle;
-    const arc = new RingGeometry(radius * 0.46, radius * 0.64, Math.ceil((to - from) * 14), 1, startAngle, sweepAngle);
+    const startRad = toRadians(getScaleAngleDeg(to));
+    const sweepRad = toRadians(getScaleAngleDeg(from)) - startRad;
+    const arc = new RingGeometry(radius * 0.46, radius * 0.64, Math.ceil((to - from) * 14), 1, startRad, sweepRad);
     face.addGeometry(arc.translate(0, 0, layerGap), material);
   }
   for (const fraction of getSpacedValues(0, 1, tickCount)) {

@@ -111,3 +111,8 @@ export class FaceBuilder {
     addText(this.builder, { center: [...center, this.decalLift], ...text });
   }
 }
+
+/** Returns the face at `center` of an outdoor surface that faces +Z. */
+export function createOutdoorFace(builder: ShapeBuilder, center: Vector): FaceBuilder {
+  return new FaceBuilder(builder.withTransform(center), DECAL_LIFT.outdoor);
+}

@@ -3,7 +3,7 @@ import type { Vector } from '@/utils/vector';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
-import { DECAL_LIFT, FaceBuilder, type FacePoint } from './face-builder';
+import { createOutdoorFace, type FaceBuilder, type FacePoint } from './face-builder';
 import { getTextWidth } from './text';
 
 interface LabelContent {
@@ -36,10 +36,6 @@ export function addDangerSign(
   sign
     .addDecal({ center: [0, -0.14 * width], size: [width, 0.4 * width], material: materials.white })
     .addText({ text: message, height: 0.092 * width, material: materials.black });
-}
-
-function createOutdoorFace(builder: ShapeBuilder, center: Vector): FaceBuilder {
-  return new FaceBuilder(builder.withTransform(center), DECAL_LIFT.outdoor);
 }
 
 /** Adds a nameplate at `center` on an outdoor surface that faces +Z. The colors default to black on white. */

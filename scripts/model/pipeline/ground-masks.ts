@@ -29,6 +29,8 @@ const SAMPLE_COUNTS: Record<BakeQuality, { sun: number; sky: number }> = {
   final: { sun: 30, sky: 60 },
 };
 const SKY_OCCLUSION_RANGE = 3.5;
+/** Sine of the largest zenith angle of a sky sample. Lower directions would cast very long shadows. */
+const MAX_SKY_ZENITH_SINE = 0.97;
 const MAX_TEXEL_VALUE = 15;
 /** A tile whose texels sum to less than this is too faint to store. */
 const MIN_TILE_SUM = 12;
@@ -120,7 +122,7 @@ export function createGroundMasks(
   });
   const skyMaskTiles = createTiles({
     directions: Array.from({ length: sampleCounts.sky }, (_, index) =>
-      getConeDirection(new Vector3(0, 1, 0), 0.97, index),
+      getConeDirection(new Vector3(0, 1, 0), MAX_SKY_ZENITH_SINE, index),
     ),
     range: SKY_OCCLUSION_RANGE,
     texelsPerMeter: MASK_TEXELS_PER_METER.sky,

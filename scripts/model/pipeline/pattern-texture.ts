@@ -19,6 +19,7 @@ const STRATA = [
 
 function hashCell(column: number, row: number, period: number, seed: number): number {
   const cellIndex = MathUtils.euclideanModulo(row, period) * period + MathUtils.euclideanModulo(column, period);
+  // The factors are arbitrary primes, which keep the seeds of neighboring cells far apart.
   return MathUtils.seededRandom(cellIndex * 7919 + seed * 104729 + period);
 }
 

@@ -1,5 +1,6 @@
 import { Box2, Vector2, Vector3 } from 'three';
 
+import { clamp } from '@/utils/math';
 import type { Vector } from '@/utils/vector';
 
 import { getSequenceValue } from './sampling';
@@ -33,7 +34,7 @@ function projectCaster({ points, radius }: ShadowCaster, direction: Vector3, ran
   if (points.every(([, y]) => y > maxHeight)) return [];
   const projectOffset = (x: number, y: number, z: number): Vector2 =>
     new Vector2(x - (direction.x * y) / direction.y, z - (direction.z * y) / direction.y);
-  const outline = points.map(([x, y, z]) => projectOffset(x, Math.min(Math.max(y, 0), maxHeight), z));
+  const outline = points.map(([x, y, z]) => projectOffset(x, clamp(y, 0, maxHeight), z));
   if (radius === undefined) return outline;
   const side = new Vector3(...points[1])
     .sub(new Vector3(...points[0]))
@@ -53,7 +54,8 @@ function fillOutline(texels: Uint8Array, width: number, outline: readonly Vector
     let maxX = -Infinity;
     outline.forEach((start, index) => {
       const end = outline[(index + 1) % outline.length];
-      if (start.y <= row === end.y <= row) return;
+      const crossesRow = Math.min(start.y, end.y) <= row && Math.max(start.y, end.y) > row;
+      if (!crossesRow) return;
       const x = start.x + ((row - start.y) / (end.y - start.y)) * (end.x - start.x);
       minX = Math.min(minX, x);
       maxX = Math.max(maxX, x);

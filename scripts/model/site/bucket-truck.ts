@@ -1,3 +1,4 @@
+import { FACING_POSITIVE_X, FACING_UP } from '../geometry/rotations';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
@@ -67,7 +68,7 @@ function addCab(truck: ShapeBuilder): void {
     material: materials.white,
   });
   truck.addBox({ center: [3.47, 0.62, 0], size: [0.2, 0.24, CAB_WIDTH + 0.1], material: materials.fastener });
-  const nose = new FaceBuilder(truck.withTransform([3.41, 1.06, 0], [0, 90, 0]), DECAL_LIFT.outdoor);
+  const nose = new FaceBuilder(truck.withTransform([3.41, 1.06, 0], FACING_POSITIVE_X), DECAL_LIFT.outdoor);
   addLouver(nose, { center: [0, 0], size: [1.15, 0.5], bladeCount: 4, material: materials.aluminum });
   for (const side of SIDES) {
     const z = side * (CAB_WIDTH / 2 - 0.07);
@@ -145,7 +146,7 @@ function addAerialDevice(truck: ShapeBuilder): void {
   truck.addRod({ from: [0.35, 1, 0], to: [0.35, 2.48, 0], radius: 0.06, material: materials.darkPaint });
   const bucket = truck.withTransform([-3.05, 1.95, 0.48]);
   bucket.addBox({ center: [0, 0.53, 0], size: [0.68, 1.06, 0.72], bevel: 0.07, material: materials.white });
-  new FaceBuilder(bucket.withTransform([0, 1.02, 0], [-90, 0, 0]))
+  new FaceBuilder(bucket.withTransform([0, 1.02, 0], FACING_UP))
     .addBlock({ size: [0.78, 0.82, 0.07], material: materials.white })
     .addBlock({ size: [0.62, 0.66, 0.03], material: materials.black });
 }

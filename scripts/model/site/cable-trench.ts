@@ -1,5 +1,6 @@
 import type { Vector } from '@/utils/vector';
 
+import { FACING_UP } from '../geometry/rotations';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getConsecutivePairs, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
@@ -30,7 +31,7 @@ const segments: readonly Segment[] = trenchPaths.flatMap(getConsecutivePairs);
 /** Adds a run of covers along X, with their joints and lifting slots. */
 function addCovers(builder: ShapeBuilder, length: number): void {
   const covers = builder.withPart({ layer: 'structure' });
-  const top = new FaceBuilder(covers.withTransform([0, 0, 0], [-90, 0, 0]), DECAL_LIFT.outdoor).addBlock({
+  const top = new FaceBuilder(covers.withTransform([0, 0, 0], FACING_UP), DECAL_LIFT.outdoor).addBlock({
     size: [length, COVER.width, COVER.thickness],
     material: materials.concrete,
   });

@@ -18,19 +18,12 @@ const BARBED_WIRE_RISE = 0.32;
 const BARB_PITCH = 0.2;
 export const SPAN_LENGTH = { line: 3, braced: 2, gate: 6 };
 
-function addPipeFrame(builder: ShapeBuilder, points: readonly Vector[], radius = 0.022): void {
-  builder.addRibbon({ points, radius, material: materials.steel });
+function addSteelMember(builder: ShapeBuilder, from: Vector, to: Vector, radius = 0.022): void {
+  builder.addRibbon({ points: [from, to], radius, material: materials.steel });
 }
 
 function addPost(builder: ShapeBuilder, { x, radius, height }: { x: number; radius: number; height: number }): void {
-  addPipeFrame(
-    builder,
-    [
-      [x, 0, 0],
-      [x, height, 0],
-    ],
-    radius,
-  );
+  addSteelMember(builder, [x, 0, 0], [x, height, 0], radius);
   if (builder.isDetailed) {
     builder.addCylinder({
       from: [x, 0, 0],
@@ -56,24 +49,10 @@ function addFabric(
   });
   for (const fraction of [1 / 3, 2 / 3, 1]) {
     const strand = builder.withTransform([0, FABRIC_HEIGHT + fraction * BARBED_WIRE_RISE, fraction * overhang]);
-    addPipeFrame(
-      strand,
-      [
-        [minX, 0, 0],
-        [maxX, 0, 0],
-      ],
-      0.005,
-    );
+    addSteelMember(strand, [minX, 0, 0], [maxX, 0, 0], 0.005);
     if (!builder.isDetailed) continue;
     for (const x of getSpacedValues(minX + BARB_PITCH / 2, maxX - BARB_PITCH / 2, Math.round(width / BARB_PITCH))) {
-      addPipeFrame(
-        strand,
-        [
-          [x - 0.012, -0.022, 0],
-          [x + 0.012, 0.022, 0],
-        ],
-        0.004,
-      );
+      addSteelMember(strand, [x - 0.012, -0.022, 0], [x + 0.012, 0.022, 0], 0.004);
     }
   }
 }
@@ -88,28 +67,10 @@ function addWarningSign(builder: ShapeBuilder, x: number): void {
 
 function addLineSpan(builder: ShapeBuilder, length: number): void {
   addPost(builder, { x: 0, radius: 0.036, height: FABRIC_HEIGHT });
-  addPipeFrame(
-    builder,
-    [
-      [0, FABRIC_HEIGHT, 0],
-      [0, FABRIC_HEIGHT + BARBED_WIRE_RISE, BARBED_WIRE_RISE],
-    ],
-    0.018,
-  );
-  addPipeFrame(builder, [
-    [0, FABRIC_HEIGHT, 0],
-    [length, FABRIC_HEIGHT, 0],
-  ]);
+  addSteelMember(builder, [0, FABRIC_HEIGHT, 0], [0, FABRIC_HEIGHT + BARBED_WIRE_RISE, BARBED_WIRE_RISE], 0.018);
+  addSteelMember(builder, [0, FABRIC_HEIGHT, 0], [length, FABRIC_HEIGHT, 0]);
   addFabric(builder, { minX: 0, maxX: length, overhang: BARBED_WIRE_RISE });
-  if (builder.isDetailed)
-    addPipeFrame(
-      builder,
-      [
-        [0, 0.06, 0],
-        [length, 0.06, 0],
-      ],
-      0.006,
-    );
+  if (builder.isDetailed) addSteelMember(builder, [0, 0.06, 0], [length, 0.06, 0], 0.006);
 }
 
 /** Bonds the post at `x`, its rail and its barbed wire to the ground grid. */
@@ -134,32 +95,11 @@ function addGateLeaf(gate: ShapeBuilder, side: number): void {
   const topY = FABRIC_HEIGHT + BARBED_WIRE_RISE + 0.04;
   addPost(gate, { x: postX, radius: 0.065, height: topY });
   addGroundBond(gate, postX);
-  for (const x of [hingeX, latchX])
-    addPipeFrame(
-      gate,
-      [
-        [x, bottomY, 0],
-        [x, topY, 0],
-      ],
-      0.028,
-    );
-  for (const y of [bottomY, FABRIC_HEIGHT / 2, FABRIC_HEIGHT])
-    addPipeFrame(
-      gate,
-      [
-        [hingeX, y, 0],
-        [latchX, y, 0],
-      ],
-      0.026,
-    );
-  addPipeFrame(
-    gate,
-    [
-      [hingeX, FABRIC_HEIGHT, 0],
-      [latchX, bottomY, 0],
-    ],
-    0.012,
-  );
+  for (const x of [hingeX, latchX]) addSteelMember(gate, [x, bottomY, 0], [x, topY, 0], 0.028);
+  for (const y of [bottomY, FABRIC_HEIGHT / 2, FABRIC_HEIGHT]) {
+    addSteelMember(gate, [hingeX, y, 0], [latchX, y, 0], 0.026);
+  }
+  addSteelMember(gate, [hingeX, FABRIC_HEIGHT, 0], [latchX, bottomY, 0], 0.012);
   addFabric(gate, { minX: Math.min(hingeX, latchX), maxX: Math.max(hingeX, latchX), overhang: 0 });
   if (!gate.isDetailed) return;
   for (const y of [0.25, FABRIC_HEIGHT - 0.3]) {
@@ -200,18 +140,8 @@ export const signSpan = createSpan('sign-span', SPAN_LENGTH.line, (builder, leng
 
 export const bracedSpan = createSpan('braced-span', SPAN_LENGTH.braced, (builder, length) => {
   addLineSpan(builder, length);
-  addPipeFrame(builder, [
-    [0, 1.3, 0],
-    [length, 1.3, 0],
-  ]);
-  addPipeFrame(
-    builder,
-    [
-      [0, 1.3, 0],
-      [length, 0.1, 0],
-    ],
-    0.008,
-  );
+  addSteelMember(builder, [0, 1.3, 0], [length, 1.3, 0]);
+  addSteelMember(builder, [0, 1.3, 0], [length, 0.1, 0], 0.008);
 });
 
 export const gateSpan = createSpan('gate', SPAN_LENGTH.gate, (builder, length) => {

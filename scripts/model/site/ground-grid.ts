@@ -1,12 +1,12 @@
 import { groupBy } from '@/utils/group-by';
 import type { Vector } from '@/utils/vector';
 
-import { transformPoint, type ShapeBuilder } from '../geometry/shape-builder';
+import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues } from '../geometry/spacing';
 import { materials } from '../materials';
-import { buildShapes, getPlacementMatrix, type Placement, type StationSection } from '../placement';
-import { CROSS_ROAD, FENCE } from '../site-plan';
-import { PARKING_APRON } from './site-layout';
+import { buildShapes, toWorldPoints, type Placement, type StationSection } from '../placement';
+import { CROSS_ROAD } from '../site-plan';
+import { getFenceExtent, PARKING_APRON } from './site-layout';
 
 const GRID_Y = -0.5;
 const MESH_SIZE = 6;
@@ -16,11 +16,7 @@ const ROD_LENGTH = 3;
 const CONDUCTOR_RADIUS = 0.03;
 const RISER_RADIUS = 0.016;
 
-const EXTENT = {
-  minX: FENCE.minX - FENCE_MARGIN,
-  maxX: FENCE.maxX + FENCE_MARGIN,
-  halfWidth: FENCE.halfWidth + FENCE_MARGIN,
-};
+const EXTENT = getFenceExtent(FENCE_MARGIN);
 
 function getMeshLines(min: number, max: number): number[] {
   return getSpacedValues(min, max, Math.round((max - min) / MESH_SIZE) + 1);
@@ -43,7 +39,7 @@ function findGroundLeadEnds(placements: readonly Placement[]): Vector[] {
     .flatMap(([prototype, instances]) => {
       const leads = buildShapes(prototype, 'detailed').ribbons.filter(({ material }) => material === materials.copper);
       const ends = leads.map(({ points }) => points[points.length - 1]);
-      return instances.flatMap((placement) => ends.map((end) => transformPoint(end, getPlacementMatrix(placement))));
+      return instances.flatMap((placement) => toWorldPoints(placement, ends));
     })
     .filter(([x, y, z]) => Math.abs(y) < 0.01 && isInsideGrid(x, z));
 }

@@ -28,8 +28,9 @@ function addFloodlights(mast: ShapeBuilder): void {
       material: materials.darkPaint,
     });
     housing.addBlock({ size: [0.48, 0.34, 0.03], material: materials.whiteLamp });
-    if (mast.isDetailed)
+    if (mast.isDetailed) {
       housing.addBlock({ center: [0, 0.2], size: [0.56, 0.02, 0.14], material: materials.darkPaint });
+    }
   }
 }
 

@@ -77,8 +77,9 @@ function addServiceDoors(side: FaceBuilder): FaceBuilder {
       .addDecal({ center, size: [0.93, 1.23], material: materials.black })
       .addBlock({ size: [0.9, 1.2, 0.016], material: enclosurePaint });
     door.addBlock({ center: [0.38, -0.05], size: [0.06, 0.15, 0.025], material: materials.black });
-    for (const hingeSide of SIDES)
+    for (const hingeSide of SIDES) {
       door.addDecal({ center: [-0.43, hingeSide * 0.42], size: [0.04, 0.11], material: materials.fastener });
+    }
     return door;
   });
   for (const door of doors.slice(1)) {
@@ -112,8 +113,9 @@ function addExhaust(roof: ShapeBuilder): void {
     sideCount: 8,
     material,
   });
-  for (const x of [-0.25, 0.45])
+  for (const x of [-0.25, 0.45]) {
     roof.addBox({ center: [x, 0.09, 0], size: [0.08, 0.18, 0.3], material: materials.black });
+  }
   if (!roof.isDetailed) return;
   roof.addRod({
     from: [0.95, axisY + 0.555, 0],

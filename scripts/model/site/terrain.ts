@@ -1,10 +1,11 @@
 import { BufferGeometry, Float32BufferAttribute, QuadraticBezierCurve, Shape, ShapeGeometry, Vector2 } from 'three';
 
 import type { ShapeBuilder } from '../geometry/shape-builder';
+import { SIDES } from '../geometry/spacing';
 import type { Material } from '../model-types';
 import type { Prototype } from '../placement';
-import { CROSS_ROAD, FENCE, SLAB } from '../site-plan';
-import { ACCESS_ROAD, PARKING_APRON } from './site-layout';
+import { CROSS_ROAD, SLAB } from '../site-plan';
+import { ACCESS_ROAD, getFenceExtent, PARKING_APRON } from './site-layout';
 
 const grass: Material = { color: '#4D6646', gloss: 0, finish: 'grass' };
 const gravel: Material = { color: '#606468', gloss: 0, finish: 'gravel' };
@@ -20,11 +21,7 @@ const CORNER_SEGMENT_COUNT = 7;
 
 /** The surfacing extends past the ground grid's outer loop, to limit touch voltage outside the fence. */
 const GRAVEL_MARGIN = 1.5;
-const YARD = {
-  minX: FENCE.minX - GRAVEL_MARGIN,
-  maxX: FENCE.maxX + GRAVEL_MARGIN,
-  halfWidth: FENCE.halfWidth + GRAVEL_MARGIN,
-};
+const YARD = getFenceExtent(GRAVEL_MARGIN);
 const ROAD_MIN_X = CROSS_ROAD.centerX - CROSS_ROAD.width / 2;
 const ROAD_MAX_X = CROSS_ROAD.centerX + CROSS_ROAD.width / 2;
 const ACCESS_HALF_WIDTH = ACCESS_ROAD.width / 2;
@@ -90,7 +87,7 @@ function addSurface(builder: ShapeBuilder, material: Material, corners: readonly
 }
 
 function addGrass(builder: ShapeBuilder): void {
-  for (const side of [-1, 1]) {
+  for (const side of SIDES) {
     addSurface(builder, grass, [
       [SLAB.minX, side * ACCESS_HALF_WIDTH],
       [SLAB.minX, side * SLAB.halfWidth, SLAB_RADIUS],

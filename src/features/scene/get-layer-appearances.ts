@@ -5,9 +5,13 @@ export type LayerAppearance = 'opaque' | 'translucent' | 'absent';
 
 const BUILDING_COMPONENT_ID = 'control-building';
 
+export function getHighlightedLayers(manifest: SceneManifest, state: SceneRenderState): Layer[] {
+  return getSceneDevices(manifest, state.highlightedTags).flatMap((device) => device.layers);
+}
+
 /** Applies the rules documented on `Layer`. Drawing, picking and labels all follow this result. */
 export function getLayerAppearances(manifest: SceneManifest, state: SceneRenderState): Record<Layer, LayerAppearance> {
-  const highlightedLayers = getSceneDevices(manifest, state.highlightedTags).flatMap((device) => device.layers);
+  const highlightedLayers = getHighlightedLayers(manifest, state);
   const isBuildingTranslucent = state.isXray || highlightedLayers.includes('interior');
   const isTerrainTranslucent = state.isXray || highlightedLayers.includes('underground');
   const isBuildingHidden = state.hiddenComponentIds.includes(BUILDING_COMPONENT_ID);

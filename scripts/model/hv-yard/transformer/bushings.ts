@@ -12,16 +12,16 @@ import { COVER_TOP_Y, PAD_HALF_X, PAD_TOP_Y, TANK } from './dimensions';
 
 const PRIMARY = { rootX: -0.62, rootSpacing: 1.8, outerTiltDeg: 16 };
 /** Distances along a 230 kV bushing from the cover. */
-const PRIMARY_STATIONS = { turretTop: 0.58, porcelainBottom: 0.82, porcelainTop: 3.2, headTop: 3.66, tip: 3.95 };
+const PRIMARY_DISTANCES = { turretTop: 0.58, porcelainBottom: 0.82, porcelainTop: 3.2, headTop: 3.66, tip: 3.95 };
 const SECONDARY_TURRET_HEIGHT = 0.24;
 const NEUTRAL_TIP: Vector = [0.9, 5.6, 2.2];
 
 const PRIMARY_AXES = getPhaseOffsets(PRIMARY.rootSpacing).map((z) => {
   const root: Vector = [PRIMARY.rootX, COVER_TOP_Y, z];
-  const tilt = toRadians(Math.sign(z) * PRIMARY.outerTiltDeg);
+  const tiltRad = toRadians(Math.sign(z) * PRIMARY.outerTiltDeg);
   return {
     root,
-    tip: addVectors(root, [0, PRIMARY_STATIONS.tip * Math.cos(tilt), PRIMARY_STATIONS.tip * Math.sin(tilt)]),
+    tip: addVectors(root, [0, PRIMARY_DISTANCES.tip * Math.cos(tiltRad), PRIMARY_DISTANCES.tip * Math.sin(tiltRad)]),
   };
 });
 
@@ -78,7 +78,7 @@ function addTurret(builder: ShapeBuilder, radius: number, height: number): void 
 }
 
 function addPrimaryBushing(builder: ShapeBuilder): void {
-  const { turretTop, porcelainBottom, porcelainTop, headTop, tip } = PRIMARY_STATIONS;
+  const { turretTop, porcelainBottom, porcelainTop, headTop, tip } = PRIMARY_DISTANCES;
   addTurret(builder, 0.44, turretTop);
   const bushing = builder.withPart({ slot: 'bushings' });
   addFlange(bushing, { y: turretTop + 0.04, radius: 0.5, boltCount: 12, material: aluminum });
@@ -138,8 +138,9 @@ function addNeutralGround(builder: ShapeBuilder): void {
   );
   builder.addRibbon({ points, radius: 0.02, material: materials.copper });
   if (!builder.isDetailed) return;
-  for (const y of [1.2, 2.7, 4.1])
+  for (const y of [1.2, 2.7, 4.1]) {
     builder.addRod({ from: [TANK.halfX - 0.02, y, z], to: [x, y, z], radius: 0.035, material: materials.porcelain });
+  }
 }
 
 export function addBushings(builder: ShapeBuilder): void {

@@ -2,11 +2,12 @@ import type { Vector } from '@/utils/vector';
 
 import { createBentPath } from '../../geometry/curves';
 import type { ProfilePoint } from '../../geometry/revolve';
+import { FACING_POSITIVE_X } from '../../geometry/rotations';
 import type { ShapeBuilder } from '../../geometry/shape-builder';
 import { getSpacedValues, SIDES } from '../../geometry/spacing';
 import { materials } from '../../materials';
 import { addDialGauge } from '../../parts/dial-gauge';
-import { addFlange, addGateValve, addTubing, FACING_POSITIVE_X } from '../fittings';
+import { addFlange, addGateValve, addTubing } from '../fittings';
 import { COVER_TOP_Y, TANK } from './dimensions';
 
 const CENTER: Vector = [0.4, 6.25, -4.45];
@@ -23,9 +24,9 @@ const { darkPaint, steel, tankPaint } = materials;
 
 function addDrum(builder: ShapeBuilder): void {
   const { radius, halfLength, headDepth } = DRUM;
-  const head = getSpacedValues(0, Math.PI / 2, builder.isDetailed ? 5 : 3).map((angle): ProfilePoint => [
-    radius * Math.cos(angle),
-    halfLength + headDepth * Math.sin(angle),
+  const head = getSpacedValues(0, Math.PI / 2, builder.isDetailed ? 5 : 3).map((angleRad): ProfilePoint => [
+    radius * Math.cos(angleRad),
+    halfLength + headDepth * Math.sin(angleRad),
   ]);
   const oppositeHead = head.map(([headRadius, y]): ProfilePoint => [headRadius, -y]).reverse();
   const sideCount = builder.isDetailed ? 28 : 12;

@@ -68,8 +68,9 @@ function addRadiator(builder: ShapeBuilder, side: number): void {
 function addFanGuard(builder: ShapeBuilder): void {
   const center: Vector = [0, FAN.depth + 0.01, 0];
   const wire = { radius: 0.005, material: steel };
-  for (const radius of getSpacedValues(0.2, FAN.radius - 0.11, 3))
+  for (const radius of getSpacedValues(0.2, FAN.radius - 0.11, 3)) {
     builder.addRibbon({ points: createCirclePath(center, radius, 16), ...wire });
+  }
   for (const point of getCirclePoints(center, FAN.radius, 8)) builder.addRibbon({ points: [center, point], ...wire });
 }
 
@@ -146,7 +147,8 @@ export function addCooling(builder: ShapeBuilder): void {
     const [minZ, maxZ] = [Math.min(...radiatorZs) - RADIATOR.width / 2, Math.max(...radiatorZs) + RADIATOR.width / 2];
     addFanStack(builder.withTransform([side * RADIATOR_CENTER_X, 0, maxZ]));
     const tieBarX = side * (RADIATOR.outerX + 0.035);
-    for (const y of FAN.centerYs)
+    for (const y of FAN.centerYs) {
       builder.addRod({ from: [tieBarX, y, minZ], to: [tieBarX, y, maxZ], radius: 0.02, material: steel });
+    }
   }
 }

@@ -5,6 +5,7 @@ import { getSpacedValues } from '../../geometry/spacing';
 import { materials } from '../../materials';
 import type { Material } from '../../model-types';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../../parts/control-cabinet';
+import { DECAL_LIFT } from '../../parts/face-builder';
 import { addLabel } from '../../parts/labels';
 import { addText } from '../../parts/text';
 import { addGateValve, addTubing } from '../fittings';
@@ -39,8 +40,9 @@ function addFrontPanel(builder: ShapeBuilder): void {
     const x = -0.13 + index * 0.09;
     builder.addRod({ from: [x, -0.1, 0], to: [x, -0.1, 0.018], radius: 0.018, sideCount: 10, material });
   });
-  for (const y of getSpacedValues(-0.24, -0.17, 4))
-    builder.addQuad({ center: [-0.04, y, 0.006], width: 0.3, height: 0.01, material: darkPaint });
+  for (const y of getSpacedValues(-0.24, -0.17, 4)) {
+    builder.addQuad({ center: [-0.04, y, DECAL_LIFT.outdoor], width: 0.3, height: 0.01, material: darkPaint });
+  }
 }
 
 /** Adds a valve on the tank wall at `valveY`, and the stainless tubing from it to the nearer end of the enclosure. */

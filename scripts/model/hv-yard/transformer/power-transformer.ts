@@ -1,9 +1,8 @@
 import { addVectors, type Vector } from '@/utils/vector';
 
-import { MAIN_SLOT } from '../../geometry/shape-builder';
+import { FACING_POSITIVE_X } from '../../geometry/rotations';
 import type { Prototype } from '../../placement';
 import { TRANSFORMER_SECONDARY_TERMINALS } from '../../site-plan';
-import { FACING_POSITIVE_X } from '../fittings';
 import {
   addPrimaryArresters,
   addSecondaryArresters,
@@ -39,14 +38,14 @@ export const powerTransformer: Prototype = {
     addDgaMonitor(builder.withPart({ slot: 'dgaMonitor' }).withTransform(DGA_MONITOR_POSITION, FACING_POSITIVE_X));
   },
   terminals: {
-    primary: { slot: MAIN_SLOT, points: PRIMARY_TERMINALS },
-    secondary: { slot: MAIN_SLOT, points: TRANSFORMER_SECONDARY_TERMINALS },
+    primary: { slot: 'main', points: PRIMARY_TERMINALS },
+    secondary: { slot: 'main', points: TRANSFORMER_SECONDARY_TERMINALS },
     primaryArresters: { slot: 'primaryArresters', points: PRIMARY_ARRESTER_TERMINALS },
     secondaryArresters: { slot: 'secondaryArresters', points: SECONDARY_ARRESTER_TERMINALS },
   },
   tagPlate: { center: CONSERVATOR_FRONT, textHeight: 0.28 },
   viewHintsBySlot: {
-    [MAIN_SLOT]: {
+    main: {
       direction: { azimuthDeg: 50, elevationDeg: 17 },
       focusBounds: { min: [-2.8, 0.5, -4.6], max: [2.8, 8.4, 3.8] },
     },

@@ -5,6 +5,7 @@ import { CORNERS, getSpacedValues, SIDES } from '../../geometry/spacing';
 import { materials } from '../../materials';
 import { addBolt } from '../../parts/bolts';
 import { addGroundPigtail } from '../../parts/footing';
+import { addLadder } from '../../parts/ladder';
 import { addFlange, addGateValve } from '../fittings';
 import { COVER_TOP_Y, PAD_HALF_X, PAD_TOP_Y, STIFFENER_DEPTH, TANK } from './dimensions';
 
@@ -139,29 +140,16 @@ function addDrainValve(builder: ShapeBuilder): void {
   addGateValve(outlet.withTransform([0.3, 0, 0]), 0.055);
 }
 
-function addLadder(builder: ShapeBuilder): void {
-  const ladder = builder.withTransform([0.1, 0, -TANK.halfZ - COVER_OVERHANG - 0.03]);
-  const halfWidth = 0.22;
-  for (const x of SIDES.map((side) => side * halfWidth)) {
-    ladder.addRibbon({
-      points: [
-        [x, TANK.bottomY, 0],
-        [x, COVER_TOP_Y, 0],
-      ],
-      radius: 0.022,
-      material: steel,
-    });
-  }
-  for (const y of getSpacedValues(TANK.bottomY + 0.3, TANK.topY - 0.15, 12)) {
-    ladder.addRibbon({
-      points: [
-        [-halfWidth, y, 0],
-        [halfWidth, y, 0],
-      ],
-      radius: 0.014,
-      material: steel,
-    });
-  }
+function addAccessLadder(builder: ShapeBuilder): void {
+  addLadder(builder.withTransform([0.1, 0, -TANK.halfZ - COVER_OVERHANG - 0.03]), {
+    width: 0.44,
+    bottomY: TANK.bottomY,
+    topY: COVER_TOP_Y,
+    rungYs: getSpacedValues(TANK.bottomY + 0.3, TANK.topY - 0.15, 12),
+    railRadius: 0.022,
+    rungRadius: 0.014,
+    material: steel,
+  });
 }
 
 export function addTank(builder: ShapeBuilder): void {
@@ -170,5 +158,5 @@ export function addTank(builder: ShapeBuilder): void {
   if (!builder.isDetailed) return;
   addCoverFittings(builder);
   addDrainValve(builder);
-  addLadder(builder);
+  addAccessLadder(builder);
 }

@@ -1,14 +1,16 @@
 import type { Vector } from '@/utils/vector';
 
+import { FACING_POSITIVE_X } from '../../geometry/rotations';
 import type { ShapeBuilder } from '../../geometry/shape-builder';
 import { getSpacedValues, SIDES } from '../../geometry/spacing';
 import { materials } from '../../materials';
 import { addBolt } from '../../parts/bolts';
 import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../../parts/control-cabinet';
 import { addDialGauge } from '../../parts/dial-gauge';
+import { DECAL_LIFT } from '../../parts/face-builder';
 import { addLabel } from '../../parts/labels';
 import { addText } from '../../parts/text';
-import { addGateValve, addTubing, FACING_POSITIVE_X } from '../fittings';
+import { addGateValve, addTubing } from '../fittings';
 import { addBreather } from './conservator';
 import { PAD_TOP_Y, TANK } from './dimensions';
 import { addPressureReliefDevice } from './tank';
@@ -23,9 +25,9 @@ const { black, darkPaint, steel, tankPaint } = materials;
 function addPositionIndicator(builder: ShapeBuilder): void {
   addDialGauge(builder, { center: [0, 0, 0], radius: 0.24, reading: 0.59, tickCount: 17 });
   const legend = { height: 0.06, material: black };
-  addText(builder, { text: '16L', center: [-0.3, -0.26, 0.006], ...legend });
-  addText(builder, { text: 'N', center: [0, 0.32, 0.006], ...legend });
-  addText(builder, { text: '16R', center: [0.3, -0.26, 0.006], ...legend });
+  addText(builder, { text: '16L', center: [-0.3, -0.26, DECAL_LIFT.outdoor], ...legend });
+  addText(builder, { text: 'N', center: [0, 0.32, DECAL_LIFT.outdoor], ...legend });
+  addText(builder, { text: '16R', center: [0.3, -0.26, DECAL_LIFT.outdoor], ...legend });
 }
 
 /** Adds the bolted inspection door, with the origin on the face of the compartment. */
@@ -34,7 +36,12 @@ function addInspectionDoor(builder: ShapeBuilder): void {
   const face = builder.withTransform([0, 0, thickness]);
   addPositionIndicator(face.withTransform([0.33, 0, 0]));
   if (!builder.isDetailed) return;
-  builder.addQuad({ center: [0, 0, 0.006], width: width + 0.04, height: height + 0.04, material: darkPaint });
+  builder.addQuad({
+    center: [0, 0, DECAL_LIFT.outdoor],
+    width: width + 0.04,
+    height: height + 0.04,
+    material: darkPaint,
+  });
   builder.addBox({ center: [0, 0, thickness / 2], size: [width, height, thickness], material: tankPaint });
   addLabel(face, {
     center: [-0.44, 0.2, 0],

@@ -16,6 +16,8 @@ import { LightingAverage } from './lighting-average';
 import { weldVertices, type BakedSolids } from './weld-vertices';
 
 const RIBBON_SAMPLE_COUNTS: Record<BakeQuality, number> = { draft: 4, final: 16 };
+/** Sine of the largest angle from vertical at which a ribbon's surface is sampled. */
+const MAX_RIBBON_NORMAL_SINE = 0.7;
 
 export interface BakedSegment {
   start: Vector;
@@ -71,7 +73,7 @@ function lightSegment(
 ): Lighting {
   const average = new LightingAverage();
   for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
-    const normal = getConeDirection(new Vector3(0, 1, 0), 0.7, sampleIndex);
+    const normal = getConeDirection(new Vector3(0, 1, 0), MAX_RIBBON_NORMAL_SINE, sampleIndex);
     const center = new Vector3(...interpolateVectors(start, end, (sampleIndex + 0.5) / sampleCount));
     const lighting = traceLight(center.addScaledVector(normal, radius), normal);
     if (lighting) average.addSample(lighting, 1);

@@ -1,7 +1,7 @@
 import { BufferGeometry, DoubleSide, Ray, Vector3 } from 'three';
 import { MeshBVH } from 'three-mesh-bvh';
 
-import { MAX_SHADOW_RECEIVER_HEIGHT } from '@/features/scene/model/model-format';
+import { MAX_SHADOW_RECEIVER_HEIGHT, MIN_UPWARD_NORMAL_Y } from '@/features/scene/model/model-format';
 
 import { getConeDirection, getSunDirection } from '../sampling';
 import type { Lighting } from '../surface-word';
@@ -12,6 +12,10 @@ const OCCLUSION_RANGE = 3;
 /** The shader's hemisphere light already darkens faces that look down. */
 const GROUND_OCCLUSION_WEIGHT = 0.55;
 const SURFACE_OFFSET = 0.0008;
+/** A smooth normal lights a facet slightly past its terminator, down to this cosine to the sun. */
+const MIN_LIT_COSINE = -0.35;
+/** The sun ray of a facet near or past its terminator is raised to this cosine, so that it leaves the surface. */
+const GRAZING_COSINE = 0.05;
 const UP = new Vector3(0, 1, 0);
 const QUARTER_TURNS = [0, 1, 2, 3];
 
@@ -34,11 +38,10 @@ export function createLightTracer(occluders: readonly Corners[], environment: Ba
   function traceSun(origin: Vector3, normal: Vector3, quarterTurnCount: number): number {
     const direction = getSunDirection(sampleIndex).applyAxisAngle(UP, (-quarterTurnCount * Math.PI) / 2);
     const cosine = direction.dot(normal);
-    if (cosine < -0.35) return 0;
-    // A smooth normal lights a facet slightly past its terminator, so such a facet is traced at a grazing angle.
-    if (cosine < 0.05) direction.addScaledVector(normal, 0.05 - cosine).normalize();
+    if (cosine < MIN_LIT_COSINE) return 0;
+    if (cosine < GRAZING_COSINE) direction.addScaledVector(normal, GRAZING_COSINE - cosine).normalize();
     const heightToMaskCasters = MAX_SHADOW_RECEIVER_HEIGHT + environment.gradeY - origin.y;
-    const isMaskReceiver = normal.y > 0.7 && heightToMaskCasters > 0;
+    const isMaskReceiver = normal.y > MIN_UPWARD_NORMAL_Y && heightToMaskCasters > 0;
     const range = isMaskReceiver ? heightToMaskCasters / direction.y : Infinity;
     return bvh?.raycastFirst(new Ray(origin, direction), DoubleSide, 0, range) ? 0 : 1;
   }

@@ -14,6 +14,10 @@ const SETTINGS: Record<BakeQuality, { minSampleCount: number; maxSampleCount: nu
   draft: { minSampleCount: 3, maxSampleCount: 32, splitRoundCount: 0 },
   final: { minSampleCount: 14, maxSampleCount: 128, splitRoundCount: 12 },
 };
+/** A triangle takes this share of `maxSampleCount` for each meter of the square root of its area. */
+const SAMPLE_SHARE_PER_METER = 2.5;
+/** Of a variation in sky visibility, relative to one in sun visibility. */
+const SKY_ERROR_WEIGHT = 0.25;
 /** Subdivision adds at most this share of a prototype's triangles, plus a constant. */
 const MAX_GROWTH = { ratio: 0.26, triangleCount: 60 };
 /** Triangles below either limit, in meters and square meters, are not split. */
@@ -45,7 +49,9 @@ function lightTriangle(triangle: SurfaceTriangle, quality: BakeQuality): LitTria
   const areaVector = getAreaVector(triangle.corners);
   const area = areaVector.length();
   const normal = areaVector.normalize();
-  const sampleCount = Math.round(clamp(2.5 * maxSampleCount * Math.sqrt(area), minSampleCount, maxSampleCount));
+  const sampleCount = Math.round(
+    clamp(SAMPLE_SHARE_PER_METER * maxSampleCount * Math.sqrt(area), minSampleCount, maxSampleCount),
+  );
   const cornerAverages = triangle.corners.map(() => new LightingAverage());
   const faceAverage = new LightingAverage();
   let exposedArea = 0;
@@ -63,7 +69,7 @@ function lightTriangle(triangle: SurfaceTriangle, quality: BakeQuality): LitTria
   // A half-lit face holds a shadow edge. A face that sees little sky is mostly out of sight, and matters less.
   const { skyVisibility, sunVisibilities } = faceAverage.getMean();
   const sunVariance = Math.max(...sunVisibilities.map((visibility) => visibility * (1 - visibility)));
-  const error = exposedArea * skyVisibility * (sunVariance + 0.25 * skyVisibility * (1 - skyVisibility));
+  const error = exposedArea * skyVisibility * (sunVariance + SKY_ERROR_WEIGHT * skyVisibility * (1 - skyVisibility));
   return { ...triangle, cornerAverages, error };
 }
 

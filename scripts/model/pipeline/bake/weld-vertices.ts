@@ -9,6 +9,9 @@ import { LightingAverage } from './lighting-average';
 import { smoothLighting, type VertexLink } from './smooth-lighting';
 import { getPositionKey } from './split-edges';
 
+/** Normals count as equal when their components round to the same one of this many steps per unit. */
+const NORMAL_STEP_COUNT = 50;
+
 export interface BakedSolids {
   vertices: { position: Vector; normal: Vector; surfaceWord: number }[];
   /** Vertex indices for each of `BATCHES`. */
@@ -31,7 +34,7 @@ export function weldVertices(triangles: readonly LitTriangle[]): BakedSolids {
   for (const { corners, cornerAverages, surface, batch, isSubdivided } of triangles) {
     const indices = corners.map((corner) => {
       const normal = (corner.normal.lengthSq() > 0 ? corner.normal : getAreaVector(corners).normalize()).toArray();
-      const normalKey = normal.map((value) => Math.round(value * 50));
+      const normalKey = normal.map((value) => Math.round(value * NORMAL_STEP_COUNT));
       const key = [getPositionKey(corner), normalKey, surface.materialIndex, surface.partIndex].join();
       return vertexIndex.getIndex({ key, position: corner.position.toArray(), normal, surface });
     });

@@ -1,4 +1,4 @@
-import type { Bounds } from '@/utils/bounds';
+import { clampPoint, type Bounds } from '@/utils/bounds';
 import { clamp } from '@/utils/math';
 import type { Vector } from '@/utils/vector';
 
@@ -18,9 +18,8 @@ const TARGET_BOUNDS: Bounds = { min: [-72, 0, -35], max: [70, 30, 35] };
 
 /** Keeps the camera above the ground and its target over the station. */
 export function clampPose({ target, azimuthDeg, elevationDeg, distance }: CameraPose): CameraPose {
-  const { min, max } = TARGET_BOUNDS;
   return {
-    target: [clamp(target[0], min[0], max[0]), clamp(target[1], min[1], max[1]), clamp(target[2], min[2], max[2])],
+    target: clampPoint(TARGET_BOUNDS, target),
     azimuthDeg,
     elevationDeg: clamp(elevationDeg, MIN_ELEVATION_DEG, MAX_ELEVATION_DEG),
     distance: clamp(distance, MIN_DISTANCE, MAX_DISTANCE),

@@ -4,7 +4,7 @@ import type { DevicePoint } from '../picking/cast-ray';
 import type { SceneManifest } from '../scene-manifest';
 import type { CameraView } from './camera-controller';
 import { clampPose, type CameraPose } from './camera-pose';
-import { fitBounds } from './framing';
+import { fitBounds } from './fit-pose';
 
 /** A tap farther than this from the focus bounds, in meters, is on another stretch of a fence, line or grid. */
 const FOCUS_MARGIN = 4;

@@ -60,6 +60,8 @@ export const PATTERN_TEXTURE_SIZE = 256;
 /** Unit vector toward the sun, at azimuth 77° and elevation 30°. */
 export const SUN_DIRECTION: Vector = [0.1948, 0.5, 0.8438];
 
+/** A face counts as upward when the Y component of its normal exceeds this. */
+export const MIN_UPWARD_NORMAL_Y = 0.7;
 /** Upward faces below this height, such as pads and trench covers, take their shadows from the ground masks. */
 export const MAX_SHADOW_RECEIVER_HEIGHT = 0.7;
 export const MASK_TILE_SIZE = 16;

@@ -1,3 +1,4 @@
+import { clampPoint } from '@/utils/bounds';
 import { clamp } from '@/utils/math';
 import {
   addVectors,
@@ -63,8 +64,7 @@ const BOX_PROJECTION_COUNT = 4;
 export function getClosestBoxPoint(ray: Ray, min: Vector, max: Vector): Vector {
   let point = interpolateVectors(min, max, 0.5);
   for (let iteration = 0; iteration < BOX_PROJECTION_COUNT; iteration++) {
-    const [x, y, z] = getRayPoint(ray, getRayDistance(ray, point));
-    point = [clamp(x, min[0], max[0]), clamp(y, min[1], max[1]), clamp(z, min[2], max[2])];
+    point = clampPoint({ min, max }, getRayPoint(ray, getRayDistance(ray, point)));
   }
   return point;
 }

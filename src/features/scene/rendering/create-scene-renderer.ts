@@ -6,6 +6,7 @@ import { applyPose } from '../camera/apply-pose';
 import type { CameraPose } from '../camera/camera-pose';
 import { createProjection } from '../camera/projection';
 import type { Viewport } from '../camera/viewport';
+import { getHighlightedLayers } from '../get-layer-appearances';
 import type { StationModel } from '../model/parse-station-model';
 import { NORMAL_RENDER_STATE, type SceneRenderState } from '../scene-render-state';
 import { createFlowMeshes } from './flow-meshes';
@@ -20,7 +21,6 @@ import {
   getDeviceColumn,
   getDeviceStates,
   getEffects,
-  getHighlightedLayers,
   getLayerStates,
 } from './state-tables';
 import { createStationMeshes } from './station-meshes';

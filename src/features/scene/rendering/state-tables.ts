@@ -1,9 +1,9 @@
 import { getDevice } from '@/features/station/devices';
 
-import { getLayerAppearances } from '../get-layer-appearances';
+import { getHighlightedLayers, getLayerAppearances } from '../get-layer-appearances';
 import { LAYERS } from '../model/model-format';
 import type { StationModel } from '../model/parse-station-model';
-import { getSceneDevices, type Layer, type SceneManifest } from '../scene-manifest';
+import type { Layer, SceneManifest } from '../scene-manifest';
 import type { SceneRenderState } from '../scene-render-state';
 
 // Converts a SceneRenderState to the numbers that the shaders read. Every value is from 0 to 1.
@@ -95,10 +95,6 @@ export function getLayerStates(manifest: SceneManifest, state: SceneRenderState)
 export function getLayerState(layerStates: Float32Array, layer: Layer): { presence: number; translucency: number } {
   const offset = 2 * LAYERS.indexOf(layer);
   return { presence: layerStates[offset], translucency: layerStates[offset + 1] };
-}
-
-export function getHighlightedLayers(manifest: SceneManifest, state: SceneRenderState): Layer[] {
-  return getSceneDevices(manifest, state.highlightedTags).flatMap((device) => device.layers);
 }
 
 function getDimming({ highlightedTags, faultedTags, flow, isXray }: SceneRenderState): number {

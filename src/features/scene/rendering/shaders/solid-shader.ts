@@ -1,4 +1,4 @@
-import { LAYERS, MAX_SHADOW_RECEIVER_HEIGHT, SUN_DIRECTION } from '../../model/model-format';
+import { LAYERS, MAX_SHADOW_RECEIVER_HEIGHT, MIN_UPWARD_NORMAL_Y, SUN_DIRECTION } from '../../model/model-format';
 import { CULLED_POSITION_GLSL, formatVec3, PRECISION_GLSL, type ShaderSource } from './glsl';
 import { PART_GLSL } from './part-glsl';
 import { BACKGROUND_GLSL, FADE_GLSL, GROUND_MASK_GLSL, LIGHTING_GLSL } from './shading-glsl';
@@ -56,10 +56,10 @@ void main() {
   gl_Position = projectionMatrix * (viewMatrix * vec4(vPosition, 1.0));
 
   vec4 pattern = getMaterialTexel(part, 1);
-  vec2 patternPosition = abs(vNormal.y) > 0.7 ? vPosition.xz : vec2(vPosition.x - vPosition.z, vPosition.y * finish.w);
+  vec2 patternPosition = abs(vNormal.y) > ${MIN_UPWARD_NORMAL_Y} ? vPosition.xz : vec2(vPosition.x - vPosition.z, vPosition.y * finish.w);
   vec3 sunDirection = ${formatVec3(SUN_DIRECTION)};
   vec2 shadowPosition = vPosition.xz - sunDirection.xz * vPosition.y / sunDirection.y;
-  bool isMaskReceiver = vNormal.y > 0.7 && vPosition.y < ${MAX_SHADOW_RECEIVER_HEIGHT.toFixed(2)}
+  bool isMaskReceiver = vNormal.y > ${MIN_UPWARD_NORMAL_Y} && vPosition.y < ${MAX_SHADOW_RECEIVER_HEIGHT.toFixed(2)}
     && part.layerIndex >= ${LAYERS.indexOf('equipment')};
 
   vAlbedoAndGloss = getAlbedoAndGloss(part);

@@ -1,3 +1,4 @@
+import { MIN_UPWARD_NORMAL_Y } from '../../model/model-format';
 import { CULLED_POSITION_GLSL, PRECISION_GLSL, type ShaderSource } from './glsl';
 import { PART_GLSL } from './part-glsl';
 import { BACKGROUND_GLSL, FADE_GLSL, GROUND_MASK_GLSL, LIGHTING_GLSL } from './shading-glsl';
@@ -36,7 +37,7 @@ void main() {
   gl_Position = projectionMatrix * (viewMatrix * vec4(vPosition, 1.0));
 
   vec3 worldNormal = rotateToWorld(part, normal);
-  bool isSide = worldNormal.y < 0.7;
+  bool isSide = worldNormal.y < ${MIN_UPWARD_NORMAL_Y};
   vec3 albedo = getMaterialTexel(part, 0).rgb;
   vec4 pattern = getMaterialTexel(part, 1);
   vec2 sidePosition = vec2(vPosition.x - 0.7 * vPosition.z, (vPosition.y - 0.1) * getMaterialTexel(part, 2).w);
