@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { waitForScene } from './support/explore';
+import { SCENE_CRASH_STORAGE, waitForScene } from './support/explore';
 import { expect, test } from './support/fixtures';
 import { seedStorage } from './support/storage';
 
@@ -27,7 +27,7 @@ for (const [failureName, methodName] of [
 }
 
 test('after a crash on the previous launch, the 3D view waits for a retry', async ({ page }) => {
-  await seedStorage(page, { 'switchyard.scene-starting': 'true' });
+  await seedStorage(page, SCENE_CRASH_STORAGE);
   await page.goto('/');
   await expectListInsteadOfScene(page);
   await page.getByRole('button', { name: 'Try 3D again' }).tap();

@@ -13,6 +13,7 @@ const SKY_COLOR = '#223A58';
 
 /** Android masks an adaptive icon to as little as a circle of 66/108 of its width. */
 const ADAPTIVE_MARK_SCALE = 0.64;
+const FAVICON_MARK_SCALE = 1.3;
 
 // The mark's dimensions are in pixels, with the origin at the center of the canvas.
 const CONDUCTOR_WIDTH = 80;
@@ -22,17 +23,17 @@ const TERMINAL_RADIUS = 70;
 const TERMINAL_HOLE_RADIUS = 27;
 const BLADE_LENGTH = 290;
 const BLADE_WIDTH = 58;
-const BLADE_RISE_DEGREES = 9;
-/** The slope, in radians, of the line from the hinge to the jaw. Both bends are tangent to it. */
-const SPINE_ANGLE = 0.3;
+const BLADE_RISE_DEG = 9;
+/** The slope of the line from the hinge to the jaw. Both bends are tangent to it. */
+const SPINE_ANGLE_RAD = 0.3;
 
-const HINGE_X = (-BLADE_LENGTH / 2) * Math.cos(SPINE_ANGLE);
-const HINGE_Y = (-BLADE_LENGTH / 2) * Math.sin(SPINE_ANGLE);
-const TAIL_Y = HINGE_Y - BEND_RADIUS * (1 + Math.cos(SPINE_ANGLE));
+const HINGE_X = (-BLADE_LENGTH / 2) * Math.cos(SPINE_ANGLE_RAD);
+const HINGE_Y = (-BLADE_LENGTH / 2) * Math.sin(SPINE_ANGLE_RAD);
+const TAIL_Y = HINGE_Y - BEND_RADIUS * (1 + Math.cos(SPINE_ANGLE_RAD));
 
 /** The upper half of the S, from its tail to the hinge. */
 function drawConductor(color: string): string {
-  const bendStartX = HINGE_X + BEND_RADIUS * Math.sin(SPINE_ANGLE);
+  const bendStartX = HINGE_X + BEND_RADIUS * Math.sin(SPINE_ANGLE_RAD);
   const bend = `A${BEND_RADIUS} ${BEND_RADIUS} 0 0 0 ${HINGE_X} ${HINGE_Y}`;
   return `
     <path d="M${TAIL_X} ${TAIL_Y} H${bendStartX} ${bend}" stroke="${color}" stroke-width="${CONDUCTOR_WIDTH}"/>
@@ -48,7 +49,7 @@ function drawMark(scale: number, singleColor?: string): string {
     </mask>
     <g transform="scale(${scale})" mask="url(#holes)" fill="none" stroke-linecap="round">
       <path d="M0 0 H${BLADE_LENGTH}" stroke="${singleColor ?? colors.textPrimary}" stroke-width="${BLADE_WIDTH}"
-        transform="translate(${HINGE_X} ${HINGE_Y}) rotate(${-BLADE_RISE_DEGREES})"/>
+        transform="translate(${HINGE_X} ${HINGE_Y}) rotate(${-BLADE_RISE_DEG})"/>
       ${drawConductor(singleColor ?? colors.highVoltage)}
       <g transform="rotate(180)">${drawConductor(singleColor ?? colors.mediumVoltage)}</g>
     </g>`;
@@ -68,7 +69,7 @@ function renderLayers(...layers: string[]): Sharp {
   return sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${layers.join('')}</svg>`));
 }
 
-async function main(): Promise<void> {
+async function buildIcons(): Promise<void> {
   const imagesByName = {
     // The App Store rejects an icon with an alpha channel.
     icon: renderLayers(drawBackground(), drawMark(1)).removeAlpha(),
@@ -76,11 +77,11 @@ async function main(): Promise<void> {
     'adaptive-foreground': renderLayers(drawMark(ADAPTIVE_MARK_SCALE)),
     'adaptive-monochrome': renderLayers(drawMark(ADAPTIVE_MARK_SCALE, 'white')),
     splash: renderLayers(drawMark(1)),
-    favicon: renderLayers(drawBackground(), drawMark(1.3)).resize(FAVICON_SIZE),
+    favicon: renderLayers(drawBackground(), drawMark(FAVICON_MARK_SCALE)).resize(FAVICON_SIZE),
   };
   for (const [name, image] of Object.entries(imagesByName)) {
     await image.png({ compressionLevel: 9 }).toFile(path.join(OUTPUT_DIRECTORY, `${name}.png`));
   }
 }
 
-void main();
+void buildIcons();

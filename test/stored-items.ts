@@ -10,6 +10,15 @@ export const VERSION_1_ITEMS: Record<string, string> = Object.fromEntries(
   Object.entries(version1Values).map(([key, value]) => [key, JSON.stringify(value)]),
 );
 
+export const OVERLOAD_SCENARIO = {
+  id: 'scenario-1',
+  calculatorId: 'transformer-loading',
+  name: 'Summer peak',
+  inputs: { loadKva: 1100, ratedKva: 1000 },
+  result: 110,
+  createdAt: '2026-03-02T10:00:00.000Z',
+};
+
 export function createCollectionItem(storageKey: string, records: unknown[], version = 1): Record<string, string> {
   return { [storageKey]: JSON.stringify({ version, records }) };
 }

@@ -10,7 +10,7 @@ const MIN_PIXEL_COUNT = 20;
 /** Labels have the colors under test too, so they are excluded from the captured pixels. */
 const HIDE_LABELS_STYLE = '[role="button"] { opacity: 0 !important }';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ reducedMotion: 'reduce' });
 
 function isRed({ red, green, blue }: Rgb) {
   return red > 120 && red > 1.8 * green && red > 1.8 * blue && green < 1.3 * blue;

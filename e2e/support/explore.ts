@@ -6,6 +6,9 @@ import { waitForIdleScene } from './webgl';
 
 const SCENE_TIMEOUT_MS = 90_000;
 
+/** What a launch leaves in storage when it crashes while the 3D view starts. */
+export const SCENE_CRASH_STORAGE = { 'switchyard.scene-starting': 'true' };
+
 /** The stored view state of a returning user, who has dismissed the hint. */
 export function createViewStorage(state = {}) {
   const defaults = { hiddenComponentIds: [], xray: false, energized: false, isHintDismissed: true };

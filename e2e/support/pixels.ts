@@ -37,12 +37,6 @@ function getMaxChannelDifference(first: Rgb, second: Rgb) {
   );
 }
 
-/** The pixels whose channels are all within `tolerance` of the `#RRGGBB` color. */
-export function findPixelsByColor(pixels: Pixel[], hexColor: string, tolerance = 32) {
-  const [red, green, blue] = Buffer.from(hexColor.slice(1), 'hex');
-  return pixels.filter((pixel) => getMaxChannelDifference(pixel, { red, green, blue }) <= tolerance);
-}
-
 /** The pixels of `after` that differ from `before` by more than `tolerance` in a channel. */
 export function findChangedPixels(before: Pixel[], after: Pixel[], tolerance = 16) {
   if (before.length !== after.length) {

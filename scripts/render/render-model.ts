@@ -8,10 +8,10 @@ import type { SceneRenderState } from '@/features/scene/scene-render-state';
 import { computePowerFlow } from '@/features/station/compute-power-flow';
 import { getDevice, normallyOpenTags } from '@/features/station/devices';
 
+import { renderContactSheets } from '../contact-sheet';
 import { createStation } from '../model/create-station';
 import { createGlb } from '../model/pipeline/create-glb';
 import { getTriangleUsage } from '../model/pipeline/triangle-usage';
-import { writeContactSheet } from './contact-sheet';
 import type { RenderView } from './render-view';
 import { renderViews } from './render-views';
 
@@ -37,7 +37,7 @@ Options
   --final             Bake at full quality instead of a draft
   --model PATH        Draw an existing glb instead of building ${PREVIEW_MODEL_PATH}
   --counts            Print the triangle counts of each prototype
-  --output PATH       Default: artifacts/preview.png`;
+  --output PATH       The PNG to write. Default: artifacts/preview.png`;
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
@@ -127,13 +127,16 @@ async function renderModel(): Promise<void> {
   const viewNames = (positionals.length > 0 ? positionals : ['overview']).flatMap((name) =>
     name === 'components' ? components.map(({ tag }) => tag) : name,
   );
-  const renderedViews = await renderViews(viewNames.map(createView), options.model ?? (await buildPreviewModel()));
-  const pictures = renderedViews.map(({ png, drawCallCount, triangleCount }, index) => ({
-    png,
-    label: `${viewNames[index]} (${drawCallCount} draws, ${triangleCount} triangles)`,
-  }));
+  const views = viewNames.map(createView);
+  const renderedViews = await renderViews(views, options.model ?? (await buildPreviewModel()));
+  const images = renderedViews.map(({ png, drawCallCount, triangleCount }, index) => {
+    const { width, height, pixelRatio = 1 } = views[index];
+    const name = `${viewNames[index]} (${drawCallCount} draws, ${triangleCount} triangles)`;
+    return { name, png, width: Math.floor(width * pixelRatio), height: Math.floor(height * pixelRatio) };
+  });
+  const [contactSheet] = await renderContactSheets(images, Infinity);
   await mkdir(path.dirname(options.output), { recursive: true });
-  await writeContactSheet(pictures, options.output);
+  await writeFile(options.output, contactSheet);
   console.log(`Wrote ${options.output}`);
 }
 

@@ -7,7 +7,7 @@ import { collectErrors } from '../../e2e/support/collect-errors';
 import { emulateFontScale, emulateScreen } from '../../e2e/support/screen';
 import { seedStorage } from '../../e2e/support/storage';
 import { countDrawnFrames, limitWebGl } from '../../e2e/support/webgl';
-import type { Screenshot } from './contact-sheet';
+import type { NamedImage } from '../contact-sheet';
 import type { ScreenshotCase } from './screenshot-case';
 
 /** A development server bundles the app on the first request. */
@@ -45,14 +45,14 @@ export async function captureCase(
   screenshotCase: ScreenshotCase,
   sizeNames: ScreenSizeName[],
   { baseUrl, pixelRatio, fontScale }: CaptureOptions,
-): Promise<{ screenshots: Screenshot[]; errors: string[] }> {
+): Promise<{ screenshots: NamedImage[]; errors: string[] }> {
   const context = await browser.newContext({ baseURL: baseUrl, deviceScaleFactor: pixelRatio, hasTouch: true });
   await limitWebGl(context);
   const errors = await collectErrors(context, baseUrl);
   const page = await context.newPage();
   await openCase(page, screenshotCase, sizeNames[0]).catch((error: Error) => errors.push(error.message));
 
-  const screenshots: Screenshot[] = [];
+  const screenshots: NamedImage[] = [];
   for (const sizeName of sizeNames) {
     await emulateScreen(page, sizeName);
     await waitForStablePage(page);

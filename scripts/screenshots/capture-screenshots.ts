@@ -9,9 +9,9 @@ import { chromium } from '@playwright/test';
 import { SCREEN_SIZES, type ScreenSizeName } from '@test/screen-sizes';
 
 import { getChromiumLaunchOptions } from '../chromium';
+import { renderContactSheets, type NamedImage } from '../contact-sheet';
 import { runWithWebServer } from '../web-server';
 import { captureCase, type CaptureOptions } from './capture-case';
-import { renderContactSheets, type Screenshot } from './contact-sheet';
 import { loadScreenshotCases, type ScreenshotCase } from './screenshot-case';
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
@@ -41,9 +41,9 @@ async function captureCases(
   cases: ScreenshotCase[],
   sizeGroups: ScreenSizeName[][],
   options: CaptureOptions,
-): Promise<Screenshot[]> {
+): Promise<NamedImage[]> {
   const browser = await chromium.launch(getChromiumLaunchOptions());
-  const allScreenshots: Screenshot[] = [];
+  const allScreenshots: NamedImage[] = [];
   for (const screenshotCase of cases) {
     for (const sizeNames of sizeGroups) {
       const { screenshots, errors } = await captureCase(browser, screenshotCase, sizeNames, options);
@@ -57,7 +57,7 @@ async function captureCases(
   return allScreenshots;
 }
 
-async function main(): Promise<void> {
+async function captureScreenshots(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
@@ -79,4 +79,4 @@ async function main(): Promise<void> {
   });
 }
 
-void main();
+void captureScreenshots();

@@ -1,6 +1,7 @@
+import { setAppState } from '@test/app-state';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { renderWithProviders } from '@test/render';
 
@@ -13,17 +14,11 @@ describe('useIsScreenActive', () => {
     return <Text>{useIsScreenActive() ? 'active' : 'paused'}</Text>;
   }
 
-  afterEach(() => {
-    AppState.currentState = 'active';
-  });
-
   test.each(['inactive', 'background'] as const)('is false while AppState is %s', async (appState) => {
     await renderWithProviders(<ActivityLabel />);
     const label = screen.getByText('active');
 
-    AppState.currentState = appState;
-    act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(appState)));
-
+    await setAppState(appState);
     expect(label).toHaveTextContent('paused');
   });
 

@@ -102,20 +102,20 @@ function drawCircuit(): string[] {
   ];
 }
 
-function drawTags(side: number, number: number, busLetter: string, branchTags: readonly string[]): string[] {
+function drawTags(side: number, sectionNumber: number, busLetter: string, branchTags: readonly string[]): string[] {
   const bayTags: [string, number][] = [
     ['Remote', Y.remote],
-    [`L${number}`, (Y.remote + Y.line) / 2],
-    [`52-L${number}`, Y.line],
-    [`52-T${number}`, Y.primary],
-    [`T${number}`, Y.transformer],
-    [`52-M${number}`, Y.main],
+    [`L${sectionNumber}`, (Y.remote + Y.line) / 2],
+    [`52-L${sectionNumber}`, Y.line],
+    [`52-T${sectionNumber}`, Y.primary],
+    [`T${sectionNumber}`, Y.transformer],
+    [`52-M${sectionNumber}`, Y.main],
   ];
   const outerStyle = { ...textStyles.tag, 'text-anchor': side < 0 ? 'end' : 'start' };
   return [
     ...bayTags.map(([tag, y]) => drawText([side * (BAY_X + 25), y], tag, outerStyle)),
     drawText([side * (BAY_X + 39), Y.highBus], `BUS-${busLetter}`, outerStyle),
-    drawText([side * (BAY_X + 25), Y.mediumBus + 10], `BUS-${number}`, textStyles.tag),
+    drawText([side * (BAY_X + 25), Y.mediumBus + 10], `BUS-${sectionNumber}`, textStyles.tag),
     ...branchTags.map((tag, index) => drawText([side * BRANCH_XS[index], Y.load + 15], tag, textStyles.tag)),
   ];
 }

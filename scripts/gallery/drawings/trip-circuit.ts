@@ -92,7 +92,7 @@ function drawSupply(): string[] {
 
 function drawWiring(): string[] {
   const parallelXs = [X.lockout, X.controlSwitch, X.scada];
-  const drawLamp = (text: string, color: string): [number, SeriesSymbol][] => [
+  const createLampSymbols = (text: string, color: string): [number, SeriesSymbol][] => [
     [Y.initiator, createRoundSymbol(text, 11, color)],
     [138, RESISTOR],
   ];
@@ -103,9 +103,9 @@ function drawWiring(): string[] {
       WIRE_WIDTH,
     ),
     ...parallelXs.map((x) => drawBranch([x, Y.positive], Y.tripBus, [[Y.initiator, OPEN_CONTACT]])),
-    drawBranch([X.redLamp, Y.positive], Y.tripBus, drawLamp('R', colors.danger)),
+    drawBranch([X.redLamp, Y.positive], Y.tripBus, createLampSymbols('R', colors.danger)),
     drawBranch([X.greenLamp, Y.positive], Y.negative, [
-      ...drawLamp('G', colors.success),
+      ...createLampSymbols('G', colors.success),
       [Y.auxiliary, CLOSED_CONTACT],
     ]),
     ...[...parallelXs, X.redLamp].map((x) => drawJunction([x, Y.positive], WIRE_COLOR)),

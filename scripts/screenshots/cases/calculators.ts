@@ -1,17 +1,10 @@
 import { calculators } from '@/features/calculators/calculators';
-import { createCollectionItem, SCENARIOS_KEY } from '@test/stored-items';
+import { createCollectionItem, OVERLOAD_SCENARIO, SCENARIOS_KEY } from '@test/stored-items';
 
 import { typeInputs } from '../../../e2e/support/calculators';
 import type { ScreenshotCase } from '../screenshot-case';
 
-const OUT_OF_RANGE_SCENARIO = {
-  id: 'out-of-range',
-  calculatorId: 'transformer-loading',
-  name: 'Autotransformer',
-  inputs: { loadKva: 90000, ratedKva: 250000 },
-  result: 36,
-  createdAt: '2026-03-02T10:00:00.000Z',
-};
+const OUT_OF_RANGE_SCENARIO = { ...OVERLOAD_SCENARIO, inputs: { loadKva: 90000, ratedKva: 250000 } };
 
 export const cases: ScreenshotCase[] = [
   { name: 'list', route: '/tools' },

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createViewStorage, waitForScene } from '../../../e2e/support/explore';
+import { createViewStorage, SCENE_CRASH_STORAGE, waitForScene } from '../../../e2e/support/explore';
 import { getCenter, pinchFingers } from '../../../e2e/support/touch';
 import { waitForIdleScene } from '../../../e2e/support/webgl';
 import type { ScreenshotCase } from '../screenshot-case';
@@ -75,5 +75,5 @@ export const cases: ScreenshotCase[] = [
       await page.getByRole('tab', { name: 'Explore' }).tap();
     },
   },
-  { name: 'unavailable', route: '/', storage: { 'switchyard.scene-starting': 'true' } },
+  { name: 'unavailable', route: '/', storage: SCENE_CRASH_STORAGE },
 ];

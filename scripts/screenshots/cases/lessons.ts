@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { waitForScene } from '../../../e2e/support/explore';
+import { SCENE_CRASH_STORAGE, waitForScene } from '../../../e2e/support/explore';
 import type { ScreenshotCase } from '../screenshot-case';
-
-const SCENE_CRASH_STORAGE = { 'switchyard.scene-starting': 'true' };
 
 async function advanceToStep(page: Page, order: number): Promise<void> {
   for (let index = 1; index < order; index++) await page.getByRole('button', { name: 'Next', exact: true }).tap();

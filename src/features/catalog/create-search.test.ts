@@ -7,7 +7,7 @@ function findNames(records: SearchFields[], query: string) {
 }
 
 describe('createSearch', () => {
-  it.each([
+  test.each([
     ['ReCLoSeR', 'Recloser'],
     ['réclosér', 'Recloser'],
     ['facade', 'Façade'],
@@ -28,7 +28,7 @@ describe('createSearch', () => {
     expect(findNames([{ names: [name] }, { names: ['Lattice Tower'] }], query)).toEqual([name]);
   });
 
-  it.each([
+  test.each([
     ['ct', 'Shunt Reactor'],
     ['bus', 'Control Building'],
     ['2', '52-L1'],
@@ -39,7 +39,7 @@ describe('createSearch', () => {
     expect(findNames([{ names: [name] }], query)).toEqual([]);
   });
 
-  it('ranks exact matches, then names, then aliases, then details', () => {
+  test('ranks exact matches, then names, then aliases, then details', () => {
     const records = [
       { names: ['Detail'], details: ['Clean the bus'] },
       { names: ['Partial alias'], aliases: ['station bus'] },
@@ -59,7 +59,7 @@ describe('createSearch', () => {
     ]);
   });
 
-  it('reports the detail that contains every term', () => {
+  test('reports the detail that contains every term', () => {
     const search = createSearch(['Breaker'], (name) => ({
       names: [name],
       details: ['Time the first trip', 'Test each trip coil', 'Clean the tank'],
@@ -69,18 +69,18 @@ describe('createSearch', () => {
     expect(search('trip tank')).toEqual([]);
   });
 
-  it('lists every item in order for a blank query', () => {
+  test('lists every item in order for a blank query', () => {
     expect(findNames([{ names: ['B'] }, { names: ['A'] }], ' ')).toEqual(['B', 'A']);
   });
 
-  it('matches nothing above the query length limit', () => {
+  test('matches nothing above the query length limit', () => {
     const name = 'a'.repeat(MAX_QUERY_LENGTH + 1);
 
     expect(findNames([{ names: [name] }], name.slice(1))).toEqual([name]);
     expect(findNames([{ names: [name] }], name)).toEqual([]);
   });
 
-  it('builds the index once, on the first query that is not blank', () => {
+  test('builds the index once, on the first query that is not blank', () => {
     const getFields = jest.fn((name: string) => ({ names: [name] }));
     const search = createSearch(['Bus'], getFields);
 
@@ -91,7 +91,7 @@ describe('createSearch', () => {
     expect(getFields).toHaveBeenCalledTimes(1);
   });
 
-  it('matches any text that contains a letter to itself exactly', () => {
+  test('matches any text that contains a letter to itself exactly', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'binary', maxLength: 30 }), fc.string({ maxLength: 30 }), (prefix, suffix) => {
         const name = `${prefix}a${suffix}`;

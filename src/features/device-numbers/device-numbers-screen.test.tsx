@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderRoute, setScreenSize } from '@test/render';
 
-it('links a number that the station uses to its card', async () => {
+test('links a number that the station uses to its card', async () => {
   const app = await renderRoute('/library/device-numbers');
 
   await userEvent.paste(screen.getByLabelText('Search by number or name'), '86t');
@@ -11,7 +11,7 @@ it('links a number that the station uses to its card', async () => {
   expect(app.getPathnameWithParams()).toBe('/components/lockout-relay?deviceTag=86T-T1');
 });
 
-it('shows grounding with its figure in a tab, and beside the numbers after rotation', async () => {
+test('shows grounding with its figure in a tab, and beside the numbers after rotation', async () => {
   await renderRoute('/library/device-numbers?query=40');
 
   await userEvent.press(screen.getByRole('tab', { name: 'Grounding' }));

@@ -10,17 +10,17 @@ import { groundingTopics } from './grounding-topics';
 describe('device numbers', () => {
   const numbers = deviceNumbers.map(({ number }) => number);
 
-  it('match the schema and refer to existing devices', () => {
+  test('match the schema and refer to existing devices', () => {
     expect(deviceNumberSchema.array().parse(deviceNumbers)).toEqual(deviceNumbers);
     expect(deviceNumbers.flatMap(({ deviceTags = [] }) => deviceTags).filter((tag) => !findDevice(tag))).toEqual([]);
   });
 
-  it('run from 1 to 99 without duplicates', () => {
+  test('run from 1 to 99 without duplicates', () => {
     expect(numbers.map(Number).filter(Number.isInteger)).toEqual(Array.from({ length: 99 }, (_, index) => index + 1));
     expect(new Set(numbers).size).toBe(numbers.length);
   });
 
-  it('link the number in each station tag to the card of that device', () => {
+  test('link the number in each station tag to the card of that device', () => {
     for (const { tag, componentId } of devices.filter((device) => /^\d/.test(device.tag))) {
       const entry = deviceNumbers.find(({ number }) => tag.startsWith(`${number}-`));
 
@@ -28,7 +28,7 @@ describe('device numbers', () => {
     }
   });
 
-  it.each([
+  test.each([
     ['5', '5'],
     ['50 bf', '50BF'],
     ['52A', '52a'],
@@ -40,9 +40,12 @@ describe('device numbers', () => {
   });
 });
 
-it.each(groundingTopics)('the grounding topic "$title" matches the schema and refers to existing content', (topic) => {
-  const { citation, componentId = '', calculatorId = '' } = groundingTopicSchema.parse(topic);
+test.each(groundingTopics)(
+  'the grounding topic "$title" matches the schema and refers to existing content',
+  (topic) => {
+    const { citation, componentId = '', calculatorId = '' } = groundingTopicSchema.parse(topic);
 
-  expect(getStandardByCitation(citation)).toBeDefined();
-  expect(findComponent(componentId) ?? findCalculator(calculatorId)).toBeDefined();
-});
+    expect(getStandardByCitation(citation)).toBeDefined();
+    expect(findComponent(componentId) ?? findCalculator(calculatorId)).toBeDefined();
+  },
+);

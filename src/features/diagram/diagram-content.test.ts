@@ -20,7 +20,7 @@ describe.each(['portrait', 'landscape'] as const)('the %s diagram', (orientation
     return selectContent(scale, diagramTags).labels.find(({ symbol }) => symbol.tag === tag)?.lines;
   }
 
-  it('keeps labels clear of each other, symbols and conductors at any scale, text size and state', () => {
+  test('keeps labels clear of each other, symbols and conductors at any scale, text size and state', () => {
     const someTags = fc.subarray(tags, { maxLength: 8 });
     fc.assert(
       fc.property(
@@ -42,7 +42,7 @@ describe.each(['portrait', 'landscape'] as const)('the %s diagram', (orientation
     );
   });
 
-  it('labels every device once at full zoom', () => {
+  test('labels every device once at full zoom', () => {
     expect(
       selectContent(MAX_SCALE)
         .labels.map(({ symbol }) => symbol.tag)
@@ -50,37 +50,37 @@ describe.each(['portrait', 'landscape'] as const)('the %s diagram', (orientation
     ).toEqual([...tags].sort());
   });
 
-  it('labels every breaker, bus and transformer when fitted to a phone', () => {
+  test('labels every breaker, bus and transformer when fitted to a phone', () => {
     const labeledTags = selectContent(orientation === 'portrait' ? 0.97 : 0.79).labels.map(({ symbol }) => symbol.tag);
 
     expect(labeledTags).toEqual(expect.arrayContaining(tags.filter((tag) => /^(52-|BUS-|T\d)/.test(tag))));
   });
 
-  it.each(['BUS-A', 'BUS-2'])('labels %s on the smallest phone', (tag) => {
+  test.each(['BUS-A', 'BUS-2'])('labels %s on the smallest phone', (tag) => {
     expect(getLabelLines(tag, 0.62)).toEqual([tag]);
   });
 
-  it('adds CTs and relays with zoom', () => {
+  test('adds CTs and relays with zoom', () => {
     expect(selectContent(1).symbols.filter(isProtectionSymbol)).toEqual([]);
     expect(selectContent(MIN_PROTECTION_SCALE).symbols).toEqual(layout.symbols);
   });
 
-  it('lengthens a rating with zoom', () => {
+  test('lengthens a rating with zoom', () => {
     expect(getLabelLines('52-BT', 1)).toEqual(['52-BT']);
     expect(getLabelLines('52-BT', 3)).toEqual(['52-BT', '40 kA']);
     expect(getLabelLines('52-BT', MAX_SCALE)).toEqual(['52-BT', '245 kV', '40 kA', '3 cycles']);
   });
 
-  it('states in words that a device is open or faulted', () => {
+  test('states in words that a device is open or faulted', () => {
     expect(getLabelLines('52-MT', 1)).toEqual(['52-MT', 'open']);
     expect(getLabelLines('T1', 1, { faultedTags: ['T1'] })).toContain('faulted');
   });
 
-  it('shows a highlighted relay without zoom', () => {
+  test('shows a highlighted relay without zoom', () => {
     expect(getLabelLines('87B-A', 1, { highlightedTags: ['87B-A'] })).toEqual(['87B-A']);
   });
 
-  it.each([1, 3])('resolves a tap on any symbol or label to its device at scale %d', (scale) => {
+  test.each([1, 3])('resolves a tap on any symbol or label to its device at scale %d', (scale) => {
     const content = selectContent(scale);
     for (const symbol of content.symbols) expect(findNearestSymbol(content, symbol.position, 22)?.tag).toBe(symbol.tag);
     for (const { symbol, box } of content.labels) {
@@ -88,7 +88,7 @@ describe.each(['portrait', 'landscape'] as const)('the %s diagram', (orientation
     }
   });
 
-  it('resolves a tap on empty space to nothing', () => {
+  test('resolves a tap on empty space to nothing', () => {
     expect(findNearestSymbol(selectContent(1), { x: 5, y: 5 }, 22)).toBeUndefined();
   });
 });

@@ -6,7 +6,7 @@ import { pressButton } from '@test/user-actions';
 
 import { SingleLineDiagram } from './single-line-diagram';
 
-it('reports the open, faulted and de-energized devices of a cleared bus fault', async () => {
+test('reports the open, faulted and de-energized devices of a cleared bus fault', async () => {
   await renderWithProviders(
     <SingleLineDiagram openTags={['52-MT', '52-L1', '52-BT', '52-T1']} faultedTags={['BUS-A']} />,
   );
@@ -22,7 +22,7 @@ it('reports the open, faulted and de-energized devices of a cleared bus fault', 
   }
 });
 
-it('lets a screen reader open the card of a relay that is not drawn yet', async () => {
+test('lets a screen reader open the card of a relay that is not drawn yet', async () => {
   const app = await renderRoute('/library/diagram');
   await layOutDiagram();
 
@@ -32,7 +32,7 @@ it('lets a screen reader open the card of a relay that is not drawn yet', async 
   expect(app.getPathnameWithParams()).toBe('/components/transformer-differential-relay?deviceTag=87T-T2');
 });
 
-it('opens a card from the symbol key', async () => {
+test('opens a card from the symbol key', async () => {
   const app = await renderRoute('/library/diagram');
 
   await pressButton('Symbol key');

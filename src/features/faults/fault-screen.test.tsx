@@ -1,8 +1,9 @@
 import { advanceTime, renderRoute, setScreenSize } from '@test/render';
 
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { CRASH_MARKER_KEY } from '@/features/scene/scene-status-store';
+import { layOutDiagram } from '@test/diagram';
 import { InMemoryStorage } from '@test/in-memory-storage';
 import { pressButton } from '@test/user-actions';
 
@@ -22,11 +23,6 @@ function expectStep(order: number) {
 
 function getEventRows() {
   return within(screen.getByLabelText('Sequence of events')).getAllByRole('listitem');
-}
-
-function layOutDiagram() {
-  const layout = { width: 390, height: 450 };
-  fireEvent(screen.getByLabelText('Single-line diagram'), 'layout', { nativeEvent: { layout } });
 }
 
 test('the list shows the location and protection of a scenario, and opens it', async () => {
@@ -102,7 +98,7 @@ test('the diagram shows the state of the current step', async () => {
   await renderRoute(ROUTE);
   await advanceSteps(3);
   await userEvent.press(screen.getByRole('tab', { name: 'Diagram' }));
-  layOutDiagram();
+  await layOutDiagram();
   expect(screen.getByLabelText('BUS-A, 230 kV Bus A, faulted')).toBeOnTheScreen();
   expect(screen.getByLabelText('52-L1, Line 1 breaker, open')).toBeOnTheScreen();
   expect(screen.getByLabelText('T1, Transformer 1, de-energized')).toBeOnTheScreen();
@@ -110,7 +106,7 @@ test('the diagram shows the state of the current step', async () => {
 
 test('without 3D, the diagram follows the steps', async () => {
   await renderRoute(ROUTE, new InMemoryStorage({ [CRASH_MARKER_KEY]: 'true' }));
-  layOutDiagram();
+  await layOutDiagram();
   await advanceSteps(3);
   expect(screen.getByText('3D view unavailable on this device')).toBeOnTheScreen();
   expect(screen.getByLabelText('52-BT, 230 kV tie breaker, open')).toBeOnTheScreen();

@@ -7,13 +7,13 @@ import { readStationModel } from '@test/station-model';
 const diagramTags = new Set(createDiagramLayout('portrait').symbols.map(({ tag }) => tag));
 const scheduleTags = new Set(findScheduleRows('').map(({ tag }) => tag));
 
-it('the schedule lists exactly the devices of the 3D model', async () => {
+test('the schedule lists exactly the devices of the 3D model', async () => {
   const { manifest } = await readStationModel();
 
   expect(new Set(manifest.pickGroups.flatMap(({ tag }) => tag ?? []))).toEqual(scheduleTags);
 });
 
-it('the diagram shows exactly the primary devices, CTs and relays', () => {
+test('the diagram shows exactly the primary devices, CTs and relays', () => {
   const expectedDevices = devices.filter(
     ({ role, componentId }) =>
       role !== undefined ||
@@ -24,7 +24,7 @@ it('the diagram shows exactly the primary devices, CTs and relays', () => {
   expect(diagramTags).toEqual(new Set(expectedDevices.map(({ tag }) => tag)));
 });
 
-it('the diagram adds only off-site devices to those of the schedule', () => {
+test('the diagram adds only off-site devices to those of the schedule', () => {
   expect([...diagramTags].filter((tag) => !scheduleTags.has(tag))).toEqual([
     'SOURCE-1',
     'REMOTE-L1',

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderRoute } from '@test/render';
 import { pressButton } from '@test/user-actions';
 
-it.each(['Single-line diagram', 'Equipment schedule', 'C37.2 quick reference', 'Gallery'])(
+test.each(['Single-line diagram', 'Equipment schedule', 'C37.2 quick reference', 'Gallery'])(
   'opens %s',
   async (title) => {
     await renderRoute('/library');
@@ -14,7 +14,7 @@ it.each(['Single-line diagram', 'Equipment schedule', 'C37.2 quick reference', '
   },
 );
 
-it('opens the search', async () => {
+test('opens the search', async () => {
   const app = await renderRoute('/library');
 
   await pressButton('Search');

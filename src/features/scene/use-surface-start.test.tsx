@@ -1,10 +1,10 @@
 import { advanceTime, renderWithProviders } from '@test/render';
 
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/button';
 import { useIsScreenActive } from '@/components/use-is-screen-active';
+import { setAppState } from '@test/app-state';
 import { pressButton } from '@test/user-actions';
 
 import { CRASH_MARKER_KEY, useSceneStatus } from './scene-status-store';
@@ -20,18 +20,6 @@ function PendingSurface() {
   return <Button label="Draw" onPress={() => setPhase('drawn')} />;
 }
 
-async function moveAppToBackground() {
-  AppState.currentState = 'background';
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
-  act(() => listeners.forEach((listener) => listener('background')));
-  await advanceTime(0);
-}
-
-beforeEach(() => {
-  AppState.currentState = 'active';
-  jest.mocked(AppState.addEventListener).mockClear();
-});
-
 test('the crash marker is stored while the surface starts', async () => {
   const { storage } = await renderWithProviders(<PendingSurface />);
   await advanceTime(0);
@@ -46,7 +34,7 @@ test('the first frames clear the crash marker', async () => {
 
 test('leaving the app during the start clears the crash marker', async () => {
   const { storage } = await renderWithProviders(<PendingSurface />);
-  await moveAppToBackground();
+  await setAppState('background');
   expect(await storage.getAllKeys()).toEqual([]);
 });
 
@@ -60,7 +48,7 @@ test('without a context, the timeout makes the view unavailable', async () => {
 
 test('time in the background does not count toward the timeout', async () => {
   await renderWithProviders(<PendingSurface />);
-  await moveAppToBackground();
+  await setAppState('background');
   await advanceTime(2 * CONTEXT_TIMEOUT_MS);
   expect(screen.queryByText(UNAVAILABLE_TITLE)).toBeNull();
 });

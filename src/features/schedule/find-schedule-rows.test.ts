@@ -4,7 +4,7 @@ function findTags(query: string, categoryId?: string) {
   return findScheduleRows(query, categoryId).map(({ tag }) => tag);
 }
 
-it.each([
+test.each([
   ['52f4', ['52-F4']],
   ['tie breaker', ['52-BT', '52-MT']],
   ['cap bank', ['CAP-1']],
@@ -13,7 +13,7 @@ it.each([
   expect(findTags(query).slice(0, expectedTags.length)).toEqual(expectedTags);
 });
 
-it('filters by category, alone and with a query', () => {
+test('filters by category, alone and with a query', () => {
   expect(findTags('', 'auxiliary-power')).toEqual(['SST-1', 'SST-2', 'ACP-1', 'BAT-1', 'CHG-1', 'GEN-1']);
   expect(findTags('xfmr', 'auxiliary-power')).toEqual(['SST-1', 'SST-2']);
 });

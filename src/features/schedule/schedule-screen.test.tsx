@@ -3,7 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { renderRoute } from '@test/render';
 import { pressButton } from '@test/user-actions';
 
-it('offers all categories when the selected one has no match, and opens the row', async () => {
+test('offers all categories when the selected one has no match, and opens the row', async () => {
   const app = await renderRoute('/library/schedule');
   await userEvent.press(screen.getByRole('radio', { name: 'Communications' }));
   await userEvent.paste(screen.getByLabelText('Search by tag or name'), 'sa-l2');

@@ -13,7 +13,7 @@ function getResults(query: string, groupTitle: string) {
   return searchAll(query).find(({ title }) => title === groupTitle)?.results ?? [];
 }
 
-it.each([
+test.each([
   ['52l1', '/components/hv-circuit-breaker?deviceTag=52-L1'],
   ['52-L1', '/components/hv-circuit-breaker?deviceTag=52-L1'],
   ['SF₆', '/components/sf6-density-monitor'],
@@ -36,36 +36,36 @@ it.each([
   expect(getFirstHref(query)).toBe(expectedHref);
 });
 
-it('finds every device first by its tag in lowercase without separators', () => {
+test('finds every device first by its tag in lowercase without separators', () => {
   for (const { tag, componentId } of devices) {
     expect(getResults(tag.toLowerCase().replace('-', ''), 'Devices')[0].href).toBe(getCardHref(componentId, tag));
   }
 });
 
-it('finds every component first by its name', () => {
+test('finds every component first by its name', () => {
   for (const { id, name } of components) expect(getFirstHref(name)).toBe(getCardHref(id));
 });
 
-it('shows the maintenance task that matched', () => {
+test('shows the maintenance task that matched', () => {
   expect(getResults('trip coil', 'Components')).toContainEqual(
     expect.objectContaining({ title: '230 kV Circuit Breaker', subtitle: expect.stringContaining('trip coil') }),
   );
 });
 
-it('finds every component that cites a standard', () => {
+test('finds every component that cites a standard', () => {
   const citingComponents = components.filter(({ codeRefs }) => codeRefs.some(({ ref }) => ref === 'PRC-005'));
   const titles = getResults('prc005', 'Components').map(({ title }) => title);
 
   expect(titles).toEqual(expect.arrayContaining(['Station Battery', ...citingComponents.map(({ name }) => name)]));
 });
 
-it('ranks components that match by name above those that match by task or reference', () => {
+test('ranks components that match by name above those that match by task or reference', () => {
   const titles = getResults('battery', 'Components').map(({ title }) => title);
 
   expect(titles.slice(0, 2)).toEqual(['Station Battery', 'Battery Charger']);
   expect(titles).toContain('Standby Generator');
 });
 
-it.each(exampleGroups.flatMap(({ queries }) => queries))('has results for the suggested query "%s"', (query) => {
+test.each(exampleGroups.flatMap(({ queries }) => queries))('has results for the suggested query "%s"', (query) => {
   expect(searchAll(query)).not.toEqual([]);
 });

@@ -7,7 +7,7 @@ async function enterQuery(query: string) {
   await userEvent.paste(screen.getByLabelText('Search'), query);
 }
 
-it('groups the results of a suggested query, with the exact match first', async () => {
+test('groups the results of a suggested query, with the exact match first', async () => {
   await renderRoute('/search');
 
   await pressButton('87T');
@@ -17,7 +17,7 @@ it('groups the results of a suggested query, with the exact match first', async 
   expect(secondHeading).toHaveTextContent('Components');
 });
 
-it('expands a long group', async () => {
+test('expands a long group', async () => {
   await renderRoute('/search');
   await enterQuery('PRC-005');
   expect(screen.queryByText('Station Battery')).toBeNull();
@@ -27,7 +27,7 @@ it('expands a long group', async () => {
   expect(screen.getByText('Station Battery')).toBeOnTheScreen();
 });
 
-it('opens a device number whose text contains a slash', async () => {
+test('opens a device number whose text contains a slash', async () => {
   await renderRoute('/search');
   await enterQuery('50/51');
 
@@ -36,7 +36,7 @@ it('opens a device number whose text contains a slash', async () => {
   expect(screen.getByLabelText('Search by number or name')).toHaveDisplayValue('50/51');
 });
 
-it('shows "No matches", and returns to the examples', async () => {
+test('shows "No matches", and returns to the examples', async () => {
   await renderRoute('/search');
 
   await enterQuery('zzz');

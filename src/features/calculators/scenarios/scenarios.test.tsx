@@ -2,20 +2,11 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { InMemoryStorage } from '@test/in-memory-storage';
 import { advanceTime, renderRoute } from '@test/render';
-import { createCollectionItem, getStoredRecords, SCENARIOS_KEY } from '@test/stored-items';
+import { createCollectionItem, getStoredRecords, OVERLOAD_SCENARIO, SCENARIOS_KEY } from '@test/stored-items';
 import { pressButton } from '@test/user-actions';
 
-const SCENARIO = {
-  id: 'scenario-1',
-  calculatorId: 'transformer-loading',
-  name: 'Summer peak',
-  inputs: { loadKva: 1100, ratedKva: 1000 },
-  result: 110,
-  createdAt: '2026-03-02T10:00:00.000Z',
-};
-
 function renderSavedScenario(overrides) {
-  const storage = new InMemoryStorage(createCollectionItem(SCENARIOS_KEY, [{ ...SCENARIO, ...overrides }]));
+  const storage = new InMemoryStorage(createCollectionItem(SCENARIOS_KEY, [{ ...OVERLOAD_SCENARIO, ...overrides }]));
   return renderRoute('/saved?segment=scenarios', storage);
 }
 

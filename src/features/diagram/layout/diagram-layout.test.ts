@@ -24,7 +24,7 @@ describe.each(['portrait', 'landscape'] as const)('the %s layout', (orientation)
     return [...reachedSymbols].filter(({ kind }) => kind === 'currentTransformer');
   }
 
-  it('keeps every symbol inside the diagram and clear of the others', () => {
+  test('keeps every symbol inside the diagram and clear of the others', () => {
     const misplacedSymbols = symbols.filter(
       ({ id, box }) =>
         box.left < 0 ||
@@ -37,13 +37,13 @@ describe.each(['portrait', 'landscape'] as const)('the %s layout', (orientation)
     expect(misplacedSymbols.map(({ tag }) => tag)).toEqual([]);
   });
 
-  it('draws each connection as one horizontal or vertical conductor', () => {
+  test('draws each connection as one horizontal or vertical conductor', () => {
     const straightConductors = conductors.filter(({ start, end }) => (start.x === end.x) !== (start.y === end.y));
 
     expect(straightConductors.map(({ connection }) => connection)).toEqual(connections);
   });
 
-  it('ends each conductor on its two devices, or on a junction with a conductor of its host', () => {
+  test('ends each conductor on its two devices, or on a junction with a conductor of its host', () => {
     for (const { connection, start, end, hasJunction } of conductors) {
       const { fromTag, toTag } = connection;
       if (hasJunction) {
@@ -58,7 +58,7 @@ describe.each(['portrait', 'landscape'] as const)('the %s layout', (orientation)
     }
   });
 
-  it('draws a CT on both sides of every station breaker', () => {
+  test('draws a CT on both sides of every station breaker', () => {
     for (const { tag } of devices.filter((device) => device.tag.startsWith('52-'))) {
       const cts = symbols.filter((symbol) => symbol.tag === tag.replace('52', 'CT'));
       const span = expandBox(getBoundingBox(cts.map(({ position }) => position)), 1);
@@ -71,7 +71,7 @@ describe.each(['portrait', 'landscape'] as const)('the %s layout', (orientation)
     }
   });
 
-  it.each([
+  test.each([
     ['21-L1', ['52-L1>89-L1B']],
     ['87B-A', ['89-L1A>52-L1', '52-BT>89-BTB', '52-T1>T1']],
     ['87B-B', ['89-L2A>52-L2', '89-BTA>52-BT', '52-T2>T2']],
@@ -88,7 +88,7 @@ describe.each(['portrait', 'landscape'] as const)('the %s layout', (orientation)
     expect(new Set(connectionIds)).toEqual(new Set(expectedConnectionIds));
   });
 
-  it('draws reclosing on the lines and overhead feeders only', () => {
+  test('draws reclosing on the lines and overhead feeders only', () => {
     const reclosingTags = symbols.filter(({ captionLines }) => captionLines?.includes('79')).map(({ tag }) => tag);
 
     expect(reclosingTags).toEqual(['21-L1', '21-L2', '51-F1', '51-F2', '51-F3']);

@@ -19,13 +19,13 @@ const fitted = getFramingTransform(layout, frame);
 const center = { x: 195, y: 250 };
 
 describe('getFramingTransform', () => {
-  it('fits and centers the whole diagram in the uncovered area', () => {
+  test('fits and centers the whole diagram in the uncovered area', () => {
     expect(fitted.y).toBeCloseTo(frame.y);
     expect(fitted.scale * layout.height).toBeCloseTo(frame.height);
     expect(fitted.x + (fitted.scale * layout.width) / 2).toBeCloseTo(center.x);
   });
 
-  it('zooms to the given devices', () => {
+  test('zooms to the given devices', () => {
     const tags = ['52-F4', '89-F4C'];
     const { x, y, scale } = getFramingTransform(layout, frame, tags);
 
@@ -37,13 +37,13 @@ describe('getFramingTransform', () => {
     }
   });
 
-  it('ignores a device that has no symbol', () => {
+  test('ignores a device that has no symbol', () => {
     expect(getFramingTransform(layout, frame, ['FENCE-1'])).toEqual(fitted);
   });
 });
 
 describe('zoomTransform', () => {
-  it('keeps the diagram point under the focus in position', () => {
+  test('keeps the diagram point under the focus in position', () => {
     expect(zoomTransform({ x: -100, y: -200, scale: 2 }, 1.5, { x: 100, y: 200 }, limits)).toEqual({
       x: -200,
       y: -400,
@@ -51,13 +51,13 @@ describe('zoomTransform', () => {
     });
   });
 
-  it('stops at the fitted and the maximum scale', () => {
+  test('stops at the fitted and the maximum scale', () => {
     expect(zoomTransform(fitted, 0.1, center, limits)).toEqual(fitted);
     expect(zoomTransform(fitted, 100, center, limits).scale).toBe(MAX_SCALE);
   });
 });
 
-it('clamps a pan at the edges of the diagram', () => {
+test('clamps a pan at the edges of the diagram', () => {
   expect(clampOffset({ x: 500, y: -9000, scale: 2 }, limits)).toEqual({
     x: 0,
     y: frame.y + frame.height - 2 * layout.height,
@@ -66,7 +66,7 @@ it('clamps a pan at the edges of the diagram', () => {
 });
 
 describe('the tile', () => {
-  it('covers the visible part of the diagram, at a bounded size, until it is stale', () => {
+  test('covers the visible part of the diagram, at a bounded size, until it is stale', () => {
     const offset = fc.integer({ min: -4000, max: 0 });
     const drift = fc.integer({ min: -TILE_OVERSCAN, max: TILE_OVERSCAN });
     const transform = fc.record({ x: offset, y: offset, scale: fc.integer({ min: 1, max: MAX_SCALE }) });
@@ -88,7 +88,7 @@ describe('the tile', () => {
     );
   });
 
-  it('may be slightly stretched during a zoom, but not at rest', () => {
+  test('may be slightly stretched during a zoom, but not at rest', () => {
     const drawn = { x: 0, y: 0, scale: 2 };
 
     expect(isTileStale({ ...drawn, scale: 2.1 }, drawn, true)).toBe(false);

@@ -1,11 +1,11 @@
 import sharp, { type OverlayOptions } from 'sharp';
 
 const MAX_SHEET_WIDTH = 2100;
-const MAX_SHEET_HEIGHT = 2200;
+const DEFAULT_MAX_SHEET_HEIGHT = 2200;
 const GAP = 12;
 const CAPTION_HEIGHT = 22;
 
-export interface Screenshot {
+export interface NamedImage {
   name: string;
   png: Buffer;
   /** In points. */
@@ -13,21 +13,21 @@ export interface Screenshot {
   height: number;
 }
 
-type Tile = Screenshot & { left: number; top: number };
+type Tile = NamedImage & { left: number; top: number };
 
 /** Fills rows from left to right, and starts a new sheet when a tile would pass the bottom edge. */
-function arrangeSheets(screenshots: Screenshot[]): Tile[][] {
+function arrangeSheets(images: NamedImage[], maxSheetHeight: number): Tile[][] {
   const sheets: Tile[][] = [];
   let [left, top, nextRowTop] = [GAP, GAP, GAP];
-  for (const screenshot of screenshots) {
-    const tileHeight = CAPTION_HEIGHT + screenshot.height + GAP;
-    if (left + screenshot.width > MAX_SHEET_WIDTH) [left, top] = [GAP, nextRowTop];
-    if (sheets.length === 0 || top + tileHeight > MAX_SHEET_HEIGHT) {
+  for (const image of images) {
+    const tileHeight = CAPTION_HEIGHT + image.height + GAP;
+    if (left + image.width > MAX_SHEET_WIDTH) [left, top] = [GAP, nextRowTop];
+    if (sheets.length === 0 || top + tileHeight > maxSheetHeight) {
       sheets.push([]);
       [left, top, nextRowTop] = [GAP, GAP, GAP];
     }
-    sheets[sheets.length - 1].push({ ...screenshot, left, top });
-    left += screenshot.width + GAP;
+    sheets[sheets.length - 1].push({ ...image, left, top });
+    left += image.width + GAP;
     nextRowTop = Math.max(nextRowTop, top + tileHeight);
   }
   return sheets;
@@ -53,9 +53,11 @@ async function renderSheet(tiles: Tile[]): Promise<Buffer> {
     .toBuffer();
 }
 
-/** PNG sheets of captioned screenshots, grouped by size. */
-export function renderContactSheets(screenshots: Screenshot[]): Promise<Buffer[]> {
-  return Promise.all(
-    arrangeSheets(screenshots.toSorted((first, second) => first.width - second.width)).map(renderSheet),
-  );
+/** PNG sheets of captioned images, grouped by size. */
+export function renderContactSheets(
+  images: NamedImage[],
+  maxSheetHeight = DEFAULT_MAX_SHEET_HEIGHT,
+): Promise<Buffer[]> {
+  const sortedImages = images.toSorted((first, second) => first.width - second.width);
+  return Promise.all(arrangeSheets(sortedImages, maxSheetHeight).map(renderSheet));
 }
