@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from './card';
 import { Icon, type IconComponent } from './icon';
-import { STATUS_TONES, type StatusTone } from './status-badge';
+import { STATUS_TONES, type StatusTone } from './status-tones';
 import { Text } from './text';
 import { applyOpacity, colors, opacities, spacing } from './theme';
 

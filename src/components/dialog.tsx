@@ -13,8 +13,6 @@ interface DialogProps {
   title: string;
   message?: string;
   confirmLabel: string;
-  /** Defaults to "Cancel". */
-  cancelLabel?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
   onConfirm: () => void;
@@ -28,7 +26,6 @@ function DialogPanel({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
   isDestructive,
   isConfirmDisabled,
   onConfirm,
@@ -53,7 +50,7 @@ function DialogPanel({
         {children}
       </ScrollView>
       <View style={isSideBySide ? styles.sideBySideButtons : styles.buttons}>
-        <Button label={cancelLabel} onPress={() => onCancel()} style={!isSideBySide && styles.rowButton} />
+        <Button label="Cancel" onPress={() => onCancel()} style={!isSideBySide && styles.rowButton} />
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}

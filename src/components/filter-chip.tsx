@@ -12,7 +12,7 @@ interface FilterChipProps extends Omit<PressableSurfaceProps, 'children' | 'styl
   dotColor?: string;
 }
 
-/** One option of a single choice. Pass `role="checkbox"` where several can be selected. */
+/** One option of a single choice. */
 export function FilterChip({ label, isSelected, dotColor, ...props }: FilterChipProps): ReactElement {
   return (
     <PressableSurface role="radio" aria-checked={isSelected} style={styles.touchTarget} {...props}>

@@ -4,10 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { applyOpacity, colors, opacities, radii, sizes } from './theme';
 
-export function IconTile({ icon, color = colors.accent }: { icon: IconComponent; color?: string }): ReactElement {
+interface IconTileProps {
+  icon: IconComponent;
+  color?: string;
+  /** Matches the size of a row's thumbnail. */
+  isLarge?: boolean;
+}
+
+export function IconTile({ icon, color = colors.accent, isLarge }: IconTileProps): ReactElement {
   return (
-    <View style={[styles.tile, { backgroundColor: applyOpacity(color, opacities.tint) }]}>
-      <Icon icon={icon} color={color} />
+    <View style={[styles.tile, isLarge && styles.largeTile, { backgroundColor: applyOpacity(color, opacities.tint) }]}>
+      <Icon icon={icon} size={isLarge ? 'lg' : 'md'} color={color} />
     </View>
   );
 }
@@ -20,4 +27,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.tile,
   },
+  largeTile: { width: sizes.thumbnail, height: sizes.thumbnail },
 });

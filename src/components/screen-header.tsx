@@ -16,22 +16,15 @@ const LEADING_BUTTONS = {
 export interface ScreenHeaderProps {
   title?: string;
   leadingButton?: keyof typeof LEADING_BUTTONS;
-  /** Defaults to `router.back`. */
-  onBack?: () => void;
   /** Shown at the end of the row. */
   action?: ReactNode;
 }
 
 /** A transparent header row. It applies no safe-area inset, so it can also be placed over a scene. */
-export function ScreenHeader({
-  title,
-  leadingButton = 'back',
-  onBack = router.back,
-  action,
-}: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, leadingButton = 'back', action }: ScreenHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={() => onBack()} />
+      <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={() => router.back()} />
       {title !== undefined && (
         <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
           {title}

@@ -8,7 +8,7 @@ import { IconButton } from './icon-button';
 import { TextInput, type TextInputProps } from './text-input';
 import { colors, radii, sizes, spacing } from './theme';
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'placeholder'> {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'placeholder'> {
   /** The accessible name, and the default placeholder. */
   label: string;
   value: string;

@@ -54,7 +54,14 @@ export const hues = {
 /** Indexed by a category's `order` minus 1. */
 export const categoryColors: readonly string[] = Object.values(hues);
 
-export const opacities = { subtleTint: 0.08, tint: 0.14, disabled: 0.4, pressed: 0.65, scrim: 0.85 } as const;
+export const opacities = {
+  subtleTint: 0.08,
+  tint: 0.14,
+  faint: 0.4,
+  disabled: 0.4,
+  pressed: 0.65,
+  scrim: 0.85,
+} as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 } as const;
 
@@ -66,6 +73,7 @@ export const sizes = {
   dot: 8,
   chip: 32,
   iconTile: 40,
+  sheetHandleWidth: 40,
   touchTarget: 44,
   largeButton: 52,
   listRow: 56,
@@ -124,6 +132,9 @@ export const fonts = {
   semibold: 'IBMPlexSans_600SemiBold',
   mono: 'IBMPlexMono_500Medium',
 } as const;
+
+/** The advance of every glyph of `fonts.mono`, as a fraction of the font size. */
+export const monoAdvanceRatio = 0.6;
 
 export const typography = {
   largeTitle: { fontFamily: fonts.semibold, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },

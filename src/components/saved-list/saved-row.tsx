@@ -10,9 +10,10 @@ import { formatTimestamp } from '@/utils/format-timestamp';
 
 import { Icon, type IconComponent } from '../icon';
 import { IconButton } from '../icon-button';
+import { IconTile } from '../icon-tile';
 import { PressableSurface } from '../pressable-surface';
 import { Text } from '../text';
-import { applyOpacity, colors, opacities, radii, sizes, spacing } from '../theme';
+import { colors, radii, sizes, spacing } from '../theme';
 
 const EXCERPT_LINE_COUNT = 3;
 const DELETE_DISTANCE = 2 * sizes.touchTarget;
@@ -24,7 +25,7 @@ export interface SavedRowContent {
   /** The user's own text. It is shortened to an excerpt when `href` leads to the whole. */
   body?: string;
   image?: ImageProps['source'];
-  /** Shown when there is no `image`. */
+  /** For a row without an `image`. */
   icon?: IconComponent;
   iconColor?: string;
   /** A result or score at the end of the row. */
@@ -45,8 +46,7 @@ interface SavedRowProps<Item> {
 
 /** A dated row that opens its source on a press, and is deleted by a swipe, an accessibility action or a button. */
 export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }: SavedRowProps<Item>): ReactElement {
-  const content = getContent(record);
-  const { title, subtitle, body, trailing, timestamp, href } = content;
+  const { title, subtitle, body, image, icon, iconColor, trailing, timestamp, href } = getContent(record);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipedRef = useRef(false);
 
@@ -78,7 +78,8 @@ export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }
         style={styles.content}
       >
         <View style={styles.summary}>
-          <RowPicture {...content} />
+          {image !== undefined && <Image source={image} alt="" style={styles.picture} />}
+          {icon && <IconTile icon={icon} color={iconColor} isLarge />}
           <View style={styles.text}>
             <Text variant="bodyMedium">{title}</Text>
             {subtitle !== undefined && (
@@ -113,15 +114,6 @@ export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }
   );
 }
 
-function RowPicture({ image, icon, iconColor = colors.accent }: SavedRowContent): ReactElement {
-  if (image !== undefined) return <Image source={image} alt="" style={styles.picture} />;
-  return (
-    <View style={[styles.picture, { backgroundColor: applyOpacity(iconColor, opacities.tint) }]}>
-      {icon && <Icon icon={icon} size="lg" color={iconColor} />}
-    </View>
-  );
-}
-
 function renderDeleteUnderlay(): ReactElement {
   return (
     <View aria-hidden style={styles.underlay}>
@@ -138,8 +130,6 @@ const styles = StyleSheet.create({
   picture: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceRaised,
   },

@@ -2,7 +2,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { createStoreContext } from '@/utils/create-store-context';
 
-import type { StatusTone } from '../status-badge';
+import type { StatusTone } from '../status-tones';
 
 export interface ToastOptions {
   message: string;

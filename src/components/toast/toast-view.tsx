@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '../button';
 import { Icon } from '../icon';
-import { STATUS_TONES } from '../status-badge';
+import { STATUS_TONES } from '../status-tones';
 import { Text } from '../text';
 import { colors, durationsMs, radii, sizes, spacing } from '../theme';
 import { useAnnouncement } from '../use-announcement';

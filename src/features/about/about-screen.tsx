@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
-import { CircuitDrawing } from '@/components/empty-state';
+import { CircuitDrawing } from '@/components/circuit-drawing';
 import { Icon, type IconComponent } from '@/components/icon';
 import { ListGroup } from '@/components/list-group';
 import { ScrollContent } from '@/components/scroll-content';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Callout } from '@/components/callout';
-import { STATUS_TONES } from '@/components/status-badge';
+import { STATUS_TONES } from '@/components/status-tones';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
 

@@ -45,5 +45,5 @@ export const DeviceTargets = memo(function DeviceTargets({
 });
 
 const styles = StyleSheet.create({
-  pressed: { borderRadius: radii.tag, backgroundColor: applyOpacity(colors.selection, opacities.disabled) },
+  pressed: { borderRadius: radii.tag, backgroundColor: applyOpacity(colors.selection, opacities.faint) },
 });

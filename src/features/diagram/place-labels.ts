@@ -1,10 +1,8 @@
-import { typography } from '@/components/theme';
+import { monoAdvanceRatio, typography } from '@/components/theme';
 
 import type { DiagramSymbol } from './layout/diagram-layout';
 import { expandBox, hasOverlap, type Box, type Point } from './layout/geometry';
 
-/** The advance of every IBM Plex Mono glyph, as a fraction of the font size. */
-const GLYPH_WIDTH_RATIO = 0.6;
 const SYMBOL_GAP_POINTS = 4;
 const CLEARANCE_POINTS = 1.5;
 
@@ -39,7 +37,7 @@ function alignLabel(direction: number, length: number, [min, center, max]: numbe
 
 function createLabel(symbol: DiagramSymbol, lines: string[], direction: Point, unitsPerPoint: number): DiagramLabel {
   const { fontSize, lineHeight } = typography.monoDiagram;
-  const width = Math.max(...lines.map((line) => line.length)) * GLYPH_WIDTH_RATIO * fontSize * unitsPerPoint;
+  const width = Math.max(...lines.map((line) => line.length)) * monoAdvanceRatio * fontSize * unitsPerPoint;
   const height = lines.length * lineHeight * unitsPerPoint;
   const anchor = expandBox(symbol.box, SYMBOL_GAP_POINTS * unitsPerPoint);
   const left = alignLabel(direction.x, width, [anchor.left, symbol.position.x, anchor.right]);

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.surface },
   handle: {
     alignSelf: 'center',
-    width: sizes.iconTile,
+    width: sizes.sheetHandleWidth,
     height: sizes.progressTrack,
     marginTop: spacing.sm,
     borderRadius: radii.pill,

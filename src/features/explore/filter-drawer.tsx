@@ -57,7 +57,7 @@ export function FilterDrawer({ isOpen, setIsOpen, children }: FilterDrawerProps)
 
 const styles = StyleSheet.create({
   drawer: { borderTopRightRadius: radii.sheet, borderBottomRightRadius: radii.sheet, backgroundColor: colors.surface },
-  overlay: { backgroundColor: applyOpacity(colors.background, opacities.disabled) },
+  overlay: { backgroundColor: applyOpacity(colors.background, opacities.faint) },
   fill: { flex: 1 },
   dock: { position: 'absolute', top: 0, left: 0, backgroundColor: colors.surface },
 });

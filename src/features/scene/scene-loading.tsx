@@ -2,7 +2,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CircuitDrawing } from '@/components/empty-state';
+import { CircuitDrawing } from '@/components/circuit-drawing';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
 

@@ -10,6 +10,7 @@ import { getDrawing } from './violations';
 
 const VIEW_BOX_WIDTH = 160;
 const VIEW_BOX_HEIGHT = 112;
+const STROKE_WIDTHS = { equipment: 1.5, practice: 2 };
 
 interface ShapeGroupProps {
   shapes: readonly Shape[];
@@ -23,7 +24,7 @@ function ShapeGroup({ shapes, stroke, strokeWidth, fill }: ShapeGroupProps): Rea
     line: {},
     filled: { fill },
     dashed: { strokeDasharray: [3, 5] },
-    faint: { strokeOpacity: opacities.disabled, strokeWidth: strokeWidth / 2 },
+    faint: { strokeOpacity: opacities.faint, strokeWidth: strokeWidth / 2 },
   };
   return (
     <G stroke={stroke} strokeWidth={strokeWidth} strokeLinecap="round" strokeLinejoin="round">
@@ -44,13 +45,13 @@ export function ViolationDrawing({ violationId, practice }: { violationId: strin
         <ShapeGroup
           shapes={drawing.equipment}
           stroke={colors.textTertiary}
-          strokeWidth={1.5}
+          strokeWidth={STROKE_WIDTHS.equipment}
           fill={colors.surfaceRaised}
         />
         <ShapeGroup
           shapes={drawing[practice]}
           stroke={color}
-          strokeWidth={2}
+          strokeWidth={STROKE_WIDTHS.practice}
           fill={applyOpacity(color, opacities.tint)}
         />
       </Svg>

@@ -45,7 +45,7 @@ const WaveformDrawing = memo(function WaveformDrawing({
     >
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={opacities.disabled} />
+          <Stop offset="0" stopColor={color} stopOpacity={opacities.faint} />
           <Stop offset="1" stopColor={color} stopOpacity={0} />
         </LinearGradient>
       </Defs>
@@ -54,7 +54,7 @@ const WaveformDrawing = memo(function WaveformDrawing({
         {...strokeProps}
         d={formatTrace(waveform.reference)}
         strokeDasharray={[spacing.xs, spacing.xs]}
-        opacity={opacities.disabled}
+        opacity={opacities.faint}
       />
       <Path {...strokeProps} d={signalPath} strokeWidth={iconStrokeWidth} />
     </Svg>

@@ -1,4 +1,4 @@
-import type { StatusTone } from '@/components/status-badge';
+import type { StatusTone } from '@/components/status-tones';
 
 import type { Band } from '../calculator-schema';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { useStore } from 'zustand';
 
-import { STATUS_TONES } from '@/components/status-badge';
+import { STATUS_TONES } from '@/components/status-tones';
 import { Text } from '@/components/text';
 import { colors, maxBarFontScale, opacities, radii, sizes, spacing } from '@/components/theme';
 import { formatNumber } from '@/utils/format-number';
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   gauge: { gap: spacing.xs },
   segments: { flexDirection: 'row', alignItems: 'center', gap: sizes.chartLine, height: sizes.gaugeMarker },
   segment: { height: sizes.gaugeTrack, borderRadius: radii.pill },
-  inactiveSegment: { opacity: opacities.disabled },
+  inactiveSegment: { opacity: opacities.faint },
   markerOutline: {
     position: 'absolute',
     top: 0,

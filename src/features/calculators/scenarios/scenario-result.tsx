@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { STATUS_TONES } from '@/components/status-badge';
+import { STATUS_TONES } from '@/components/status-tones';
 import { Text } from '@/components/text';
 
 import { MIN_RESULT_DIGIT_COUNT } from '../bands';

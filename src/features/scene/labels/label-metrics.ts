@@ -1,11 +1,10 @@
-import { maxBarFontScale, sizes, spacing, typography } from '@/components/theme';
+import { maxBarFontScale, monoAdvanceRatio, sizes, spacing, typography } from '@/components/theme';
 
 import type { SceneLabel } from './scene-label';
 
 export const LABEL_PADDING = { horizontal: spacing.sm, vertical: spacing.xs, gap: spacing.sm };
 
 // Upper bounds of the advance widths in IBM Plex, as fractions of the font size.
-const MONO_ADVANCE = 0.6;
 const NARROW_ADVANCE = 0.39;
 const REGULAR_ADVANCE = 0.6;
 const CAPITAL_ADVANCE = 0.72;
@@ -23,7 +22,7 @@ export function getLabelSize({ text, tagText = '' }: SceneLabel, fontScale: numb
   let textAdvance = 0;
   for (const character of text) textAdvance += getCharacterAdvance(character);
   const textWidth = textAdvance * typography.captionMedium.fontSize;
-  const tagWidth = tagText.length * MONO_ADVANCE * typography.monoTag.fontSize;
+  const tagWidth = tagText.length * monoAdvanceRatio * typography.monoTag.fontSize;
   return {
     width:
       Math.ceil((textWidth + tagWidth) * scale) + LABEL_PADDING.gap + 2 * (LABEL_PADDING.horizontal + sizes.border),
