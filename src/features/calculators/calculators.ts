@@ -44,3 +44,8 @@ export const { find: findCalculator, get: getCalculator } = createLookup(
 
 /** The tools of the Load Calculator module in Learn. */
 export const loadHubCalculators = calculators.filter((calculator) => calculator.inLoadHub);
+
+/** Returns the route of a calculator, opened with the inputs of `scenarioId` if that is given. */
+export function getCalculatorHref(calculatorId: string, scenarioId?: string): string {
+  return `/tools/${calculatorId}${scenarioId ? `?scenarioId=${encodeURIComponent(scenarioId)}` : ''}`;
+}

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeading } from '@/components/section-heading';
-import { Text } from '@/components/text';
-import { colors, spacing } from '@/components/theme';
+import { spacing } from '@/components/theme';
 import type { CatalogComponent } from '@/features/catalog/catalog-schema';
 import { ComponentRow } from '@/features/catalog/component-row';
-import { DISCLAIMER } from '@/features/catalog/disclaimer';
-import { TermLink } from '@/features/glossary/term-link';
+import { DisclaimerNote } from '@/features/catalog/disclaimer-note';
+import { TermLinks } from '@/features/glossary/term-links';
 
 interface CardFooterProps {
   component: CatalogComponent;
@@ -25,14 +24,8 @@ export function CardFooter({ component, onOpenComponent }: CardFooterProps): Rea
         ))}
       </View>
       <SectionHeading title="Glossary terms" />
-      <View style={styles.terms}>
-        {component.glossaryIds.map((termId) => (
-          <TermLink key={termId} termId={termId} />
-        ))}
-      </View>
-      <Text variant="caption" color={colors.textTertiary} style={styles.disclaimer}>
-        {DISCLAIMER}
-      </Text>
+      <TermLinks termIds={component.glossaryIds} />
+      <DisclaimerNote style={styles.disclaimer} />
     </View>
   );
 }
@@ -40,6 +33,5 @@ export function CardFooter({ component, onOpenComponent }: CardFooterProps): Rea
 const styles = StyleSheet.create({
   footer: { gap: spacing.md, paddingTop: spacing.md },
   row: { paddingBottom: 0 },
-  terms: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   disclaimer: { paddingTop: spacing.md },
 });

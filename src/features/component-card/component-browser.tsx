@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 
-import { useBreakpoints } from '@/components/breakpoints';
 import { ListGroup } from '@/components/list-group';
 import { ScrollContent } from '@/components/scroll-content';
 import { SectionHeading } from '@/components/section-heading';
 import { SplitLayout } from '@/components/split-layout';
+import { useListSelection } from '@/components/use-list-selection';
 import { categories } from '@/features/catalog/categories';
 import { ComponentRow } from '@/features/catalog/component-row';
 import { components, getCategoryComponents } from '@/features/catalog/components';
@@ -16,8 +15,8 @@ import { CardPage } from './card-page';
 
 /** Lists every component by category. A wide layout shows the selected card beside the list. */
 export function ComponentBrowser({ header }: { header?: ReactNode }): ReactElement {
-  const { isWide } = useBreakpoints();
-  const [selectedComponent, setSelectedComponent] = useState(components[0]);
+  const { selectedItem: selectedComponent, getRowProps } = useListSelection(components, ({ id }) => getCardHref(id));
+
   const list = (
     <ScrollContent>
       {header}
@@ -26,12 +25,7 @@ export function ComponentBrowser({ header }: { header?: ReactNode }): ReactEleme
           <SectionHeading title={category.name} dotColor={getCategoryColor(category.id)} />
           <ListGroup>
             {getCategoryComponents(category.id).map((component) => (
-              <ComponentRow
-                key={component.id}
-                componentId={component.id}
-                isSelected={isWide && component === selectedComponent}
-                onPress={() => (isWide ? setSelectedComponent(component) : router.push(getCardHref(component.id)))}
-              />
+              <ComponentRow key={component.id} componentId={component.id} {...getRowProps(component)} />
             ))}
           </ListGroup>
         </Fragment>
@@ -39,6 +33,9 @@ export function ComponentBrowser({ header }: { header?: ReactNode }): ReactEleme
     </ScrollContent>
   );
   return (
-    <SplitLayout list={list} detail={<CardPage key={selectedComponent.id} initialTag={selectedComponent.tag} />} />
+    <SplitLayout
+      list={list}
+      detail={selectedComponent && <CardPage key={selectedComponent.id} initialTag={selectedComponent.tag} />}
+    />
   );
 }

@@ -5,10 +5,10 @@ import { NoMatches } from '@/components/no-matches';
 import { ResultList } from '@/components/result-list';
 import { SearchField } from '@/components/search-field';
 import { sizes, spacing } from '@/components/theme';
+import { DisclaimerNote } from '@/features/catalog/disclaimer-note';
 
 import { DeviceNumberRow } from './device-number-row';
 import { searchDeviceNumbers } from './device-numbers';
-import { ReferenceNote } from './reference-note';
 
 interface DeviceNumberListProps {
   query: string;
@@ -32,7 +32,12 @@ export function DeviceNumberList({ query, onChangeQuery }: DeviceNumberListProps
           data={results}
           keyExtractor={({ number }) => number}
           renderItem={({ item }) => <DeviceNumberRow {...item} />}
-          ListFooterComponent={<ReferenceNote text="Suffixes vary between utilities, so check the drawing’s legend." />}
+          ListFooterComponent={
+            <DisclaimerNote
+              caveat="Suffixes vary between utilities, so check the drawing’s legend."
+              style={styles.disclaimer}
+            />
+          }
         />
       )}
     </View>
@@ -48,4 +53,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.screen,
   },
+  disclaimer: { marginTop: spacing.md },
 });

@@ -1,21 +1,19 @@
-import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
+import { LinkButton } from '@/components/link-button';
 import { ScrollContent } from '@/components/scroll-content';
 import { TagChip } from '@/components/tag-chip';
 import { Text } from '@/components/text';
 import { colors, hues, sizes, spacing } from '@/components/theme';
-import { getCalculator } from '@/features/calculators/calculators';
+import { getCalculator, getCalculatorHref } from '@/features/calculators/calculators';
 import { ComponentLink } from '@/features/catalog/component-link';
+import { DisclaimerNote } from '@/features/catalog/disclaimer-note';
 import { IllustrationFigure } from '@/features/gallery/illustration-figure';
 
 import type { GroundingTopic } from './device-number-schema';
 import { groundingTopics } from './grounding-topics';
-import { ReferenceNote } from './reference-note';
 
 function TopicSection({ title, text, steps, citation, componentId, calculatorId }: GroundingTopic): ReactElement {
   return (
@@ -37,13 +35,10 @@ function TopicSection({ title, text, steps, citation, componentId, calculatorId 
       ))}
       {componentId !== undefined && <ComponentLink componentId={componentId} />}
       {calculatorId !== undefined && (
-        <Button
-          role="link"
+        <LinkButton
           label={getCalculator(calculatorId).title}
           icon={Calculator}
-          trailingIcon={ChevronRight}
-          onPress={() => router.push(`/tools/${calculatorId}`)}
-          style={styles.link}
+          href={getCalculatorHref(calculatorId)}
         />
       )}
     </View>
@@ -63,7 +58,7 @@ export const GroundingSection = memo(function GroundingSection(): ReactElement {
       {groundingTopics.map((topic) => (
         <TopicSection key={topic.title} {...topic} />
       ))}
-      <ReferenceNote text="Follow your employer’s grounding procedure." />
+      <DisclaimerNote caveat="Follow your employer’s grounding procedure." style={styles.disclaimer} />
     </ScrollContent>
   );
 });
@@ -80,5 +75,5 @@ const styles = StyleSheet.create({
   },
   step: { flexDirection: 'row', gap: spacing.md },
   stepText: { flex: 1 },
-  link: { alignSelf: 'flex-start' },
+  disclaimer: { marginTop: spacing.md },
 });

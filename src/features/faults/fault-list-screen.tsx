@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PressableCard } from '@/components/card';
+import { Grid } from '@/components/grid';
 import { ScrollContent } from '@/components/scroll-content';
 import { StackScreen } from '@/components/stack-screen';
 import { TagChip } from '@/components/tag-chip';
@@ -53,13 +54,11 @@ export function FaultListScreen(): ReactElement {
         <Text color={colors.textSecondary}>
           Follow a fault from the first millisecond to restoration, and see which relay acts and why the others hold.
         </Text>
-        <View style={styles.grid}>
+        <Grid columnCount={columnCount} columnGap={spacing.lg} style={styles.grid}>
           {faultScenarios.map((scenario) => (
-            <View key={scenario.id} style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
-              <ScenarioCard {...scenario} />
-            </View>
+            <ScenarioCard key={scenario.id} {...scenario} />
           ))}
-        </View>
+        </Grid>
         <Text variant="caption" color={colors.textTertiary}>
           Times and settings are typical values for study. Real switching follows the utility’s own written orders.
         </Text>
@@ -69,8 +68,7 @@ export function FaultListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
-  cell: { padding: spacing.sm },
+  grid: { paddingVertical: spacing.sm },
   card: { flexGrow: 1, padding: 0 },
   picture: { width: '100%', aspectRatio: PICTURE_ASPECT_RATIO, backgroundColor: colors.surfaceRaised },
   body: { flexGrow: 1, gap: spacing.xs, padding: spacing.lg },

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
+import { Grid } from '@/components/grid';
 import { PressableSurface } from '@/components/pressable-surface';
 import { ScrollContent } from '@/components/scroll-content';
 import { SectionHeading } from '@/components/section-heading';
@@ -43,15 +44,13 @@ export function GalleryScreen(): ReactElement {
         {SECTIONS.map(({ kind, title }) => (
           <Fragment key={kind}>
             <SectionHeading title={title} />
-            <View style={styles.grid}>
+            <Grid columnCount={columnCount} columnGap={spacing.md}>
               {illustrations
                 .filter((illustration) => illustration.kind === kind)
                 .map((illustration) => (
-                  <View key={illustration.id} style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
-                    <IllustrationTile illustration={illustration} />
-                  </View>
+                  <IllustrationTile key={illustration.id} illustration={illustration} />
                 ))}
-            </View>
+            </Grid>
           </Fragment>
         ))}
       </ScrollContent>
@@ -60,8 +59,6 @@ export function GalleryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg, marginHorizontal: -spacing.md / 2 },
-  cell: { flexGrow: 1, paddingHorizontal: spacing.md / 2 },
   tile: { gap: spacing.sm },
   thumbnail: {
     aspectRatio: 1,

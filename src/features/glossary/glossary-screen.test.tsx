@@ -43,6 +43,13 @@ test('a wide screen shows and bookmarks the best match beside the list', async (
   expect(getStoredRecords(storage, BOOKMARKS_KEY)).toMatchObject([{ targetType: 'term', targetId: 'burden' }]);
 });
 
+test('until a term is pressed, a wide screen shows the best match even if the first term also matches', async () => {
+  setScreenSize('tabletLandscape');
+  await renderRoute('/learn/glossary');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'current');
+  expect(screen.getByRole('button', { name: /^Ampacity/ })).not.toBeSelected();
+});
+
 test.each([
   [/^Overhead Feeder/, '/components/overhead-feeder'],
   ['Lockout', '/learn/glossary/lockout'],

@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
 import { Fragment, type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { ListGroup } from '@/components/list-group';
@@ -12,11 +11,12 @@ import { SplitLayout } from '@/components/split-layout';
 import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
 import { hues, spacing } from '@/components/theme';
+import { useListSelection } from '@/components/use-list-selection';
 import { BookmarkButton } from '@/features/bookmarks/bookmark-button';
 import { groupBy } from '@/utils/group-by';
 
 import type { GlossaryTerm } from './glossary-schema';
-import { getTermSummary, glossaryTerms } from './glossary-terms';
+import { getTermHref, getTermSummary, glossaryTerms } from './glossary-terms';
 import { searchTerms } from './search-terms';
 import { TermDetail } from './term-detail';
 
@@ -25,27 +25,14 @@ const termsByLetter = groupBy(glossaryTerms, ({ term }) => term[0]);
 export function GlossaryScreen(): ReactElement {
   const { isWide } = useBreakpoints();
   const [query, setQuery] = useState('');
-  const [pressedTerm, setPressedTerm] = useState(glossaryTerms[0]);
   const matchingTerms = searchTerms(query).map(({ item }) => item);
-  const selectedTerm = matchingTerms.includes(pressedTerm) ? pressedTerm : matchingTerms.at(0);
-
-  function openTerm(term: GlossaryTerm): void {
-    Keyboard.dismiss();
-    setPressedTerm(term);
-    if (!isWide) router.navigate(`/learn/glossary/${term.id}`);
-  }
+  const { selectedItem: selectedTerm, getRowProps } = useListSelection(matchingTerms, getTermHref);
 
   function renderTerms(terms: readonly GlossaryTerm[]): ReactElement {
     return (
       <ListGroup>
         {terms.map((term) => (
-          <ListRow
-            key={term.id}
-            title={term.term}
-            subtitle={getTermSummary(term)}
-            isSelected={isWide ? term === selectedTerm : undefined}
-            onPress={() => openTerm(term)}
-          />
+          <ListRow key={term.id} title={term.term} subtitle={getTermSummary(term)} {...getRowProps(term)} />
         ))}
       </ListGroup>
     );

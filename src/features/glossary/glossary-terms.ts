@@ -19,3 +19,7 @@ export function getTermComponents(termId: string): CatalogComponent[] {
 export function getTermSummary({ definition }: GlossaryTerm): string {
   return definition.slice(0, definition.indexOf('. ') + 1);
 }
+
+export function getTermHref({ id }: GlossaryTerm): string {
+  return `/learn/glossary/${id}`;
+}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
 import { ScrollContent } from '@/components/scroll-content';
@@ -10,7 +10,7 @@ import { ComponentList } from '@/features/catalog/component-row';
 
 import type { GlossaryTerm } from './glossary-schema';
 import { getTermComponents } from './glossary-terms';
-import { TermLink } from './term-link';
+import { TermLinks } from './term-links';
 
 export function TermDetail({ term }: { term: GlossaryTerm }): ReactElement {
   return (
@@ -28,16 +28,11 @@ export function TermDetail({ term }: { term: GlossaryTerm }): ReactElement {
       <SectionHeading title="Related components" />
       <ComponentList componentIds={getTermComponents(term.id).map(({ id }) => id)} />
       <SectionHeading title="See also" />
-      <View style={styles.links}>
-        {term.relatedIds.map((termId) => (
-          <TermLink key={termId} termId={termId} />
-        ))}
-      </View>
+      <TermLinks termIds={term.relatedIds} />
     </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
   example: { gap: spacing.xs, marginTop: spacing.xs },
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

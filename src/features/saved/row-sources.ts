@@ -8,8 +8,8 @@ import { getCategory } from '@/features/catalog/categories';
 import { findComponent } from '@/features/catalog/components';
 import { getCardHref } from '@/features/catalog/get-card-href';
 import { getComponentThumbnail } from '@/features/catalog/thumbnails';
-import { findTerm } from '@/features/glossary/glossary-terms';
-import { findViolation } from '@/features/violations/violations';
+import { findTerm, getTermHref } from '@/features/glossary/glossary-terms';
+import { findViolation, getViolationHref } from '@/features/violations/violations';
 
 /** The part of a row that describes the content which a record refers to. */
 export type RowSource = Omit<SavedRowContent, 'timestamp'>;
@@ -38,7 +38,7 @@ export function getTermSource(termId: string): RowSource {
     subtitle: 'Glossary',
     icon: BookA,
     iconColor: hues.blue,
-    href: `/learn/glossary/${term.id}`,
+    href: getTermHref(term),
   };
 }
 
@@ -50,6 +50,6 @@ export function getViolationSource(violationId: string): RowSource {
     subtitle: 'Violation',
     icon: ShieldAlert,
     iconColor: hues.green,
-    href: `/learn/violations/${violation.id}`,
+    href: getViolationHref(violation),
   };
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { SavedList } from '@/components/saved-list/saved-list';
 import type { SavedRowContent } from '@/components/saved-list/saved-row';
 import { useOpenTab } from '@/components/use-open-tab';
-import { findCalculator } from '@/features/calculators/calculators';
+import { findCalculator, getCalculatorHref } from '@/features/calculators/calculators';
 import { getCalculatorIconProps } from '@/features/calculators/hub/appearances';
 import { ScenarioResult } from '@/features/calculators/scenarios/scenario-result';
 import { useScenarioStore, type Scenario } from '@/features/calculators/scenarios/scenario-store';
@@ -23,7 +23,7 @@ function getScenarioRowContent(scenario: Scenario): SavedRowContent {
     ...getCalculatorIconProps(calculator),
     trailing: <ScenarioResult calculator={calculator} scenario={scenario} />,
     timestamp,
-    href: { pathname: '/tools/[id]', params: { id: calculatorId, scenarioId: id } },
+    href: getCalculatorHref(calculatorId, id),
   };
 }
 

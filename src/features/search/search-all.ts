@@ -1,4 +1,4 @@
-import { calculators } from '@/features/calculators/calculators';
+import { calculators, getCalculatorHref } from '@/features/calculators/calculators';
 import { getCalculatorIconProps } from '@/features/calculators/hub/appearances';
 import { components } from '@/features/catalog/components';
 import { createSearch, type SearchMatch } from '@/features/catalog/create-search';
@@ -85,7 +85,7 @@ export function searchAll(query: string): ResultGroup[] {
     ...createGroup('Calculators', searchCalculators(query), (calculator, detail) => ({
       title: calculator.title,
       subtitle: detail ?? calculator.summary,
-      href: `/tools/${calculator.id}`,
+      href: getCalculatorHref(calculator.id),
       ...getCalculatorIconProps(calculator),
     })),
     ...createGroup('Violations', searchViolations(query), ({ id, remedy }, detail) => ({

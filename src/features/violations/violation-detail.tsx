@@ -9,7 +9,7 @@ import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
 import { ComponentList } from '@/features/catalog/component-row';
-import { DISCLAIMER } from '@/features/catalog/disclaimer';
+import { DisclaimerNote } from '@/features/catalog/disclaimer-note';
 import { getStandardByCitation } from '@/features/catalog/standards';
 
 import { type Practice, PRACTICES } from './practices';
@@ -73,9 +73,7 @@ export function ViolationDetail({ violation }: { violation: Violation }): ReactE
       <ReferenceCard violation={violation} />
       <SectionHeading title="Related component" />
       <ComponentList componentIds={[violation.componentId]} />
-      <Text variant="caption" color={colors.textTertiary}>
-        {DISCLAIMER}
-      </Text>
+      <DisclaimerNote />
     </ScrollContent>
   );
 }

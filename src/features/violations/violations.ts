@@ -14,3 +14,7 @@ export const { get: getDrawing } = createLookup(
   (drawing) => drawing.violationId,
   'violation id',
 );
+
+export function getViolationHref({ id }: Violation): string {
+  return `/learn/violations/${id}`;
+}

@@ -12,6 +12,7 @@ import { spacing } from '@/components/theme';
 import { createCalculatorForm } from '../calculator-form';
 import type { Calculator } from '../calculator-schema';
 import { CalculatorView } from '../calculator-view';
+import { getCalculatorHref } from '../calculators';
 import { ResetInputsButton } from '../inputs/reset-inputs-button';
 import { getCalculatorIconProps } from './appearances';
 import { SectionCard } from './section-card';
@@ -31,7 +32,7 @@ export function CalculatorBrowser({ sections }: { sections: readonly CalculatorS
   const hasDetail = isTablet && isWide;
 
   function openCalculator(calculator: Calculator): void {
-    if (!hasDetail) router.push(`/tools/${calculator.id}`);
+    if (!hasDetail) router.push(getCalculatorHref(calculator.id));
     else if (calculator !== form.calculator) setForm(createCalculatorForm(calculator));
   }
 

@@ -5,7 +5,7 @@ import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
 import { ComponentLink } from '@/features/catalog/component-link';
-import { DISCLAIMER } from '@/features/catalog/disclaimer';
+import { DisclaimerNote } from '@/features/catalog/disclaimer-note';
 
 import type { Calculator } from '../calculator-schema';
 
@@ -41,9 +41,7 @@ export function MethodNotes({ calculator }: { calculator: Calculator }): ReactEl
         <SectionHeading title="Related component" />
         <ComponentLink componentId={componentId} />
       </View>
-      <Text variant="caption" color={colors.textTertiary} style={styles.disclaimer}>
-        {DISCLAIMER}
-      </Text>
+      <DisclaimerNote style={styles.disclaimer} />
     </View>
   );
 }
