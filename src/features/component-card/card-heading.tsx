@@ -12,7 +12,7 @@ import { getCategoryColor } from '@/features/catalog/get-category-color';
 import { getComponentDevices, type Device } from '@/features/station/devices';
 
 /** A component with more devices shows only the selected tag here, and all of them further down. */
-const MAX_TAG_COUNT = 2;
+const INLINE_TAG_COUNT = 2;
 
 export interface DeviceSelection {
   device: Device;
@@ -43,7 +43,7 @@ export function CardHeading({ trailing, ...selection }: DeviceSelection & { trai
           <Text variant="caption" color={colors.textSecondary} style={styles.category}>
             {getCategory(categoryId).name}
           </Text>
-          {getComponentDevices(componentId).length === MAX_TAG_COUNT && !isNarrow ? (
+          {getComponentDevices(componentId).length === INLINE_TAG_COUNT && !isNarrow ? (
             <DeviceTags {...selection} />
           ) : (
             <TagChip label={tag} color={colors.selection} />

@@ -39,5 +39,5 @@ test('a tag shows the rating of its device', async () => {
 
 test('an unknown id shows the not-found screen', async () => {
   await renderRoute('/components/cooling-tower');
-  expect(screen.getByRole('heading', { name: /not found/i })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Component not found' })).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ export function CardScreen(): ReactElement {
   const { id, deviceTag } = useLocalSearchParams<{ id: string; deviceTag?: string }>();
   const { isWide, isLandscape } = useBreakpoints();
   const component = findComponent(id);
-  if (!component) return <NotFoundScreen subject="component" />;
+  if (!component) return <NotFoundScreen subject="Component" />;
   const { tag } = getComponentDevices(id).find((device) => device.tag === deviceTag) ?? component;
   return (
     <StackScreen title="Reference card">

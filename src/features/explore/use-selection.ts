@@ -1,13 +1,11 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { useBreakpoints } from '@/components/breakpoints';
-import { useToast } from '@/components/toast/toast-store';
-import { findComponent } from '@/features/catalog/components';
 import { OVERVIEW_FRAMING, type Framing } from '@/features/scene/camera/framing';
-import { getDevice, onSiteDevices, type Device } from '@/features/station/devices';
+import { getDevice, type Device } from '@/features/station/devices';
 import type { Vector } from '@/utils/vector';
 
+import { useLocateRequest } from './use-locate-request';
 import { useViewState } from './view-store';
 
 export interface Selection {
@@ -19,25 +17,6 @@ export interface Selection {
   selectDevice: (tag: string, tappedPoint?: Vector) => void;
   clearSelection: () => void;
   resetCamera: () => void;
-}
-
-/** Calls `onLocate` for the route's `?deviceTag=` or `?componentId=`, then clears them so that a repeat works too. */
-function useLocateRequest(onLocate: (tag: string) => void): void {
-  const { componentId, deviceTag } = useLocalSearchParams<{ componentId?: string; deviceTag?: string }>();
-  const navigation = useNavigation<{ setParams: (params: Record<string, undefined>) => void }>();
-  const { showToast } = useToast();
-  const request = deviceTag ?? componentId;
-
-  const handleRequest = useEffectEvent((key: string) => {
-    const tag = findComponent(key)?.tag ?? key.toUpperCase();
-    if (onSiteDevices.some((device) => device.tag === tag)) onLocate(tag);
-    else showToast({ message: `“${key}” is not in this substation` });
-    navigation.setParams({ componentId: undefined, deviceTag: undefined });
-  });
-
-  useEffect(() => {
-    if (request) handleRequest(String(request));
-  }, [request]);
 }
 
 export function useSelection(): Selection {

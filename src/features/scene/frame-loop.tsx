@@ -35,7 +35,7 @@ export function FrameLoop({ model, renderState, camera, onFrame, onDrawn, onErro
   const drawnState = useRef<SceneRenderState>(null);
   const isCameraMoving = useRef(false);
   const surfaceFrameCount = useRef(0);
-  const flowTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const flowTimeoutId = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => camera.subscribe(() => invalidate()), [camera, invalidate]);
   useLayoutEffect(() => invalidate(), [renderState, onFrame, invalidate]);
@@ -45,7 +45,7 @@ export function FrameLoop({ model, renderState, camera, onFrame, onDrawn, onErro
   }, [size.width, size.height, frameloop, invalidate]);
   useEffect(
     () => () => {
-      clearTimeout(flowTimer.current);
+      clearTimeout(flowTimeoutId.current);
       sceneRenderer.current?.dispose();
       sceneRenderer.current = null;
       drawnState.current = null;
@@ -66,11 +66,11 @@ export function FrameLoop({ model, renderState, camera, onFrame, onDrawn, onErro
     surfaceFrameCount.current += 1;
     if (surfaceFrameCount.current === SURFACE_FRAME_COUNT) onDrawn();
 
-    clearTimeout(flowTimer.current);
+    clearTimeout(flowTimeoutId.current);
     if (isCameraMoving.current || isTransitioning || surfaceFrameCount.current < SURFACE_FRAME_COUNT) {
       invalidate();
     } else if (renderState.flow && !isMotionReduced) {
-      flowTimer.current = setTimeout(() => invalidate(), FLOW_FRAME_DELAY_MS);
+      flowTimeoutId.current = setTimeout(() => invalidate(), FLOW_FRAME_DELAY_MS);
     }
   }
 

@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useViewport } from './camera/use-viewport';
 import { NO_INSETS, type ViewportInsets } from './camera/viewport';
 import { InteractiveScene, type SceneProps } from './interactive-scene';
 import { loadStationModel } from './model/load-station-model';
@@ -19,26 +20,16 @@ export function SubstationScene({ insets = NO_INSETS, ...sceneProps }: Substatio
   const isFocused = useIsFocused();
   const { reportFailure } = useSceneStatus();
   const [model, setModel] = useState<StationModel>();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const { top, right, bottom, left } = insets;
-  const viewport = useMemo(
-    () => ({ width, height, insets: { top, right, bottom, left } }),
-    [width, height, top, right, bottom, left],
-  );
+  const [viewport, handleLayout] = useViewport(insets);
 
   useEffect(() => {
     // A link to another screen mounts Explore beneath it, which need not load the model.
     if (isFocused) loadStationModel().then(setModel, reportFailure);
   }, [isFocused, reportFailure]);
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that the navigator hides reports no size, and must keep its camera.
-    if (layout.width > 0 && layout.height > 0) setSize(layout);
-  }
-
   return (
     <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.scene]}>
-      {model && width > 0 ? (
+      {model && viewport.width > 0 ? (
         <InteractiveScene model={model} viewport={viewport} {...sceneProps} />
       ) : (
         <SceneLoading insets={insets} />

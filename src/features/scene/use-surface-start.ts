@@ -37,8 +37,8 @@ export function useSurfaceStart(isActive: boolean): SurfaceStart {
   useEffect(() => {
     if (!isAwaitingContext) return;
     const error = new Error(`No GL context after ${CONTEXT_TIMEOUT_MS} ms`);
-    const timer = setTimeout(() => reportFailure(error), CONTEXT_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => reportFailure(error), CONTEXT_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
   }, [isAwaitingContext, reportFailure]);
 
   return { phase, setPhase };

@@ -10,7 +10,7 @@ test('the result does not depend on the frame rate', () => {
   expect(stepToward100(stepToward100(START, 0.03), 0.03).value).toBeCloseTo(stepToward100(START, 0.06).value);
 });
 
-test('a very long time step ends exactly on the goal', () => {
+test('a very long time step ends exactly on the target', () => {
   expect(stepToward100(START, 60)).toEqual({ value: 100, velocity: 0 });
 });
 

@@ -19,7 +19,13 @@ export function encodePickGroups(groups: readonly PickGroup[], deviceTags: Model
 export function decodePickGroups(values: Float32Array, deviceTags: ModelLayout['deviceTags']): PickGroup[] {
   const groups: PickGroup[] = [];
   let offset = 0;
-  const readValues = (count: number): number[] => Array.from(values.subarray(offset, (offset += count)));
+
+  function readValues(count: number): number[] {
+    const start = offset;
+    offset += count;
+    return Array.from(values.subarray(start, offset));
+  }
+
   while (offset < values.length) {
     const [deviceIndex, layerIndex, openMeshFlag, minX, minY, minZ, maxX, maxY, maxZ, boxLength, cylinderLength] =
       readValues(HEADER_LENGTH);

@@ -28,6 +28,7 @@ import { Transition } from './transition';
 
 /** Moves the center of the fade toward the camera, so that the background fades before the foreground. */
 const FOCUS_OFFSET_RATIO = 0.1;
+const DEFAULT_OUTLINE_WIDTH = 1.5;
 
 export interface SceneFrame {
   pose: CameraPose;
@@ -61,7 +62,7 @@ export function createSceneRenderer({
   renderer,
   renderOffscreen,
   model,
-  outlineWidth = 1.5,
+  outlineWidth = DEFAULT_OUTLINE_WIDTH,
 }: SceneRendererOptions): SceneRenderer {
   const { manifest } = model;
   let renderState = NORMAL_RENDER_STATE;

@@ -11,6 +11,7 @@ import { flowShader } from './shaders/flow-shader';
 const PULSE_PERIOD_MS = 1150;
 /** Slower than three flashes a second, the limit for photosensitive viewers. */
 const ARC_PERIOD_MS = 460;
+const ARC_FLICKER_AMPLITUDE = 0.1;
 
 /** The Energize pulses and the fault arc. */
 export interface FlowMeshes {
@@ -52,8 +53,8 @@ export function createFlowMeshes(
       flowMesh.visible = hasFlow || isWarmUp;
       arcMesh.visible = arcingDevice !== undefined || isWarmUp;
       pulsePhase.value = (timeMs / PULSE_PERIOD_MS) % 1;
-      if (arcingDevice)
-        uniforms.arc.value.set(...arcingDevice.anchor, 1 + 0.1 * Math.sin((2 * Math.PI * timeMs) / ARC_PERIOD_MS));
+      const arcIntensity = 1 + ARC_FLICKER_AMPLITUDE * Math.sin((2 * Math.PI * timeMs) / ARC_PERIOD_MS);
+      if (arcingDevice) uniforms.arc.value.set(...arcingDevice.anchor, arcIntensity);
       else uniforms.arc.value.setW(0);
     },
   };

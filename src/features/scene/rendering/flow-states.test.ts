@@ -1,11 +1,10 @@
-import { computePowerFlow } from '@/features/station/compute-power-flow';
+import { computePowerFlow, NORMAL_FLOW } from '@/features/station/compute-power-flow';
 import { normallyOpenTags } from '@/features/station/devices';
 import { readStationModel } from '@test/station-model';
 
 import { NORMAL_RENDER_STATE } from '../scene-render-state';
 import { getArcingTags, getFlowStates, getStretchDirection } from './flow-states';
 
-const normalFlow = computePowerFlow(normallyOpenTags);
 /** T2 supplies BUS-1 through the 34.5 kV tie. */
 const transferredFlow = computePowerFlow(['57-L1', '57-L2', '52-M1']);
 
@@ -20,24 +19,24 @@ function createJumper(fromTag, toTag) {
 function getStretchState(stretch, state) {
   const [isDrawn, direction, isHighVoltage, isFaulted] = getFlowStates([stretch], {
     ...NORMAL_RENDER_STATE,
-    flow: normalFlow,
+    flow: NORMAL_FLOW,
     ...state,
   });
   return { isDrawn, direction, isHighVoltage, isFaulted };
 }
 
 test('a bus carries pulses away from its supply in both directions', () => {
-  expect(getStretchDirection(createRun('BUS-1', ['89-F1A'], ['89-M1B', '89-F2A']), normalFlow)).toBe(-1);
-  expect(getStretchDirection(createRun('BUS-1', ['89-F1A', '89-M1B'], ['89-F2A']), normalFlow)).toBe(1);
+  expect(getStretchDirection(createRun('BUS-1', ['89-F1A'], ['89-M1B', '89-F2A']), NORMAL_FLOW)).toBe(-1);
+  expect(getStretchDirection(createRun('BUS-1', ['89-F1A', '89-M1B'], ['89-F2A']), NORMAL_FLOW)).toBe(1);
 });
 
 test('the end of a bus that leads only to the open tie has no pulses', () => {
-  expect(getStretchDirection(createRun('BUS-1', ['89-M1B', '89-F1A'], ['89-MTA']), normalFlow)).toBe(0);
+  expect(getStretchDirection(createRun('BUS-1', ['89-M1B', '89-F1A'], ['89-MTA']), NORMAL_FLOW)).toBe(0);
 });
 
 test('a stretch reverses when the tie supplies its bus', () => {
   const stretch = createRun('BUS-1', ['89-M1B', '89-F1A'], ['89-F2A', '89-MTA']);
-  expect(getStretchDirection(stretch, normalFlow)).toBe(1);
+  expect(getStretchDirection(stretch, NORMAL_FLOW)).toBe(1);
   expect(getStretchDirection(stretch, transferredFlow)).toBe(-1);
 });
 
@@ -67,7 +66,7 @@ test('a fault colors the conductors up to the surrounding breakers', () => {
 
 test('the arc ends when the fault is cleared', () => {
   const state = { ...NORMAL_RENDER_STATE, faultedTags: ['F4'] };
-  expect(getArcingTags({ ...state, flow: normalFlow })).toEqual(['F4']);
+  expect(getArcingTags({ ...state, flow: NORMAL_FLOW })).toEqual(['F4']);
   expect(getArcingTags({ ...state, flow: computePowerFlow([...normallyOpenTags, '52-F4']) })).toEqual([]);
 });
 
@@ -85,13 +84,13 @@ describe('in the committed model', () => {
   test('every run that carries load has pulses', () => {
     const loadedTags = runStretches
       .map(({ ownerTag }) => ownerTag)
-      .filter((tag) => normalFlow.loadCarryingTags.has(tag));
+      .filter((tag) => NORMAL_FLOW.loadCarryingTags.has(tag));
     expect(loadedTags).toEqual(expect.arrayContaining(['L1', 'BUS-A', '89-T1A', 'BUS-2', 'F1-LOAD', 'F4']));
-    expect(loadedTags.filter((tag) => !getDirections(tag, normalFlow).some(Boolean))).toEqual([]);
+    expect(loadedTags.filter((tag) => !getDirections(tag, NORMAL_FLOW).some(Boolean))).toEqual([]);
   });
 
   test('nothing flows through the open 52-MT, and flow runs backward through it after a transfer', () => {
-    expect(new Set(getDirections('52-MT', normalFlow))).toEqual(new Set([null]));
+    expect(new Set(getDirections('52-MT', NORMAL_FLOW))).toEqual(new Set([null]));
     expect(getDirections('52-MT', transferredFlow)).toContain(-1);
   });
 });

@@ -16,6 +16,10 @@ import type { StationModel } from '../model/parse-station-model';
 import type { GpuResources } from './gpu-resources';
 import type { GroundMasks } from './ground-masks';
 
+const MAX_FADE_STRENGTH = 0.78;
+/** The orbit distances, in meters, between which the fade weakens from its full strength to none. */
+const FADE_ORBIT_DISTANCES = { full: 70, none: 170 };
+
 /** One set of values that every scene material shares. */
 export type SceneUniforms = Record<
   'partTable' | 'materialTable' | 'deviceStates' | 'patternTexture' | 'sunMask' | 'skyMask',
@@ -54,7 +58,9 @@ export function getDistanceFade(orbitDistance: number): { start: number; end: nu
   return {
     start: 0.8 + 0.3 * orbitDistance,
     end: 2.5 + 0.85 * orbitDistance,
-    strength: 0.78 * (1 - MathUtils.smoothstep(orbitDistance, 70, 170)),
+    strength:
+      MAX_FADE_STRENGTH *
+      (1 - MathUtils.smoothstep(orbitDistance, FADE_ORBIT_DISTANCES.full, FADE_ORBIT_DISTANCES.none)),
   };
 }
 

@@ -20,6 +20,8 @@ const MAX_SOLID_DRAW_CALL_COUNT = 42;
 const SCREEN_QUAD_COUNT = 4;
 /** Levels are chosen again once the target or the zoom has changed by this share of the orbit distance. */
 const VIEW_TOLERANCE = 0.04;
+/** The detailed level extends to this multiple of the distance at which the surroundings have faded. */
+const DETAIL_RANGE_RATIO = 1.3;
 
 export type DetailView = Pick<DetailRequest, 'target' | 'distance' | 'focalLength'>;
 
@@ -94,7 +96,7 @@ export function createStationMeshes(
       const detailedIndices = selectDetailedPlacements({
         ...settings.request,
         ...view,
-        maxGap: 1.3 * getDistanceFade(view.distance).end,
+        maxGap: DETAIL_RANGE_RATIO * getDistanceFade(view.distance).end,
       });
       if (detailedIndices.join() === selectionKey) return null;
       selectionKey = detailedIndices.join();

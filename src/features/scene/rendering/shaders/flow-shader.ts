@@ -9,6 +9,8 @@ const vertexShader = /* glsl */ `
 ${PRECISION_GLSL}
 ${STRIP_GLSL}
 ${FADE_GLSL}
+/** In meters. Lifts the glow out of a rigid bus or blade. */
+const float DEPTH_BIAS = 0.24;
 uniform sampler2D flowSegments;
 uniform sampler2D flowStates;
 uniform float focalLength;
@@ -39,14 +41,14 @@ void main() {
   float pointsPerMeter = focalLength / strip.depth;
   float sizeRatio = (isHighVoltage ? 1.0 : 0.68) * (isFaulted ? 1.3 : 1.0);
   float halfWidth = min(3.6 + 0.17 * pointsPerMeter, 26.0) * sizeRatio * pixelRatio;
-  // The bias lifts the glow out of a rigid bus or blade.
-  emitStripVertex(strip, halfWidth, 0.0, 0.24);
+  emitStripVertex(strip, halfWidth, 0.0, DEPTH_BIAS);
 
   vec4 point = mix(segmentStart, segmentEnd, strip.fraction);
   vec3 voltageColor = isHighVoltage ? ${formatColor(colors.highVoltage)} : ${formatColor(colors.mediumVoltage)};
   vec3 faultColor = ${formatColor(colors.fault)} * vec3(1.0, 0.62, 0.66);
   vColor = vec4(isFaulted ? faultColor : voltageColor, 1.0 - getFade(point.xyz, isFaulted ? 1.0 : 0.3));
-  vPulse = vec3(direction * point.w / (isHighVoltage ? 10.0 : 7.0) - pulsePhase, abs(direction), isFaulted ? 0.6 : 0.0);
+  float metersPerPulse = isHighVoltage ? 10.0 : 7.0;
+  vPulse = vec3(direction * point.w / metersPerPulse - pulsePhase, abs(direction), isFaulted ? 0.6 : 0.0);
   vHalfWidth = halfWidth * gl_Position.w;
 }
 `;

@@ -57,6 +57,7 @@ Part getPart(int placementIndex, uvec2 wordHalves) {
   int layerIndex = int(identity.y);
   vec2 layerState = layerStates[layerIndex];
   bool isStructure = layerIndex == ${LAYERS.indexOf('structure')};
+  // Equals the cosine and sine for 0 to 3 quarter turns, without rounding error.
   vec2 rotation = vec2(abs(placement.x - 2.0) - 1.0, 1.0 - abs(placement.x - 1.0));
   return Part(
     state.x > 0.5 && layerState.x > 0.0 && isDetailed == (placement.z > 0.5),

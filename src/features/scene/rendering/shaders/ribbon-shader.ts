@@ -11,6 +11,7 @@ const vertexShader = /* glsl */ `
 ${PRECISION_GLSL}
 ${PART_GLSL}
 ${STRIP_GLSL}
+const float MAX_UINT16 = 65535.0;
 /** Only the detailed level has this attribute. */
 in float placementIndex;
 
@@ -36,11 +37,11 @@ void main() {
   gl_Position = ${CULLED_POSITION_GLSL};
   int segmentIndex = getQuadIndex();
   if (isDetailed) segmentIndex += int(texelFetch(placementTable, ivec2(1, int(placementIndex)), 0).w);
-  vec4 startTexel = vec4(getSegmentTexel(segmentIndex, 0)) / 65535.0;
+  vec4 startTexel = vec4(getSegmentTexel(segmentIndex, 0)) / MAX_UINT16;
   vec4 endTexel = vec4(getSegmentTexel(segmentIndex, 1));
   Part part = getPart(int(isDetailed ? placementIndex : endTexel.w), getSegmentTexel(segmentIndex, 2).xy);
   vec3 start = getWorldPosition(part, startTexel.xyz);
-  vec3 end = getWorldPosition(part, endTexel.xyz / 65535.0);
+  vec3 end = getWorldPosition(part, endTexel.xyz / MAX_UINT16);
   float radius = startTexel.w * ${MAX_RIBBON_RADIUS.toFixed(2)};
   Strip strip = projectSegment(start, end);
   if (!part.isVisible || !strip.isInFront) return;

@@ -24,6 +24,7 @@ ${BACKGROUND_GLSL}
 out vec4 fragmentColor;
 
 void main() {
+  // The R2 low-discrepancy sequence hides the 8-bit steps of the gradient.
   float dither = fract(dot(gl_FragCoord.xy, vec2(0.7548777, 0.5698403))) - 0.5;
   fragmentColor = vec4(getBackgroundColor() + dither * 1.5 / 255.0, 0.0);
 }
@@ -36,7 +37,7 @@ export const selectionGlowShader: ShaderSource = {
   fragmentShader: /* glsl */ `
 ${PRECISION_GLSL}
 const int SAMPLE_COUNT = 16;
-const float RADIUS = 7.0;
+const float RADIUS_POINTS = 7.0;
 /** Rotates by the golden angle. */
 const mat2 SAMPLE_ROTATION = mat2(-0.7373688, 0.6754903, -0.6754903, -0.7373688);
 
@@ -49,7 +50,7 @@ in vec2 vUv;
 out vec4 fragmentColor;
 
 void main() {
-  vec2 direction = vec2(RADIUS * pixelRatio, 0.0);
+  vec2 direction = vec2(RADIUS_POINTS * pixelRatio, 0.0);
   float sum = 0.0;
   for (int index = 0; index < SAMPLE_COUNT; index++) {
     vec2 offset = direction * sqrt((float(index) + 0.5) / float(SAMPLE_COUNT));

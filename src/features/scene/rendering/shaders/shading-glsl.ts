@@ -17,6 +17,7 @@ vec3 getBackgroundColor() {
 export const FADE_GLSL = /* glsl */ `
 uniform vec3 focusPoint;
 uniform vec3 distanceFade;
+/** Dimming of the surroundings, and 1 while the walls clear the view of an interior device. */
 uniform vec2 effects;
 
 float getFade(vec3 position, float emphasis) {
