@@ -1,4 +1,4 @@
-import { Image, type ImageProps } from 'expo-image';
+import type { ImageProps } from 'expo-image';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { IconTile } from './icon-tile';
 import { PressableSurface, type PressableSurfaceProps } from './pressable-surface';
+import { RowThumbnail } from './row-thumbnail';
 import { Text } from './text';
 import { colors, radii, sizes, spacing } from './theme';
 
@@ -41,7 +42,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   return (
     <PressableSurface aria-selected={isSelected} style={[styles.row, isSelected && styles.selected, style]} {...props}>
-      {image !== undefined && <Image source={image} alt="" style={styles.image} />}
+      {image !== undefined && <RowThumbnail source={image} />}
       {icon && <IconTile icon={icon} color={iconColor} />}
       {leading}
       <View style={styles.text}>
@@ -68,11 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   selected: { backgroundColor: colors.surfaceRaised },
-  image: {
-    width: sizes.thumbnail,
-    height: sizes.thumbnail,
-    borderRadius: radii.tile,
-    backgroundColor: colors.surfaceRaised,
-  },
   text: { flex: 1 },
 });

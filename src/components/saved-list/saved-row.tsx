@@ -1,4 +1,4 @@
-import { Image, type ImageProps } from 'expo-image';
+import type { ImageProps } from 'expo-image';
 import { router, type Href } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,6 +12,7 @@ import { Icon, type IconComponent } from '../icon';
 import { IconButton } from '../icon-button';
 import { IconTile } from '../icon-tile';
 import { PressableSurface } from '../pressable-surface';
+import { RowThumbnail } from '../row-thumbnail';
 import { Text } from '../text';
 import { colors, radii, sizes, spacing } from '../theme';
 
@@ -78,7 +79,7 @@ export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }
         style={styles.content}
       >
         <View style={styles.summary}>
-          {image !== undefined && <Image source={image} alt="" style={styles.picture} />}
+          {image !== undefined && <RowThumbnail source={image} />}
           {icon && <IconTile icon={icon} color={iconColor} isLarge />}
           <View style={styles.text}>
             <Text variant="bodyMedium">{title}</Text>
@@ -127,12 +128,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.surface },
   content: { flex: 1, gap: spacing.md, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  picture: {
-    width: sizes.thumbnail,
-    height: sizes.thumbnail,
-    borderRadius: radii.tile,
-    backgroundColor: colors.surfaceRaised,
-  },
   text: { flex: 1 },
   deleteButton: { alignSelf: 'center', marginRight: spacing.xs },
   underlay: {

@@ -32,7 +32,7 @@ export function AboutScreen(): ReactElement {
   return (
     <StackScreen title="About">
       <ScrollContent isWide>
-        <View style={[styles.masthead, isShort && styles.shortMasthead]}>
+        <View style={[styles.identity, isShort && styles.shortIdentity]}>
           <CircuitDrawing icon={Zap} />
           <Text variant="title">Switchyard</Text>
           <View style={styles.versions}>
@@ -95,8 +95,8 @@ function Statement({ icon, color, title, children }: StatementProps): ReactEleme
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  masthead: { alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingBottom: spacing.sm },
-  shortMasthead: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, paddingBottom: 0 },
+  identity: { alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+  shortIdentity: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, paddingBottom: 0 },
   versions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   columns: { flexDirection: 'row', gap: spacing.screen },
   column: { gap: spacing.md },

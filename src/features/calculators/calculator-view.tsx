@@ -47,7 +47,7 @@ export function CalculatorView({ form, isSideBySide, notice }: CalculatorViewPro
   const footer = isFooterPinned && <PinnedFooter>{saveButton}</PinnedFooter>;
   const isPhoneLandscape = isSideBySide && !hasDetailsPane;
   const plot = calculator.id === 'overcurrent-trip-time' && <TripCurvePlot form={form} />;
-  const workings = (
+  const calculationDetails = (
     <>
       <SecondaryResults form={form} />
       <FormulaCard form={form} />
@@ -68,7 +68,7 @@ export function CalculatorView({ form, isSideBySide, notice }: CalculatorViewPro
         {hasDetailsPane && (
           <ScrollContent style={styles.pane}>
             {plot}
-            {workings}
+            {calculationDetails}
           </ScrollContent>
         )}
         {isPhoneLandscape && footer}
@@ -91,7 +91,7 @@ export function CalculatorView({ form, isSideBySide, notice }: CalculatorViewPro
             );
           })}
           {!isFooterPinned && saveButton}
-          {!hasDetailsPane && workings}
+          {!hasDetailsPane && calculationDetails}
           <MethodNotes calculator={calculator} />
         </ScrollContent>
         {!isPhoneLandscape && footer}

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 export const textSchema = z.string().trim().min(1);
 
-export const standardsBodySchema = z.enum(['IEEE', 'IEC', 'NFPA', 'NERC', 'OSHA', 'EPA', 'NETA', 'ANSI']);
+const standardsBodySchema = z.enum(['IEEE', 'IEC', 'NFPA', 'NERC', 'OSHA', 'EPA', 'NETA', 'ANSI']);
 
 export const standardSchema = z.strictObject({ body: standardsBodySchema, ref: textSchema, title: textSchema });
 
@@ -56,7 +56,6 @@ export const componentSchema = z.strictObject({
   glossaryIds: z.array(textSchema),
 });
 
-export type StandardsBody = z.infer<typeof standardsBodySchema>;
 export type Standard = z.infer<typeof standardSchema>;
 export type Category = z.infer<typeof categorySchema>;
 export type CodeReference = z.infer<typeof codeReferenceSchema>;

@@ -13,7 +13,7 @@ interface CardFooterProps {
   onOpenComponent: (componentId: string) => void;
 }
 
-/** Where to read on, and the disclaimer. */
+/** The related cards and terms, and the disclaimer. */
 export function CardFooter({ component, onOpenComponent }: CardFooterProps): ReactElement {
   return (
     <View style={styles.footer}>

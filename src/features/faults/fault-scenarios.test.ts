@@ -11,37 +11,43 @@ const ELEMENT_ROLES = ['line', 'bus', 'transformer', 'feeder', 'shunt'];
 const elementTags = devices.filter(({ role = '' }) => ELEMENT_ROLES.includes(role)).map(({ tag }) => tag);
 
 describe.each([
-  { id: 'line-fault', clearingTimeMs: 70, trippedTags: ['52-L1', 'REMOTE-L1'], deadTags: ['L1'], feederCount: 4 },
+  {
+    id: 'line-fault',
+    clearingTimeMs: 70,
+    trippedTags: ['52-L1', 'REMOTE-L1'],
+    deEnergizedTags: ['L1'],
+    feederCount: 4,
+  },
   {
     id: 'bus-fault',
     clearingTimeMs: 75,
     trippedTags: ['52-L1', '52-BT', '52-T1'],
-    deadTags: ['BUS-A', 'T1', 'BUS-1', 'F1', 'F1-LOAD', 'F2', 'CAP-1'],
+    deEnergizedTags: ['BUS-A', 'T1', 'BUS-1', 'F1', 'F1-LOAD', 'F2', 'CAP-1'],
     feederCount: 2,
   },
   {
     id: 'transformer-fault',
     clearingTimeMs: 85,
     trippedTags: ['52-T1', '52-M1'],
-    deadTags: ['T1', 'BUS-1', 'F1', 'F1-LOAD', 'F2', 'CAP-1'],
+    deEnergizedTags: ['T1', 'BUS-1', 'F1', 'F1-LOAD', 'F2', 'CAP-1'],
     feederCount: 2,
   },
   {
     id: 'breaker-failure',
     clearingTimeMs: 200,
     trippedTags: ['REMOTE-L2', '52-BT', '52-T2'],
-    deadTags: ['L2', 'BUS-B', 'T2', 'BUS-2', 'F3', 'F4', 'RX-1'],
+    deEnergizedTags: ['L2', 'BUS-B', 'T2', 'BUS-2', 'F3', 'F4', 'RX-1'],
     feederCount: 2,
   },
   {
     id: 'feeder-fault',
     clearingTimeMs: 13_080,
     trippedTags: ['REC-1', 'REC-1', 'REC-1'],
-    deadTags: ['F1-LOAD'],
+    deEnergizedTags: ['F1-LOAD'],
     feederCount: 4,
   },
-  { id: 'cable-fault', clearingTimeMs: 75, trippedTags: ['52-F4'], deadTags: ['F4'], feederCount: 3 },
-  { id: 'capacitor-fault', clearingTimeMs: 550, trippedTags: ['52-C1'], deadTags: ['CAP-1'], feederCount: 4 },
+  { id: 'cable-fault', clearingTimeMs: 75, trippedTags: ['52-F4'], deEnergizedTags: ['F4'], feederCount: 3 },
+  { id: 'capacitor-fault', clearingTimeMs: 550, trippedTags: ['52-C1'], deEnergizedTags: ['CAP-1'], feederCount: 4 },
 ])('clearing $id', ({ id, ...expected }) => {
   const scenario = getFaultScenario(id);
   const clearingIndex = scenario.steps.findLastIndex(({ trippedIds }) => trippedIds.length > 0);
@@ -57,7 +63,9 @@ describe.each([
   });
 
   test('de-energizes exactly the expected elements', () => {
-    expect(new Set(elementTags.filter((tag) => !flow.energizedTags.has(tag)))).toEqual(new Set(expected.deadTags));
+    expect(new Set(elementTags.filter((tag) => !flow.energizedTags.has(tag)))).toEqual(
+      new Set(expected.deEnergizedTags),
+    );
   });
 
   test(`leaves ${expected.feederCount} of 4 feeders in service`, () => {

@@ -14,11 +14,11 @@ export interface FeederService {
 }
 
 export function getFeederService({ energizedTags }: PowerFlow): FeederService {
-  const deadSectionTags = sectionTags.filter((tag) => !energizedTags.has(tag));
-  const deadFeederTags = deadSectionTags.filter((tag) => feederTags.includes(tag));
+  const deEnergizedSectionTags = sectionTags.filter((tag) => !energizedTags.has(tag));
+  const deEnergizedFeederTags = deEnergizedSectionTags.filter((tag) => feederTags.includes(tag));
   return {
     feederCount: feederTags.length,
-    inServiceCount: feederTags.length - deadFeederTags.length,
-    outageTags: deadFeederTags.length > 0 ? deadFeederTags : deadSectionTags,
+    inServiceCount: feederTags.length - deEnergizedFeederTags.length,
+    outageTags: deEnergizedFeederTags.length > 0 ? deEnergizedFeederTags : deEnergizedSectionTags,
   };
 }

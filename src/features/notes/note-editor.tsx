@@ -10,9 +10,10 @@ import { TextField } from '@/components/text-field';
 import { colors, sizes, spacing } from '@/components/theme';
 import { useToast } from '@/components/toast/toast-store';
 import { getComponent } from '@/features/catalog/components';
+import { countTrimmedCharacters } from '@/utils/count-trimmed-characters';
 
 import { useNoteDraftActions, useNoteDraftStore, type NoteDraft } from './note-draft-store';
-import { getNoteBodyError, getNoteLength, MAX_NOTE_LENGTH, useNoteStore, type Note } from './note-store';
+import { getNoteBodyError, MAX_NOTE_LENGTH, useNoteStore, type Note } from './note-store';
 
 /** Shows the editor of the open draft. It is mounted once, above the routes, so that no layout change can close it. */
 export function NoteEditorHost(): ReactElement | null {
@@ -31,7 +32,7 @@ function NoteEditor({ draft }: { draft: NoteDraft }): ReactElement {
 
   const savedBody = savedNote?.body ?? '';
   const hasChanges = body.trim() !== savedBody.trim();
-  const length = getNoteLength(body);
+  const length = countTrimmedCharacters(body);
   const [isResumed, setIsResumed] = useState(hasChanges);
   const [saveError, setSaveError] = useState<string>();
 

@@ -1,20 +1,15 @@
 import { z } from 'zod/v3';
 
-import { countCharacters } from '@/utils/count-characters';
+import { countTrimmedCharacters } from '@/utils/count-trimmed-characters';
 import { createStoreContext } from '@/utils/create-store-context';
 import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 import { createPersistedCollection, type PersistedCollection } from '@/utils/storage/persisted-collection';
 
 export const MAX_NOTE_LENGTH = 2000;
 
-/** Outer white space is not saved, so it does not count. */
-export function getNoteLength(body: string): number {
-  return countCharacters(body.trim());
-}
-
 /** Returns the message that tells the user why `body` cannot be saved, or undefined if it is valid. */
 export function getNoteBodyError(body: string): string | undefined {
-  const length = getNoteLength(body);
+  const length = countTrimmedCharacters(body);
   if (length === 0) return 'Write something before saving.';
   const excessLength = length - MAX_NOTE_LENGTH;
   if (excessLength <= 0) return undefined;

@@ -31,6 +31,7 @@ function padToFinalSize(attempt: QuizAttempt): QuizAttempt {
 /** Saves `attempt` only if storage can hold all of its answers and those of every other unfinished attempt. */
 export async function saveNewAttempt(store: QuizAttemptStore, attempt: QuizAttempt): Promise<SaveResult> {
   const unfinishedAttempts = store.getState().records.filter(({ finishedAt }) => finishedAt === null);
+  // An unknown field counts toward a record's size, so this one probe also reserves the room of the other attempts.
   const capacityProbe = { ...padToFinalSize(attempt), padding: unfinishedAttempts.map(padToFinalSize) };
   const capacityResult = await store.checkCapacity(capacityProbe);
   return capacityResult.ok ? store.saveRecord(attempt) : capacityResult;

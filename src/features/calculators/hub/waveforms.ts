@@ -8,7 +8,7 @@ export interface Waveform {
   reference: Trace;
 }
 
-function computeBell(position: number, center: number, width: number): number {
+function computeGaussian(position: number, center: number, width: number): number {
   return Math.exp(-(((position - center) / width) ** 2));
 }
 
@@ -23,7 +23,8 @@ function computeImpulse(position: number): number {
 
 /** A morning and an evening peak below the nameplate rating. */
 export const DAILY_LOAD: Waveform = {
-  signal: (position) => 0.1 + 0.36 * computeBell(position, 0.38, 0.15) + 0.72 * computeBell(position, 0.76, 0.16),
+  signal: (position) =>
+    0.1 + 0.36 * computeGaussian(position, 0.38, 0.15) + 0.72 * computeGaussian(position, 0.76, 0.16),
   reference: () => 0.95,
 };
 

@@ -10,6 +10,7 @@ import { clamp } from '@/utils/math';
 
 /** Longer than a tap, so that it covers the tap that stops a fling. */
 const RECENT_SCROLL_DURATION_MS = 500;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export interface ScrollController {
   /** For the scroll view whose direct children are the fields. */
@@ -55,7 +56,7 @@ export function createScrollController(): ScrollController {
         scrollOffset = nativeEvent.contentOffset.y;
         lastScrollTimeMs = Date.now();
       },
-      scrollEventThrottle: 16,
+      scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
     },
     setFieldLayout: (inputKey, layout) => {
       fieldLayouts.set(inputKey, layout);

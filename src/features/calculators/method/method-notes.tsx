@@ -9,7 +9,7 @@ import { DisclaimerNote } from '@/features/catalog/disclaimer-note';
 
 import type { Calculator } from '../calculator-schema';
 
-/** What a result rests on: band limits, assumptions and standards, then the related component and the disclaimer. */
+/** The basis of a result: band limits, assumptions and standards, then the related component and the disclaimer. */
 export function MethodNotes({ calculator }: { calculator: Calculator }): ReactElement {
   const { bandBasis, assumptions, references, componentId } = calculator;
   return (

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Dialog } from '@/components/dialog';
 import { TextField } from '@/components/text-field';
 import { useToast } from '@/components/toast/toast-store';
-import { countCharacters } from '@/utils/count-characters';
+import { countTrimmedCharacters } from '@/utils/count-trimmed-characters';
 import { createId } from '@/utils/create-id';
 
 import type { CalculatorForm } from '../calculator-form';
@@ -23,7 +23,7 @@ export function SaveScenarioDialog({ form, isOpen, onClose }: SaveScenarioDialog
   const [id, setId] = useState(createId);
   const [name, setName] = useState('');
   const [saveError, setSaveError] = useState<string>();
-  const length = countCharacters(name.trim());
+  const length = countTrimmedCharacters(name);
 
   function changeName(nextName: string): void {
     setName(nextName);

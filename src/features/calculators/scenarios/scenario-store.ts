@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { countCharacters } from '@/utils/count-characters';
+import { countTrimmedCharacters } from '@/utils/count-trimmed-characters';
 import { createStoreContext } from '@/utils/create-store-context';
 import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 import { createPersistedCollection, type PersistedCollection } from '@/utils/storage/persisted-collection';
@@ -9,7 +9,7 @@ export const MAX_SCENARIO_NAME_LENGTH = 60;
 
 /** Returns the message that tells the user why `name` cannot be saved, or undefined if it is valid. */
 export function getScenarioNameError(name: string): string | undefined {
-  const length = countCharacters(name.trim());
+  const length = countTrimmedCharacters(name);
   if (length === 0) return 'Give the scenario a name.';
   return length > MAX_SCENARIO_NAME_LENGTH ? `Use ${MAX_SCENARIO_NAME_LENGTH} characters or fewer.` : undefined;
 }

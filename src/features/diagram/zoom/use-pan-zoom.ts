@@ -53,12 +53,13 @@ export function usePanZoom(initialTransform: ViewTransform, limits: ViewLimits):
   }, [x, y, scale]);
 
   const animateTo = useCallback(
-    (target: ViewTransform, duration: number) => {
+    (target: ViewTransform, durationMs: number) => {
+      const timing = { duration: durationMs };
       isZooming.set(true);
-      x.set(withTiming(target.x, { duration }));
-      y.set(withTiming(target.y, { duration }));
+      x.set(withTiming(target.x, timing));
+      y.set(withTiming(target.y, timing));
       scale.set(
-        withTiming(target.scale, { duration }, (isFinished) => {
+        withTiming(target.scale, timing, (isFinished) => {
           if (isFinished) isZooming.set(false);
         }),
       );

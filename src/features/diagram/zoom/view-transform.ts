@@ -37,8 +37,10 @@ function getFittedScale({ width, height }: Size, frame: Size): number {
 /** Content that is shorter than the frame stays centered. Longer content always covers the frame. */
 function getOffsetRange(frameStart: number, frameLength: number, contentLength: number): [number, number] {
   'worklet';
-  const slack = frameLength - contentLength;
-  return slack >= 0 ? [frameStart + slack / 2, frameStart + slack / 2] : [frameStart + slack, frameStart];
+  const freeLength = frameLength - contentLength;
+  return freeLength >= 0
+    ? [frameStart + freeLength / 2, frameStart + freeLength / 2]
+    : [frameStart + freeLength, frameStart];
 }
 
 export function getPanRanges(scale: number, { diagram, frame }: ViewLimits): Record<'x' | 'y', [number, number]> {
@@ -106,6 +108,6 @@ export function isTileStale(current: ViewTransform, drawn: ViewTransform, isZoom
   'worklet';
   const stretch = current.scale / drawn.scale;
   if (Math.max(stretch, 1 / stretch) > (isZooming ? MAX_TILE_STRETCH : 1)) return true;
-  const drift = Math.max(Math.abs(current.x - drawn.x * stretch), Math.abs(current.y - drawn.y * stretch));
-  return drift > TILE_OVERSCAN / 2;
+  const panDistance = Math.max(Math.abs(current.x - drawn.x * stretch), Math.abs(current.y - drawn.y * stretch));
+  return panDistance > TILE_OVERSCAN / 2;
 }

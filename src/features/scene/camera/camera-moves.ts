@@ -43,7 +43,7 @@ export function zoomPose(pose: CameraPose, scale: number, pivot: Vector): Camera
   return clampPose({ ...pose, distance, target: interpolateVectors(pivot, pose.target, distance / pose.distance) });
 }
 
-/** A pivot farther than this multiple of the orbit distance would throw the camera across the yard. */
+/** A pivot farther than this multiple of the orbit distance would move the camera across the yard. */
 const MAX_PIVOT_DEPTH_RATIO = 1.6;
 
 /** Returns the world point under `focalPoint`: the nearest of the equipment, the ground and the depth limit. */

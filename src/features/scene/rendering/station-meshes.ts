@@ -63,7 +63,7 @@ export function createStationMeshes(
 
   function orderMeshes(plan: PassPlan, detailedIndices: readonly number[]): ShaderMesh[] {
     const { terrain, opaque, translucent, selection } = solids.selectMeshes(plan, detailedIndices);
-    // Opaque surfaces go front to back, which saves shading. Translucent terrain goes first, so that it veils nothing.
+    // Opaque surfaces go front to back, which saves shading. Translucent terrain goes first, so that it tints nothing.
     const isTerrainOpaque = getLayerState(layerStates, 'terrain').translucency === 0;
     const base = isTerrainOpaque ? [...opaque, ...terrain, background] : [background, ...terrain, ...opaque];
     return [...base, ...translucent, ...selection, ...ribbons.meshes];

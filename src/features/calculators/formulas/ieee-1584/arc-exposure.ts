@@ -17,6 +17,8 @@ interface ArcExposure {
 
 export const JOULES_PER_CALORIE = 4.184;
 const BOUNDARY_ENERGY_J_PER_CM2 = 1.2 * JOULES_PER_CALORIE;
+/** The leading factor of the standard's energy equations, for a duration in milliseconds. */
+const ENERGY_FACTOR = 12.552 / 50;
 const REFERENCE_VOLTAGES_V: readonly ReferenceVoltageV[] = [600, 2700, 14300];
 
 /** Returns the ratio of the reduced arcing current to the full one. */
@@ -80,7 +82,7 @@ function computeReferenceExposure(
     k11 * Math.log10(boltedFaultKa) +
     k12 * Math.log10(workingDistanceMm) +
     k13 * Math.log10(arcingCurrentKa);
-  const energyJPerCm2 = (12.552 / 50) * (durationMs / computeEnclosureCorrectionFactor(equipment)) * 10 ** exponent;
+  const energyJPerCm2 = ENERGY_FACTOR * (durationMs / computeEnclosureCorrectionFactor(equipment)) * 10 ** exponent;
   const boundaryMm = workingDistanceMm * (BOUNDARY_ENERGY_J_PER_CM2 / energyJPerCm2) ** (1 / k12);
   return { arcingCurrentKa, energyJPerCm2, boundaryMm };
 }
