@@ -3,10 +3,19 @@ import { findComponent } from '@/features/catalog/components';
 import { calculatorSchema } from './calculator-schema';
 import { calculators, loadHubCalculators } from './calculators';
 import { evaluateCalculator } from './evaluate-calculator';
+import { getCalculatorIconProps } from './hub/appearances';
 import { getDefaultInputs, getRangeError } from './input-values';
 
-test('15 calculators fill five sections', () => {
+test('lists 15 calculators with unique ids', () => {
   expect(new Set(calculators.map((calculator) => calculator.id)).size).toBe(15);
+});
+
+test('every calculator has an icon and the color of its section', () => {
+  const iconProps = calculators.map(getCalculatorIconProps);
+  expect(iconProps.filter(({ icon, iconColor }) => !icon || !iconColor)).toEqual([]);
+});
+
+test('the calculators fill five sections', () => {
   expect(new Set(calculators.map((calculator) => calculator.section)).size).toBe(5);
 });
 

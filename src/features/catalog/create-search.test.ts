@@ -66,7 +66,12 @@ describe('createSearch', () => {
     }));
 
     expect(search('trip coil')[0].detail).toBe('Test each trip coil');
-    expect(search('trip tank')).toEqual([]);
+  });
+
+  test('does not match terms that are spread over two details', () => {
+    expect(
+      findNames([{ names: ['Breaker'], details: ['Time the first trip', 'Clean the tank'] }], 'trip tank'),
+    ).toEqual([]);
   });
 
   test('lists every item in order for a blank query', () => {

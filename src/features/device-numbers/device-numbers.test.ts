@@ -10,13 +10,19 @@ import { groundingTopics } from './grounding-topics';
 describe('device numbers', () => {
   const numbers = deviceNumbers.map(({ number }) => number);
 
-  test('match the schema and refer to existing devices', () => {
+  test('match the schema', () => {
     expect(deviceNumberSchema.array().parse(deviceNumbers)).toEqual(deviceNumbers);
+  });
+
+  test('refer to existing devices', () => {
     expect(deviceNumbers.flatMap(({ deviceTags = [] }) => deviceTags).filter((tag) => !findDevice(tag))).toEqual([]);
   });
 
-  test('run from 1 to 99 without duplicates', () => {
+  test('run from 1 to 99', () => {
     expect(numbers.map(Number).filter(Number.isInteger)).toEqual(Array.from({ length: 99 }, (_, index) => index + 1));
+  });
+
+  test('are unique', () => {
     expect(new Set(numbers).size).toBe(numbers.length);
   });
 

@@ -94,8 +94,11 @@ describe.each(faultScenarios)('$id', (scenario) => {
     expect(stages).toEqual(['inception', 'pickup', 'trip', 'breaker-open', 'isolation', 'restoration']);
   });
 
-  test('numbers its steps in order of time', () => {
+  test('numbers its steps consecutively', () => {
     expect(steps.map(({ order }) => order)).toEqual(steps.map((_, index) => index + 1));
+  });
+
+  test('lists its steps in order of time', () => {
     expect(steps.slice(1).filter((step, index) => step.timeMs <= steps[index].timeMs)).toEqual([]);
   });
 

@@ -121,11 +121,16 @@ test('frames are requested only until a transition ends', () => {
   expect(harness.drawFrame({ timeMs: 6000 }).isAnimating).toBe(false);
 });
 
-test('hiding a component needs one frame, as does any change with reduced motion', () => {
+test('hiding a component needs one frame', () => {
   const harness = createHarness();
   harness.drawFrame();
   harness.setState({ hiddenComponentIds: ['power-transformer'] });
   expect(harness.drawFrame().isAnimating).toBe(false);
+});
+
+test('with reduced motion, any change needs one frame', () => {
+  const harness = createHarness();
+  harness.drawFrame();
   harness.setState({ isXray: true, openTags: ['89-L1A'] });
   expect(harness.drawFrame({ isMotionReduced: true }).isAnimating).toBe(false);
 });

@@ -89,8 +89,11 @@ describe('in the committed model', () => {
     expect(loadedTags.filter((tag) => !getDirections(tag, NORMAL_FLOW).some(Boolean))).toEqual([]);
   });
 
-  test('nothing flows through the open 52-MT, and flow runs backward through it after a transfer', () => {
+  test('nothing flows through the open 52-MT', () => {
     expect(new Set(getDirections('52-MT', NORMAL_FLOW))).toEqual(new Set([null]));
+  });
+
+  test('flow runs backward through 52-MT after a transfer', () => {
     expect(getDirections('52-MT', transferredFlow)).toContain(-1);
   });
 });

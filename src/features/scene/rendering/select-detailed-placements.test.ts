@@ -28,11 +28,18 @@ test('placements of one prototype share a draw call', () => {
   expect(selectDetailedPlacements({ ...request, budget: { drawCallCount: 1, triangleCount: 1000 } })).toEqual([0, 2]);
 });
 
-test('placements beyond maxGap, and prototypes that are not drawn, stay coarse', () => {
-  expect(selectDetailedPlacements({ ...request, maxGap: 5, prototypeCosts: [cost, null] })).toEqual([2]);
+test('a placement beyond maxGap stays coarse', () => {
+  expect(selectDetailedPlacements({ ...request, maxGap: 5 })).toEqual([1, 2]);
 });
 
-test('everything is coarse at a small scale, and in the overview on any screen', () => {
+test('a prototype that is not drawn stays coarse', () => {
+  expect(selectDetailedPlacements({ ...request, prototypeCosts: [cost, null] })).toEqual([0, 2]);
+});
+
+test('everything is coarse at a small scale', () => {
   expect(selectDetailedPlacements({ ...request, focalLength: 100 })).toEqual([]);
+});
+
+test('everything is coarse in the overview, on any screen', () => {
   expect(selectDetailedPlacements({ ...request, distance: 200, focalLength: 5000 })).toEqual([]);
 });
