@@ -4,7 +4,7 @@ import { SCREEN_SIZES } from '@test/screen-sizes';
 
 import { expect, test } from './support/fixtures';
 import { emulateScreen } from './support/screen';
-import { doubleTapPoint, dragFinger, getCenter, pinchFingers, swipeFinger } from './support/touch';
+import { doubleTapPoint, dragFinger, getCenter, pinchFingers, swipeFinger, waitUntilTouchable } from './support/touch';
 
 const FITTED_WIDTH = SCREEN_SIZES.phone.width;
 const MAX_SCALE = 2.5;
@@ -22,6 +22,7 @@ async function expectPictureBox(page: Page, expectedBox: { x?: number; y?: numbe
 test('the viewer zooms, pans and pages by touch, and keeps its picture on rotation', async ({ page }) => {
   await page.goto('/library/gallery');
   await page.getByRole('link', { name: 'Dead-tank breaker' }).tap();
+  await waitUntilTouchable(page.getByRole('button', { name: 'Close' }));
   await expectPictureBox(page, { x: 0, width: FITTED_WIDTH });
   const center = await getCenter(getPicture(page));
   const fittedBox = { x: 0, y: center.y - FITTED_WIDTH / 2, width: FITTED_WIDTH };

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { emulateScreen } from './support/screen';
-import { dragFinger, getCenter, pinchFingers, tapPoint } from './support/touch';
+import { dragFinger, getCenter, pinchFingers, tapPoint, waitUntilTouchable } from './support/touch';
 
 function getDiagram(page: Page) {
   return page.getByRole('group', { name: 'Single-line diagram' });
@@ -40,6 +40,7 @@ test('the diagram opens fitted in both orientations, and a symbol or a label ope
   await expectCard(page, '230 kV Circuit Breaker', '52-L2');
 
   await page.getByRole('button', { name: 'Go back' }).tap();
+  await waitUntilTouchable(getDiagram(page));
   await emulateScreen(page, 'phoneLandscape');
   await expectFittedDiagram(page);
 

@@ -75,6 +75,11 @@ export async function getCenter(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** A screen ignores touches just after a route change. `locator.tap` waits for that, but a touch at a point does not. */
+export async function waitUntilTouchable(locator: Locator) {
+  await locator.hover({ trial: true });
+}
+
 /** Two points on a horizontal line, `distance` apart. */
 export function getFingerPair({ x, y }: Point, distance: number): [Point, Point] {
   return [

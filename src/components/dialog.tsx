@@ -4,6 +4,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { useBreakpoints } from './breakpoints';
 import { Button } from './button';
+import { DoubleTapOverlay } from './double-tap-guard';
 import { Text } from './text';
 import { colors, radii, sizes, spacing } from './theme';
 import { ModalToastHost } from './toast/toast-host';
@@ -92,6 +93,7 @@ export function Dialog({ isOpen, ...panelProps }: DialogProps): ReactElement {
           </KeyboardAvoidingView>
         </SafeAreaView>
         {isOpen && <ModalToastHost />}
+        {isOpen && <DoubleTapOverlay />}
       </SafeAreaProvider>
     </Modal>
   );

@@ -14,7 +14,7 @@ export function LinkButton({ label, icon, href }: { label: string; icon: IconCom
       label={label}
       icon={icon}
       trailingIcon={ChevronRight}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={styles.link}
     />
   );

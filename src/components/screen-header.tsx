@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './icon-button';
+import { useGoBack } from './navigation/use-go-back';
 import { Text } from './text';
 import { sizes, spacing } from './theme';
 
@@ -22,9 +22,10 @@ export interface ScreenHeaderProps {
 
 /** A transparent header row. It applies no safe-area inset, so it can also be placed over a scene. */
 export function ScreenHeader({ title, leadingButton = 'back', action }: ScreenHeaderProps): ReactElement {
+  const goBack = useGoBack();
   return (
     <View style={styles.header}>
-      <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={() => router.back()} />
+      <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={goBack} />
       {title !== undefined && (
         <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
           {title}

@@ -26,7 +26,7 @@ describe('useIsScreenActive', () => {
     await renderWithProviders(<ActivityLabel />);
     const label = screen.getByText('active');
 
-    act(() => router.push('/'));
+    act(() => router.navigate('/'));
 
     expect(label).toHaveTextContent('paused');
   });

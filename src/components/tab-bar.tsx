@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBreakpoints } from './breakpoints';
 import { Icon } from './icon';
+import { useSuspendedStackStore } from './navigation/suspended-stack';
 import { PressableSurface } from './pressable-surface';
 import { Text } from './text';
 import { colors, maxBarFontScale, sizes, spacing } from './theme';
@@ -35,6 +36,12 @@ export function TabBar({ activeTab }: { activeTab: TabName }): ReactElement {
   const { left, right, bottom } = useSafeAreaInsets();
   const { isShort } = useBreakpoints();
   const height = useTabBarHeight();
+  const suspendedStackStore = useSuspendedStackStore();
+
+  function selectTab({ name, href }: (typeof TABS)[number]): void {
+    if (name !== activeTab) suspendedStackStore.setState({ resumeStack: undefined });
+    router.navigate(href);
+  }
 
   return (
     <View
@@ -42,7 +49,8 @@ export function TabBar({ activeTab }: { activeTab: TabName }): ReactElement {
       aria-label="Main"
       style={[styles.bar, { height, paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
     >
-      {TABS.map(({ name, label, href, icon }) => {
+      {TABS.map((tab) => {
+        const { name, label, icon } = tab;
         const isActive = name === activeTab;
         const color = isActive ? colors.accent : colors.textTertiary;
         return (
@@ -52,7 +60,7 @@ export function TabBar({ activeTab }: { activeTab: TabName }): ReactElement {
             aria-selected={isActive}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
-            onPress={() => router.navigate(href)}
+            onPress={() => selectTab(tab)}
             style={[styles.tab, isShort && styles.compactTab]}
           >
             <Icon icon={icon} size={isShort ? 'md' : 'lg'} color={color} />

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useBreakpoints } from '@/components/breakpoints';
+import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { StackScreen } from '@/components/stack-screen';
 
@@ -29,7 +30,7 @@ export function CalculatorScreen(): ReactElement {
 
 function CalculatorContent({ calculator, scenario }: { calculator: Calculator; scenario?: Scenario }): ReactElement {
   const restored = scenario && restoreInputs(calculator, scenario.inputs);
-  const [form] = useState(() => createCalculatorForm(calculator, restored?.inputs));
+  const [form] = useRetainedState('form', () => createCalculatorForm(calculator, restored?.inputs));
   const { isWide, isLandscape } = useBreakpoints();
   return (
     <StackScreen title={calculator.title} action={<ResetInputsButton form={form} />}>

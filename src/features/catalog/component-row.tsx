@@ -18,7 +18,7 @@ export function ComponentRow({ componentId, ...rowProps }: ComponentRowProps): R
       title={name}
       subtitle={classification}
       image={getComponentThumbnail(componentId)}
-      onPress={() => router.push(getCardHref(componentId))}
+      onPress={() => router.navigate(getCardHref(componentId))}
       {...rowProps}
     />
   );

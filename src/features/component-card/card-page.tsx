@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { type ComponentProps, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBreakpoints } from '@/components/breakpoints';
+import { useRetainedState, useSuspendStack } from '@/components/navigation/suspended-stack';
 import { colors, radii, spacing } from '@/components/theme';
-import { useOpenTab } from '@/components/use-open-tab';
 import { getCardHref } from '@/features/catalog/get-card-href';
 import { getComponentThumbnail } from '@/features/catalog/thumbnails';
 import { getDevice } from '@/features/station/devices';
@@ -29,10 +29,10 @@ interface CardPageProps {
 
 /** A card outside the 3D view, headed by its thumbnail. */
 export function CardPage({ initialTag, hasPicturePane }: CardPageProps): ReactElement {
-  const openTab = useOpenTab();
+  const suspendStack = useSuspendStack();
   const { bottom } = useSafeAreaInsets();
   const { isShort } = useBreakpoints();
-  const [tag, setTag] = useState(initialTag);
+  const [tag, setTag] = useRetainedState(`tag/${initialTag}`, initialTag);
   const device = getDevice(tag);
 
   const header = (
@@ -56,8 +56,8 @@ export function CardPage({ initialTag, hasPicturePane }: CardPageProps): ReactEl
           device={device}
           onSelectDevice={setTag}
           header={!hasPicturePane && header}
-          onLocate={() => openTab(`/?deviceTag=${tag}`)}
-          onOpenComponent={(componentId) => router.push(getCardHref(componentId))}
+          onLocate={() => suspendStack(`/?deviceTag=${tag}`)}
+          onOpenComponent={(componentId) => router.navigate(getCardHref(componentId))}
           scrollComponent={PageScrollView}
           bottomInset={bottom}
         />

@@ -9,6 +9,7 @@ import { colors, radii, sizes, spacing } from '@/components/theme';
 import { BookmarkButton } from '@/features/bookmarks/bookmark-button';
 import type { CatalogComponent } from '@/features/catalog/catalog-schema';
 import { AddNoteButton } from '@/features/notes/add-note-button';
+import { useSceneStatus } from '@/features/scene/scene-status-store';
 
 /** In a narrower window, three labeled actions do not fit one row. */
 const MIN_LABELED_ACTIONS_WIDTH = 370;
@@ -21,12 +22,15 @@ export function CardSummary({
   component: CatalogComponent;
   onLocate: () => void;
 }): ReactElement {
+  const isSceneAvailable = useSceneStatus().isAvailable;
   const isIconOnly = useWindowDimensions().width < MIN_LABELED_ACTIONS_WIDTH;
   const recordProps = { isIconOnly, style: isIconOnly ? styles.iconAction : styles.action };
   return (
     <View style={styles.summary}>
       <View style={styles.actions}>
-        <Button label="Locate in 3D" icon={LocateFixed} onPress={onLocate} style={styles.action} />
+        {isSceneAvailable && (
+          <Button label="Locate in 3D" icon={LocateFixed} onPress={onLocate} style={styles.action} />
+        )}
         <BookmarkButton targetType="component" targetId={component.id} {...recordProps} />
         <AddNoteButton componentId={component.id} {...recordProps} />
       </View>

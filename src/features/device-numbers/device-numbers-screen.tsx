@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
+import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SplitLayout } from '@/components/split-layout';
 import { StackScreen } from '@/components/stack-screen';
@@ -19,8 +20,8 @@ const SECTIONS = [
 /** `?query=` fills the search field. */
 export function DeviceNumbersScreen(): ReactElement {
   const params = useLocalSearchParams();
-  const [query, setQuery] = useState(String(params.query ?? ''));
-  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('numbers');
+  const [query, setQuery] = useRetainedState('query', String(params.query ?? ''));
+  const [section, setSection] = useRetainedState<(typeof SECTIONS)[number]['value']>('section', 'numbers');
   const { isWide } = useBreakpoints();
 
   return (

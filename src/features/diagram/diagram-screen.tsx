@@ -45,7 +45,7 @@ export function DiagramScreen(): ReactElement {
             icon={Info}
             label="Symbol key"
             variant="floating"
-            onPress={() => router.push('/library/symbols')}
+            onPress={() => router.navigate('/library/symbols')}
           />
           <View style={styles.legend}>
             <DiagramLegend />

@@ -77,7 +77,7 @@ export function ExploreScene({ selection, layout, ...filterProps }: ExploreScene
       <GradientScrim edge="top" height={top + headerMargin + spacing.xxl} maxOpacity={opacities.scrim} />
       <View style={[styles.overlay, coveredInsets]}>
         <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.header}>
-          {hasHeader && <ExploreHeader />}
+          <ExploreHeader hasTitle={hasHeader} />
         </View>
         <View style={styles.fill}>
           {isEverythingHidden && (

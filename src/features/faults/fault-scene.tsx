@@ -1,6 +1,7 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { useBreakpoints } from '@/components/breakpoints';
+import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { SegmentedControl } from '@/components/segmented-control';
 import { DiagramLegend } from '@/features/diagram/diagram-legend';
 import { LessonScene } from '@/features/lesson/lesson-scene';
@@ -18,7 +19,7 @@ const VIEW_SEGMENTS = [
 export function FaultScene({ scenario, stepIndex }: { scenario: FaultScenario; stepIndex: number }): ReactElement {
   const { isAvailable } = useSceneStatus();
   const { isTablet } = useBreakpoints();
-  const [selectedView, setSelectedView] = useState<'scene' | 'diagram'>('scene');
+  const [selectedView, setSelectedView] = useRetainedState<'scene' | 'diagram'>('selectedView', 'scene');
   const view = useMemo(() => getFaultView(scenario, stepIndex, isTablet), [scenario, stepIndex, isTablet]);
   const { flow } = view.scene.renderState;
   const isDiagramShown = !isAvailable || selectedView === 'diagram';

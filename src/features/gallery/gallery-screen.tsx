@@ -26,7 +26,11 @@ const MAX_DENSE_FONT_SCALE = 1.5;
 
 function IllustrationTile({ illustration }: { illustration: Illustration }): ReactElement {
   return (
-    <PressableSurface role="link" onPress={() => router.push(getIllustrationHref(illustration))} style={styles.tile}>
+    <PressableSurface
+      role="link"
+      onPress={() => router.navigate(getIllustrationHref(illustration))}
+      style={styles.tile}
+    >
       <Image source={getIllustrationImages(illustration).thumbnail} alt="" style={styles.thumbnail} />
       <Text variant="button">{illustration.title}</Text>
     </PressableSurface>

@@ -16,7 +16,7 @@ export function IllustrationFigure({ illustrationId }: { illustrationId: string 
     <PressableSurface
       role="link"
       aria-label={getAltText(illustration)}
-      onPress={() => router.push(getIllustrationHref(illustration))}
+      onPress={() => router.navigate(getIllustrationHref(illustration))}
     >
       <Image source={getIllustrationImages(illustration).picture} alt="" style={styles.picture} />
     </PressableSurface>

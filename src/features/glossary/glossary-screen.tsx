@@ -1,9 +1,10 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
+import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { NoMatches } from '@/components/no-matches';
 import { ScrollContent } from '@/components/scroll-content';
 import { SearchField } from '@/components/search-field';
@@ -24,7 +25,7 @@ const termsByLetter = groupBy(glossaryTerms, ({ term }) => term[0]);
 
 export function GlossaryScreen(): ReactElement {
   const { isWide } = useBreakpoints();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useRetainedState('query', '');
   const matchingTerms = searchTerms(query).map(({ item }) => item);
   const { selectedItem: selectedTerm, getRowProps } = useListSelection(matchingTerms, getTermHref);
 

@@ -12,7 +12,7 @@ export function TermLinks({ termIds }: { termIds: readonly string[] }): ReactEle
   return (
     <View style={styles.links}>
       {termIds.map(getTerm).map((term) => (
-        <Button key={term.id} label={term.term} icon={BookA} onPress={() => router.push(getTermHref(term))} />
+        <Button key={term.id} label={term.term} icon={BookA} onPress={() => router.navigate(getTermHref(term))} />
       ))}
     </View>
   );

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
+import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { clamp } from '@/utils/math';
 
 export interface StepState {
@@ -29,6 +29,6 @@ export function createStepStore(stepCount: number): StoreApi<StepState> {
 
 /** The calling screen's own position in a lesson. `stepCount` is read once. */
 export function useStepState(stepCount: number): StepState {
-  const [store] = useState(() => createStepStore(stepCount));
+  const [store] = useRetainedState('stepStore', () => createStepStore(stepCount));
   return useStore(store);
 }

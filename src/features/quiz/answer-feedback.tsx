@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
 import { ComponentLink } from '@/features/catalog/component-link';
 
-import { DoubleTapGuard } from './double-tap-guard';
 import type { QuizQuestion } from './quiz-schema';
 
 interface AnswerFeedbackProps extends Pick<ViewProps, 'onLayout'> {

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/double-tap-guard';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createAttemptStorage, createUnshuffledAttempt, QUIZ_ATTEMPTS_KEY } from '@test/quiz-attempts';
@@ -5,7 +6,6 @@ import { advanceTime, renderRoute, setScreenSize } from '@test/render';
 import { getStoredRecords } from '@test/stored-items';
 import { pressButton } from '@test/user-actions';
 
-import { DOUBLE_TAP_TIMEOUT_MS } from './double-tap-guard';
 import { quizQuestions } from './quiz-questions';
 
 const [firstQuestion] = quizQuestions;

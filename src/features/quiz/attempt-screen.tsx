@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 
+import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { useToast } from '@/components/toast/toast-store';
 import { useRecords } from '@/utils/storage/use-records';
@@ -15,7 +16,7 @@ function AttemptFlow({ attempt }: { attempt: QuizAttempt }): ReactElement {
   const store = useQuizAttemptStore();
   const { showToast } = useToast();
   // One less than the answer count while the feedback for that question is shown.
-  const [questionIndex, setQuestionIndex] = useState(attempt.answers.length);
+  const [questionIndex, setQuestionIndex] = useRetainedState('questionIndex', attempt.answers.length);
 
   async function saveAnswer(optionIndex: number): Promise<void> {
     const result = await store.updateRecord(attempt.id, (stored) => applyAnswer(stored, questionIndex, optionIndex));

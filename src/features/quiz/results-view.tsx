@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useBreakpoints } from '@/components/breakpoints';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { PinnedFooter } from '@/components/pinned-footer';
 import { ScrollContent } from '@/components/scroll-content';
 import { SectionHeading } from '@/components/section-heading';
@@ -17,7 +18,6 @@ import { useAnnouncement } from '@/components/use-announcement';
 
 import { AttemptActions } from './attempt-actions';
 import { formatScore, getMissedQuestions, isPerfectScore } from './attempt-results';
-import { DoubleTapGuard } from './double-tap-guard';
 import { MissedQuestionCard } from './missed-question-card';
 import { quizQuestions } from './quiz-questions';
 import type { QuizAttempt } from './quiz-attempt-record';
@@ -36,7 +36,7 @@ function AttemptReview({ attempt }: { attempt: QuizAttempt }): ReactElement {
           label="Fault Simulator"
           icon={Zap}
           trailingIcon={ChevronRight}
-          onPress={() => router.push('/learn/faults')}
+          onPress={() => router.navigate('/learn/faults')}
           style={styles.link}
         />
       </Callout>

@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
+import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { NoMatches } from '@/components/no-matches';
 import { ResultList } from '@/components/result-list';
 import { SearchField } from '@/components/search-field';
@@ -16,8 +17,8 @@ import { ScheduleHeader, ScheduleRow } from './schedule-row';
 
 export function ScheduleScreen(): ReactElement {
   const { isShort } = useBreakpoints();
-  const [query, setQuery] = useState('');
-  const [categoryId, setCategoryId] = useState<string>();
+  const [query, setQuery] = useRetainedState('query', '');
+  const [categoryId, setCategoryId] = useRetainedState<string | undefined>('categoryId', undefined);
   const deferredQuery = useDeferredValue(query);
   const rows = useMemo(() => findScheduleRows(deferredQuery, categoryId), [deferredQuery, categoryId]);
 

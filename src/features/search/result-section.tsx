@@ -29,7 +29,7 @@ function ResultRow({
 }: SearchResult): ReactElement {
   function openResult(): void {
     Keyboard.dismiss();
-    if (href) router.push(href);
+    if (href) router.navigate(href);
   }
 
   const leading = (

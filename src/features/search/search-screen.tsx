@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
+import { useRetainedState } from '@/components/navigation/suspended-stack';
+import { useGoBack } from '@/components/navigation/use-go-back';
 import { ScreenFrame } from '@/components/screen-frame';
 import { SearchField } from '@/components/search-field';
 import { sizes, spacing } from '@/components/theme';
@@ -13,13 +14,14 @@ import { SearchResults } from './search-results';
 
 /** The field takes the place of a title, which leaves room for results above a landscape keyboard. */
 export function SearchScreen(): ReactElement {
-  const [query, setQuery] = useState('');
+  const goBack = useGoBack();
+  const [query, setQuery] = useRetainedState('query', '');
   const deferredQuery = useDeferredValue(query.trim());
 
   return (
     <ScreenFrame>
       <View style={styles.header}>
-        <IconButton icon={ChevronLeft} label="Go back" onPress={() => router.back()} />
+        <IconButton icon={ChevronLeft} label="Go back" onPress={goBack} />
         <View style={styles.field}>
           <SearchField
             autoFocus

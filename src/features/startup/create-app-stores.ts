@@ -1,3 +1,4 @@
+import { createSuspendedStackStore, provideSuspendedStackStore } from '@/components/navigation/suspended-stack';
 import { createToastStore, provideToastStore } from '@/components/toast/toast-store';
 import { createBookmarkStore, provideBookmarkStore } from '@/features/bookmarks/bookmark-store';
 import { createViewStore, provideViewStore } from '@/features/explore/view-store';
@@ -17,6 +18,7 @@ export function createAppStores(storage: KeyValueStorage): Promise<StoreProvider
   return Promise.all([
     // Stores that depend on each other are created above this list.
     provideToastStore(createToastStore()),
+    provideSuspendedStackStore(createSuspendedStackStore()),
     provideSceneStatusStore(createSceneStatusStore(storage)),
     provideViewStore(createViewStore(storage)),
     provideBookmarkStore(createBookmarkStore(storage)),

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { renderRoute } from '@test/render';
+import { renderRoute, setScreenSize } from '@test/render';
 import { pressButton } from '@test/user-actions';
 
 test.each([
@@ -39,4 +39,50 @@ test('opening a tab from a stacked screen mounts no second copy of the tabs', as
 
   expect(app.getPathname()).toBe('/');
   expect(router.canDismiss()).toBe(false);
+});
+
+/** Delivers both presses before the next render, as a busy JavaScript thread does. */
+function pressButtonTwice(name: string | RegExp) {
+  const button = screen.getByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+test('a double tap on a row opens one screen', async () => {
+  const app = await renderRoute('/learn/glossary/recloser');
+
+  pressButtonTwice(/^Recloser/);
+  await pressButton('Go back');
+
+  expect(app.getPathname()).toBe('/learn/glossary/recloser');
+});
+
+test('a double tap on Back closes one screen', async () => {
+  const app = await renderRoute('/learn/glossary/recloser');
+  await pressButton(/^Recloser/);
+
+  pressButtonTwice('Go back');
+
+  expect(app.getPathname()).toBe('/learn/glossary/recloser');
+});
+
+test('an item opened beside its list stays open after a rotation to portrait', async () => {
+  setScreenSize('phoneLandscape');
+  const app = await renderRoute('/learn/glossary');
+  await userEvent.press(screen.getByText('Recloser'));
+
+  setScreenSize('phone');
+
+  expect(app.getPathname()).toBe('/learn/glossary/recloser');
+});
+
+test('a rotation to portrait opens no item that the user did not choose', async () => {
+  setScreenSize('phoneLandscape');
+  const app = await renderRoute('/learn/violations');
+
+  setScreenSize('phone');
+
+  expect(app.getPathname()).toBe('/learn/violations');
 });

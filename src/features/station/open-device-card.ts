@@ -5,5 +5,5 @@ import { getCardHref } from '@/features/catalog/get-card-href';
 import { getDevice } from './devices';
 
 export function openDeviceCard(tag: string): void {
-  router.push(getCardHref(getDevice(tag).componentId, tag));
+  router.navigate(getCardHref(getDevice(tag).componentId, tag));
 }

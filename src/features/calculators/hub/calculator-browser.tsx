@@ -32,7 +32,7 @@ export function CalculatorBrowser({ sections }: { sections: readonly CalculatorS
   const hasDetail = isTablet && isWide;
 
   function openCalculator(calculator: Calculator): void {
-    if (!hasDetail) router.push(getCalculatorHref(calculator.id));
+    if (!hasDetail) router.navigate(getCalculatorHref(calculator.id));
     else if (calculator !== form.calculator) setForm(createCalculatorForm(calculator));
   }
 

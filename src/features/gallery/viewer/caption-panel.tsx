@@ -20,7 +20,7 @@ function PartRow({ label, description, componentId }: Part): ReactElement {
       title={label}
       subtitle={description}
       subtitleLineCount={0}
-      onPress={() => router.push(getCardHref(componentId))}
+      onPress={() => router.navigate(getCardHref(componentId))}
     />
   ) : (
     <View accessible style={styles.staticRow}>

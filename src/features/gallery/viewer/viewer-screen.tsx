@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBreakpoints } from '@/components/breakpoints';
+import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { ScreenFrame } from '@/components/screen-frame';
 import { ScreenHeader } from '@/components/screen-header';
@@ -25,7 +26,7 @@ function Viewer({ initialIndex }: { initialIndex: number }): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
   const paddingBottom = useSafeAreaInsets().bottom;
   const pictureRef = useRef<PictureControls>(null);
-  const [activeIndex, setActiveIndex] = useState(initialIndex);
+  const [activeIndex, setActiveIndex] = useRetainedState('activeIndex', initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const [hasPanButtons, setHasPanButtons] = useState(false);
   const [isCaptionVisible, setIsCaptionVisible] = useState(true);

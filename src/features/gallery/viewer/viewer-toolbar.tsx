@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
@@ -10,6 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
+import { useGoBack } from '@/components/navigation/use-go-back';
 import { Text } from '@/components/text';
 import { colors, maxBarFontScale, sizes, spacing } from '@/components/theme';
 
@@ -35,10 +35,11 @@ export function ViewerToolbar({
   onToggleZoom,
   onToggleCaption,
 }: ViewerToolbarProps): ReactElement {
+  const goBack = useGoBack();
   const groupStyle = [styles.group, !isVertical && styles.row];
   return (
     <View style={[groupStyle, styles.toolbar]}>
-      {isVertical && <IconButton icon={X} label="Close" onPress={() => router.back()} />}
+      {isVertical && <IconButton icon={X} label="Close" onPress={goBack} />}
       <IconButton icon={isZoomed ? ZoomOut : ZoomIn} label={isZoomed ? 'Zoom out' : 'Zoom in'} onPress={onToggleZoom} />
       <View style={groupStyle}>
         <IconButton
