@@ -70,8 +70,8 @@ export function mergePickGroups(groups: readonly PickGroup[]): PickGroup[] {
   return [...groupBy(groups, getGroupKey).values()].map((members) => ({
     ...members[0],
     bounds: mergeBounds(members.map((member) => member.bounds)),
-    boxes: members.flatMap((member) => member.boxes),
-    cylinders: members.flatMap((member) => member.cylinders),
+    boxes: members.flatMap((member) => Array.from(member.boxes)),
+    cylinders: members.flatMap((member) => Array.from(member.cylinders)),
   }));
 }
 

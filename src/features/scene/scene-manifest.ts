@@ -23,9 +23,9 @@ export interface PickGroup {
   isOpenMesh: boolean;
   bounds: Bounds;
   /** Six numbers per box: minimum x, y, z, then maximum x, y, z. */
-  boxes: number[];
+  boxes: ArrayLike<number>;
   /** Seven numbers per cylinder: start x, y, z, end x, y, z, then radius. */
-  cylinders: number[];
+  cylinders: ArrayLike<number>;
 }
 
 export const BOX_STRIDE = 6;

@@ -10,8 +10,8 @@ export function encodePickGroups(groups: readonly PickGroup[], deviceTags: Model
   const records = groups.flatMap(({ tag, layer, isOpenMesh, bounds, boxes, cylinders }) => [
     [deviceTags.indexOf(tag), LAYERS.indexOf(layer), Number(isOpenMesh), ...bounds.min, ...bounds.max],
     [boxes.length, cylinders.length],
-    boxes,
-    cylinders,
+    Array.from(boxes),
+    Array.from(cylinders),
   ]);
   return new Float32Array(records.flat());
 }
@@ -20,10 +20,10 @@ export function decodePickGroups(values: Float32Array, deviceTags: ModelLayout['
   const groups: PickGroup[] = [];
   let offset = 0;
 
-  function readValues(count: number): number[] {
+  function readValues(count: number): Float32Array {
     const start = offset;
     offset += count;
-    return Array.from(values.subarray(start, offset));
+    return values.subarray(start, offset);
   }
 
   while (offset < values.length) {

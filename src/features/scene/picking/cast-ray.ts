@@ -1,7 +1,7 @@
 import type { Vector } from '@/utils/vector';
 
 import type { PickGroup } from '../scene-manifest';
-import { visitVolumes } from './pick-groups';
+import { findGroupsNearRay, findVolumesNearRay, type PickVolume } from './broad-phase';
 import { getRayDistance, intersectBox, intersectCylinder, type Ray } from './ray';
 
 export interface RayHit {
@@ -15,21 +15,21 @@ export interface DevicePoint {
   point: Vector;
 }
 
+function intersectVolume(ray: Ray, volume: PickVolume, minRadius: number): number {
+  if (volume.shape === 'box') return intersectBox(ray, volume.min, volume.max);
+  return volume.radius < minRadius ? Infinity : intersectCylinder(ray, volume.start, volume.end, volume.radius);
+}
+
 /** Returns the nearest hit, passing through cylinders below `minRadius`. A miss has a null `tag`. */
 export function castRay(groups: readonly PickGroup[], ray: Ray, minRadius = 0): RayHit {
   let nearestHit: RayHit = { tag: null, distance: Infinity };
-  for (const group of groups) {
+  for (const group of findGroupsNearRay(groups, ray)) {
     if (intersectBox(ray, group.bounds.min, group.bounds.max) >= nearestHit.distance) continue;
-    const recordHit = (distance: number): void => {
+    for (const volume of findVolumesNearRay(group, ray)) {
+      const distance = intersectVolume(ray, volume, minRadius);
       // At distance 0 the near plane has cut the volume open, so it hides nothing.
       if (distance > 0 && distance < nearestHit.distance) nearestHit = { tag: group.tag, distance };
-    };
-    visitVolumes(group, {
-      visitBox: (min, max) => recordHit(intersectBox(ray, min, max)),
-      visitCylinder: (start, end, radius) => {
-        if (radius >= minRadius) recordHit(intersectCylinder(ray, start, end, radius));
-      },
-    });
+    }
   }
   return nearestHit;
 }

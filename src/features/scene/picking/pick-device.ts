@@ -4,8 +4,9 @@ import type { CameraView } from '../camera/camera-controller';
 import { createProjection, getNearDistance, unprojectPoint, type Projection } from '../camera/projection';
 import type { ScreenPoint } from '../camera/viewport';
 import type { PickGroup, SceneManifest } from '../scene-manifest';
+import { findGroupsNearRay, findVolumesNearRay } from './broad-phase';
 import { castRay, isObstructed, type DevicePoint } from './cast-ray';
-import { visitVolumes, type VisibleGroups } from './pick-groups';
+import type { VisibleGroups } from './pick-groups';
 import {
   createRay,
   getClosestBoxPoint,
@@ -16,7 +17,8 @@ import {
   type Ray,
 } from './ray';
 
-const NEAR_MISS_RADIUS_POINTS = 22;
+/** The search widens in steps, because most near misses are close and a small radius tests few volumes. */
+const NEAR_MISS_RADII_POINTS = [3, 9, 22];
 /** A near miss reaches this multiple of the orbit distance. Anything farther is background. */
 const NEAR_MISS_DEPTH_RATIO = 2;
 /** Bounds the number of rays that one tap casts. */
@@ -36,25 +38,37 @@ function findDirectHit(groups: readonly PickGroup[], ray: Ray, minRadius = 0): D
   return tag === null ? undefined : { tag, point: getRayPoint(ray, distance) };
 }
 
-/** Returns each group's closest approach to `ray` within the near-miss radius, smallest screen gap first. */
-function findNearMisses(groups: readonly PickGroup[], ray: Ray, projection: Projection, maxDepth: number): NearMiss[] {
-  const margin = (NEAR_MISS_RADIUS_POINTS * maxDepth) / projection.focalLength;
+/** Returns each group's closest approach to `ray` within `radiusPoints`, smallest screen gap first. */
+function findNearMisses(
+  groups: readonly PickGroup[],
+  ray: Ray,
+  { position, focalLength }: Projection,
+  maxDepth: number,
+  radiusPoints: number,
+): NearMiss[] {
+  const getMargin = (depth: number): number => (radiusPoints * depth) / focalLength;
+  const maxMargin = getMargin(maxDepth);
   const nearMisses: NearMiss[] = [];
-  for (const group of groups) {
+  for (const group of findGroupsNearRay(groups, ray, maxMargin)) {
     const { tag, bounds } = group;
-    if (tag === null || intersectBox(ray, bounds.min, bounds.max, margin) > maxDepth) continue;
+    if (tag === null) continue;
+    const margin = Math.min(
+      getMargin(getDistance(position, bounds.min) + getDistance(bounds.min, bounds.max)),
+      maxMargin,
+    );
+    if (intersectBox(ray, bounds.min, bounds.max, margin) > maxDepth) continue;
     let closestMiss: NearMiss = { tag, point: bounds.min, gapPoints: Infinity };
-    const recordApproach = (point: Vector, radius: number): void => {
+    for (const volume of findVolumesNearRay(group, ray, margin)) {
+      const isBox = volume.shape === 'box';
+      const point = isBox
+        ? getClosestBoxPoint(ray, volume.min, volume.max)
+        : getClosestSegmentPoint(ray, volume.start, volume.end);
       const rayDistance = getRayDistance(ray, point);
-      const gap = getDistance(point, getRayPoint(ray, rayDistance)) - radius;
-      const gapPoints = (gap * projection.focalLength) / getDistance(point, projection.position);
+      const gap = getDistance(point, getRayPoint(ray, rayDistance)) - (isBox ? 0 : volume.radius);
+      const gapPoints = (gap * focalLength) / getDistance(point, position);
       if (rayDistance > 0 && gapPoints < closestMiss.gapPoints) closestMiss = { tag, point, gapPoints };
-    };
-    visitVolumes(group, {
-      visitBox: (min, max) => recordApproach(getClosestBoxPoint(ray, min, max), 0),
-      visitCylinder: (start, end, radius) => recordApproach(getClosestSegmentPoint(ray, start, end), radius),
-    });
-    if (closestMiss.gapPoints <= NEAR_MISS_RADIUS_POINTS) nearMisses.push(closestMiss);
+    }
+    if (closestMiss.gapPoints <= radiusPoints) nearMisses.push(closestMiss);
   }
   return nearMisses.sort((a, b) => a.gapPoints - b.gapPoints).slice(0, MAX_NEAR_MISS_COUNT);
 }
@@ -73,11 +87,25 @@ export function pickDevice(
   const createCameraRay = (point: Vector): Ray => createRay(projection.position, point, getNearDistance(pose));
   const ray = createCameraRay(unprojectPoint(projection, tapPoint, 1));
   const metersPerPoint = pose.distance / projection.focalLength;
+
+  function findClosestNearMiss(): DevicePoint | undefined {
+    for (const radiusPoints of NEAR_MISS_RADII_POINTS) {
+      const nearMisses = findNearMisses(
+        opaqueGroups,
+        ray,
+        projection,
+        pose.distance * NEAR_MISS_DEPTH_RATIO,
+        radiusPoints,
+      );
+      const nearMiss = nearMisses.find((miss) => !isObstructed(opaqueGroups, createCameraRay(miss.point), miss));
+      if (nearMiss) return nearMiss;
+    }
+    return undefined;
+  }
+
   const hit =
     findDirectHit(opaqueGroups, ray, MIN_DIRECT_RADIUS_POINTS * metersPerPoint) ??
-    findNearMisses(opaqueGroups, ray, projection, pose.distance * NEAR_MISS_DEPTH_RATIO).find(
-      (nearMiss) => !isObstructed(opaqueGroups, createCameraRay(nearMiss.point), nearMiss),
-    ) ??
+    findClosestNearMiss() ??
     findDirectHit(translucentGroups, ray);
 
   const parentTag = hit && devicesByTag[hit.tag]?.parentTag;

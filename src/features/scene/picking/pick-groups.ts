@@ -1,8 +1,7 @@
 import { getDevice } from '@/features/station/devices';
-import type { Vector } from '@/utils/vector';
 
 import { getLayerAppearances } from '../get-layer-appearances';
-import { BOX_STRIDE, CYLINDER_STRIDE, type PickGroup, type SceneManifest } from '../scene-manifest';
+import type { PickGroup, SceneManifest } from '../scene-manifest';
 import type { SceneRenderState } from '../scene-render-state';
 
 export interface VisibleGroups {
@@ -23,22 +22,4 @@ export function getVisibleGroups(manifest: SceneManifest, state: SceneRenderStat
     else visibleGroups.translucentGroups.push(group);
   }
   return visibleGroups;
-}
-
-export interface VolumeVisitor {
-  visitBox: (min: Vector, max: Vector) => void;
-  visitCylinder: (start: Vector, end: Vector, radius: number) => void;
-}
-
-function readVector(values: readonly number[], offset: number): Vector {
-  return [values[offset], values[offset + 1], values[offset + 2]];
-}
-
-export function visitVolumes({ boxes, cylinders }: PickGroup, { visitBox, visitCylinder }: VolumeVisitor): void {
-  for (let offset = 0; offset < boxes.length; offset += BOX_STRIDE) {
-    visitBox(readVector(boxes, offset), readVector(boxes, offset + 3));
-  }
-  for (let offset = 0; offset < cylinders.length; offset += CYLINDER_STRIDE) {
-    visitCylinder(readVector(cylinders, offset), readVector(cylinders, offset + 3), cylinders[offset + 6]);
-  }
 }
