@@ -3,7 +3,7 @@ import { getLessonMetrics, getOverlayInsets } from '@/features/lesson/lesson-met
 import type { StepView } from '@/features/lesson/lesson-scene';
 import { getFramingPose } from '@/features/scene/camera/framing';
 import { getUncoveredRect } from '@/features/scene/camera/viewport';
-import { createLabelCandidates } from '@/features/scene/labels/label-candidates';
+import { createLabelCandidates, getVisibleCandidates } from '@/features/scene/labels/label-candidates';
 import { positionLabels } from '@/features/scene/labels/position-labels';
 import { getVisibleGroups } from '@/features/scene/picking/pick-groups';
 import type { SceneManifest } from '@/features/scene/scene-manifest';
@@ -27,7 +27,10 @@ export function getPositionedLabelIds(
     width > height ? { width: width - panelSize, height } : { width, height: height - panelSize + panelOverlap };
   const { insets, cameraInsets } = getOverlayInsets(sceneInsets, sizes.header, hasControls);
   const viewport = { ...sceneSize, insets: cameraInsets };
-  const candidates = createLabelCandidates(labels, manifest, getVisibleGroups(manifest, renderState), 1);
+  const candidates = getVisibleCandidates(
+    createLabelCandidates(labels, manifest, 1),
+    getVisibleGroups(manifest, renderState),
+  );
   const view = { pose: getFramingPose(manifest, framing, viewport), viewport };
   return positionLabels(candidates, view, getUncoveredRect({ ...sceneSize, insets })).map(({ id }) => id);
 }

@@ -29,14 +29,16 @@ interface ButtonProps extends Omit<PressableSurfaceProps, 'children'> {
 export function Button({
   label,
   variant = 'secondary',
-  size = variant === 'primary' ? 'large' : 'regular',
-  color = VARIANT_COLORS[variant].color,
+  size: customSize,
+  color: customColor,
   icon,
   isIconFilled,
   trailingIcon,
   style,
   ...props
 }: ButtonProps): ReactElement {
+  const size = customSize ?? (variant === 'primary' ? 'large' : 'regular');
+  const color = customColor ?? VARIANT_COLORS[variant].color;
   const { backgroundColor } = VARIANT_COLORS[variant];
   return (
     <PressableSurface aria-label={label} style={[styles.button, styles[size], { backgroundColor }, style]} {...props}>

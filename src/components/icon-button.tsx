@@ -28,11 +28,12 @@ export function IconButton({
   icon,
   label,
   variant = 'plain',
-  color = variant === 'primary' ? colors.onAccent : colors.textPrimary,
+  color: customColor,
   isIconFilled,
   style,
   ...props
 }: IconButtonProps): ReactElement {
+  const color = customColor ?? (variant === 'primary' ? colors.onAccent : colors.textPrimary);
   return (
     <PressableSurface aria-label={label} style={[styles.circle, style]} {...props}>
       <View style={[styles.circle, styles[variant]]}>

@@ -10,6 +10,8 @@ import { RowThumbnail } from './row-thumbnail';
 import { Text } from './text';
 import { colors, radii, sizes, spacing } from './theme';
 
+const CHEVRON = <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />;
+
 interface ListRowProps extends Omit<PressableSurfaceProps, 'children'> {
   title: string;
   subtitle?: string;
@@ -35,7 +37,7 @@ export function ListRow({
   icon,
   iconColor,
   leading,
-  trailing = <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />,
+  trailing = CHEVRON,
   isSelected,
   style,
   ...props

@@ -5,6 +5,7 @@ import { ScrollContent } from '@/components/scroll-content';
 import { SectionHeading } from '@/components/section-heading';
 import { SplitLayout } from '@/components/split-layout';
 import { useListSelection } from '@/components/use-list-selection';
+import { useDeferredItems } from '@/components/use-deferred-items';
 import { categories } from '@/features/catalog/categories';
 import { ComponentRow } from '@/features/catalog/component-row';
 import { components, getCategoryComponents } from '@/features/catalog/components';
@@ -16,11 +17,12 @@ import { CardPage } from './card-page';
 /** Lists every component by category. A wide layout shows the selected card beside the list. */
 export function ComponentBrowser({ header }: { header?: ReactNode }): ReactElement {
   const { selectedItem: selectedComponent, getRowProps } = useListSelection(components, ({ id }) => getCardHref(id));
+  const mountedCategories = useDeferredItems(categories, 1);
 
   const list = (
     <ScrollContent>
       {header}
-      {categories.map((category) => (
+      {mountedCategories.map((category) => (
         <Fragment key={category.id}>
           <SectionHeading title={category.name} dotColor={getCategoryColor(category.id)} />
           <ListGroup>

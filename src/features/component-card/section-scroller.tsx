@@ -10,6 +10,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { sizes, spacing } from '@/components/theme';
+import { useDeferredItems } from '@/components/use-deferred-items';
 
 import { SectionBar } from './section-bar';
 
@@ -48,6 +49,7 @@ export function SectionScroller({
   const sectionHeights = useRef<number[]>([]);
   const headerHeight = useRef(0);
   const [activeIndex, setActiveIndex] = useState(0);
+  const mountedSections = useDeferredItems(sections, 1);
 
   function getSectionOffset(index: number): number {
     return sectionHeights.current.slice(0, index).reduce((sum, height) => sum + height, headerHeight.current);
@@ -72,7 +74,7 @@ export function SectionScroller({
         contentContainerStyle={styles.content}
       >
         <View onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}>{header}</View>
-        {sections.map(({ label, content }, index) => (
+        {mountedSections.map(({ label, content }, index) => (
           <View
             key={label}
             onLayout={({ nativeEvent }) => (sectionHeights.current[index] = nativeEvent.layout.height)}
@@ -81,7 +83,7 @@ export function SectionScroller({
             {content}
           </View>
         ))}
-        {footer}
+        {mountedSections.length === sections.length && footer}
       </Scroller>
       <SectionBar
         labels={sections.map(({ label }) => label)}

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { CameraPose } from '@/features/scene/camera/camera-pose';
 import { getFramingPose, OVERVIEW_FRAMING } from '@/features/scene/camera/framing';
 import { getUncoveredRect, type ScreenRect } from '@/features/scene/camera/viewport';
-import { createLabelCandidates } from '@/features/scene/labels/label-candidates';
+import { createLabelCandidates, getVisibleCandidates } from '@/features/scene/labels/label-candidates';
 import { positionLabels } from '@/features/scene/labels/position-labels';
 import { selectLabels } from '@/features/scene/labels/select-labels';
 import { getVisibleGroups } from '@/features/scene/picking/pick-groups';
@@ -29,7 +29,7 @@ beforeAll(async () => ({ manifest } = await readStationModel()));
 function getLabelPositions(pose: CameraPose, hiddenComponentIds: string[] = []) {
   const view = { pose, viewport: VIEWPORT };
   const groups = getVisibleGroups(manifest, { ...NORMAL_RENDER_STATE, hiddenComponentIds });
-  const candidates = createLabelCandidates(EXPLORE_LABELS, manifest, groups, 1);
+  const candidates = getVisibleCandidates(createLabelCandidates(EXPLORE_LABELS, manifest, 1), groups);
   return positionLabels(selectLabels(candidates, view, AREA, groups), view, AREA);
 }
 

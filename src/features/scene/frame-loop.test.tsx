@@ -1,5 +1,6 @@
 import { useFrame, useThree } from '@react-three/fiber/native';
 import { render } from '@testing-library/react-native';
+import { createStore } from 'zustand';
 
 import type { CameraController } from './camera/camera-controller';
 import { FrameLoop } from './frame-loop';
@@ -25,9 +26,8 @@ function runFailingFrame(errorCode: number | undefined) {
   render(
     <FrameLoop
       model={{} as StationModel}
-      renderState={NORMAL_RENDER_STATE}
       camera={{ subscribe: jest.fn() } as unknown as CameraController}
-      onFrame={jest.fn()}
+      inputs={createStore(() => ({ renderState: NORMAL_RENDER_STATE, onFrame: jest.fn() }))}
       onDrawn={jest.fn()}
       onError={(error) => reportedErrors.push(error)}
     />,

@@ -1,6 +1,7 @@
 import { useFrame, useThree } from '@react-three/fiber/native';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { StoreApi } from 'zustand';
 
 import type { CameraController } from './camera/camera-controller';
 import type { GlRenderer } from './create-gl-renderer';
@@ -17,18 +18,23 @@ const FIRST_FRAME_SECONDS = 1 / 60;
 /** A positive priority stops fiber from rendering its own scene. */
 const RENDER_PRIORITY = 1;
 
+export interface FrameInputs {
+  renderState: SceneRenderState;
+  onFrame: (isCameraMoving: boolean) => void;
+}
+
 export interface FrameLoopProps {
   model: StationModel;
-  renderState: SceneRenderState;
   camera: CameraController;
-  onFrame: (isCameraMoving: boolean) => void;
+  /** As props, these would render the Canvas again, and with it a copy of every context provider in the app. */
+  inputs: StoreApi<FrameInputs>;
   /** Called once the surface shows the station. */
   onDrawn: () => void;
   onError: (error: unknown) => void;
 }
 
 /** Draws a frame when the camera, the render state or the surface changes, and while something animates. */
-export function FrameLoop({ model, renderState, camera, onFrame, onDrawn, onError }: FrameLoopProps): null {
+export function FrameLoop({ model, camera, inputs, onDrawn, onError }: FrameLoopProps): null {
   const { gl, invalidate, size, frameloop } = useThree();
   const isMotionReduced = useReducedMotion();
   const sceneRenderer = useRef<SceneRenderer>(null);
@@ -38,7 +44,7 @@ export function FrameLoop({ model, renderState, camera, onFrame, onDrawn, onErro
   const flowTimeoutId = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => camera.subscribe(() => invalidate()), [camera, invalidate]);
-  useLayoutEffect(() => invalidate(), [renderState, onFrame, invalidate]);
+  useEffect(() => inputs.subscribe(() => invalidate()), [inputs, invalidate]);
   useEffect(() => {
     surfaceFrameCount.current = 0;
     invalidate();
@@ -54,6 +60,7 @@ export function FrameLoop({ model, renderState, camera, onFrame, onDrawn, onErro
   );
 
   function drawFrame(elapsedSeconds: number): void {
+    const { renderState, onFrame } = inputs.getState();
     const { renderOffscreen } = gl as GlRenderer;
     sceneRenderer.current ??= createSceneRenderer({ renderer: gl, renderOffscreen, model });
     if (drawnState.current !== renderState) sceneRenderer.current.setRenderState(renderState);

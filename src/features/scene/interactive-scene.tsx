@@ -43,7 +43,7 @@ export function InteractiveScene({
   renderState,
   framing,
   labels,
-  labelInsets = viewport.insets,
+  labelInsets,
   shouldRefitOnResize = false,
   onPressDevice,
   onPressBackground,
@@ -54,7 +54,7 @@ export function InteractiveScene({
   const [pressedLabelId, setPressedLabelId] = useState<string>();
   const camera = useCamera({ manifest, framing, viewport, shouldRefitOnResize });
   const visibleGroups = useMemo(() => getVisibleGroups(manifest, renderState), [manifest, renderState]);
-  const labelArea = getUncoveredRect({ ...viewport, insets: labelInsets });
+  const labelArea = getUncoveredRect({ ...viewport, insets: labelInsets ?? viewport.insets });
   const { selectedLabels, labelPositions, updateLabels } = useLabels(
     labels,
     manifest,
@@ -99,7 +99,7 @@ export function InteractiveScene({
                 candidate={candidate}
                 positions={labelPositions}
                 isPressed={candidate.label.id === pressedLabelId}
-                onActivate={() => onPressDevice?.(candidate.label.tag)}
+                onActivate={onPressDevice}
               />
             ))}
           </SceneSurface>

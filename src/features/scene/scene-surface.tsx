@@ -1,15 +1,16 @@
 import { Canvas } from '@react-three/fiber/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createStore } from 'zustand';
 
 import { useIsScreenActive } from '@/components/use-is-screen-active';
 
 import { createGlRenderer } from './create-gl-renderer';
-import { FrameLoop, type FrameLoopProps } from './frame-loop';
+import { FrameLoop, type FrameInputs, type FrameLoopProps } from './frame-loop';
 import { SceneErrorBoundary } from './scene-error-boundary';
 import { useSceneStatus } from './scene-status-store';
 import { useSurfaceStart } from './use-surface-start';
 
-interface SceneSurfaceProps extends Omit<FrameLoopProps, 'onDrawn' | 'onError'> {
+interface SceneSurfaceProps extends Pick<FrameLoopProps, 'model' | 'camera'>, FrameInputs {
   /** Covers the surface until it has drawn. */
   loadingView: ReactNode;
   /** Lies over the surface once it has drawn. */
@@ -17,10 +18,20 @@ interface SceneSurfaceProps extends Omit<FrameLoopProps, 'onDrawn' | 'onError'> 
 }
 
 /** The disposable GL surface. It keeps no state that must outlive it, and reports every failure to the status store. */
-export function SceneSurface({ loadingView, children, ...frameLoopProps }: SceneSurfaceProps): ReactElement {
+export function SceneSurface({
+  model,
+  camera,
+  renderState,
+  onFrame,
+  loadingView,
+  children,
+}: SceneSurfaceProps): ReactElement {
   const isActive = useIsScreenActive();
   const { reportFailure } = useSceneStatus();
   const { phase, setPhase } = useSurfaceStart(isActive);
+  const [inputs] = useState(() => createStore<FrameInputs>(() => ({ renderState, onFrame })));
+  useLayoutEffect(() => inputs.setState({ renderState, onFrame }), [inputs, renderState, onFrame]);
+
   return (
     <SceneErrorBoundary onError={reportFailure}>
       {phase !== 'waiting' && (
@@ -35,7 +46,13 @@ export function SceneSurface({ loadingView, children, ...frameLoopProps }: Scene
           role={phase === 'drawn' ? 'img' : undefined}
           aria-label="3D view of the substation"
         >
-          <FrameLoop {...frameLoopProps} onDrawn={() => setPhase('drawn')} onError={reportFailure} />
+          <FrameLoop
+            model={model}
+            camera={camera}
+            inputs={inputs}
+            onDrawn={() => setPhase('drawn')}
+            onError={reportFailure}
+          />
         </Canvas>
       )}
       {phase === 'drawn' ? children : loadingView}

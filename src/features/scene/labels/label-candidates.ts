@@ -17,16 +17,14 @@ export interface LabelCandidate {
   height: number;
 }
 
-/** Returns the pinned labels and those whose devices are drawn, with what their layout needs. */
+/** Returns the labels whose devices are in the model, with what their layout needs. */
 export function createLabelCandidates(
   labels: readonly SceneLabel[],
   manifest: SceneManifest,
-  { opaqueGroups, translucentGroups }: VisibleGroups,
   fontScale: number,
 ): LabelCandidate[] {
-  const drawnTags = new Set([...opaqueGroups, ...translucentGroups].map((group) => group.tag));
   return labels
-    .filter((label) => (label.kind === 'pinned' ? label.tag in manifest.devicesByTag : drawnTags.has(label.tag)))
+    .filter((label) => label.tag in manifest.devicesByTag)
     .map((label) => {
       const { anchor, focusBounds } = manifest.devicesByTag[label.tag];
       const deviceSize = getDistance(focusBounds.min, focusBounds.max);
@@ -38,4 +36,13 @@ export function createLabelCandidates(
         ...getLabelSize(label, fontScale),
       };
     });
+}
+
+/** Returns the pinned candidates and those whose devices are drawn. */
+export function getVisibleCandidates(
+  candidates: readonly LabelCandidate[],
+  { opaqueGroups, translucentGroups }: VisibleGroups,
+): LabelCandidate[] {
+  const drawnTags = new Set([...opaqueGroups, ...translucentGroups].map((group) => group.tag));
+  return candidates.filter(({ label }) => label.kind === 'pinned' || drawnTags.has(label.tag));
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
@@ -15,11 +15,17 @@ interface LabelViewProps {
   positions: SharedValue<LabelPosition[]>;
   isPressed: boolean;
   /** Called by a screen reader. The scene's tap gesture handles touches, so that a drag can start on a label. */
-  onActivate: () => void;
+  onActivate?: (tag: string) => void;
 }
 
-export function LabelView({ candidate, positions, isPressed, onActivate }: LabelViewProps): ReactElement {
-  const { id, text, tagText, tone = 'neutral' } = candidate.label;
+export const LabelView = memo(function LabelView({
+  candidate,
+  positions,
+  isPressed,
+  onActivate,
+}: LabelViewProps): ReactElement {
+  const { id, tag, text, tagText, tone = 'neutral' } = candidate.label;
+  const { width, height } = candidate;
   const color = LABEL_TONE_COLORS[tone];
   const position = useDerivedValue(() => positions.get().find((entry) => entry.id === id));
 
@@ -28,27 +34,25 @@ export function LabelView({ candidate, positions, isPressed, onActivate }: Label
     if (!rect) return { display: 'none' };
     return { display: 'flex', transform: [{ translateX: rect.x }, { translateY: rect.y }] };
   });
+  // Unlike the position, these numbers rarely change during an orbit, so most frames restyle only the box.
+  const anchorX = useDerivedValue(() => position.get()?.anchorOffset.x ?? 0);
+  const anchorY = useDerivedValue(() => position.get()?.anchorOffset.y ?? 0);
   const leaderStyle = useAnimatedStyle(() => {
-    const rect = position.get();
-    if (!rect) return {};
-    const anchorY = rect.anchor.y - rect.y;
-    const edgeY = anchorY < 0 ? 0 : rect.height;
+    const edgeY = anchorY.get() < 0 ? 0 : height;
     return {
       transform: [
-        { translateX: rect.anchor.x - rect.x },
-        { translateY: (anchorY + edgeY) / 2 },
-        { scaleY: Math.abs(anchorY - edgeY) },
+        { translateX: anchorX.get() },
+        { translateY: (anchorY.get() + edgeY) / 2 },
+        { scaleY: Math.abs(anchorY.get() - edgeY) },
       ],
     };
   });
-  const dotStyle = useAnimatedStyle(() => {
-    const rect = position.get();
-    if (!rect) return {};
-    return { transform: [{ translateX: rect.anchor.x - rect.x }, { translateY: rect.anchor.y - rect.y }] };
-  });
+  const dotStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: anchorX.get() }, { translateY: anchorY.get() }],
+  }));
 
   return (
-    <Animated.View style={[styles.box, { width: candidate.width }, boxStyle]}>
+    <Animated.View style={[styles.box, { width }, boxStyle]}>
       <Animated.View style={[styles.leader, { backgroundColor: color }, leaderStyle]} />
       <Animated.View style={[styles.dot, { backgroundColor: color }, dotStyle]} />
       <View
@@ -56,7 +60,7 @@ export function LabelView({ candidate, positions, isPressed, onActivate }: Label
         role="button"
         aria-label={tagText ? `${tagText} ${text}` : text}
         accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={onActivate}
+        onAccessibilityAction={() => onActivate?.(tag)}
         style={[styles.pill, tone !== 'neutral' && { borderColor: color }, isPressed && styles.pressed]}
       >
         {tagText !== undefined && (
@@ -70,7 +74,7 @@ export function LabelView({ candidate, positions, isPressed, onActivate }: Label
       </View>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { position: 'absolute', top: 0, left: 0, alignItems: 'center' },

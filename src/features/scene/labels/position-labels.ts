@@ -19,7 +19,8 @@ const ROWS_BY_KIND: Record<SceneLabel['kind'], number[]> = {
 export interface LabelPosition extends ScreenRect {
   id: string;
   tag: string;
-  anchor: ScreenPoint;
+  /** From the top left corner to the point that the label marks. */
+  anchorOffset: ScreenPoint;
 }
 
 function containsScreenPoint(rect: ScreenRect, { x, y }: ScreenPoint, verticalMargin = 0): boolean {
@@ -44,11 +45,13 @@ export function findLabelPosition(
   const maxX = area.x + area.width - width - LABEL_GAP;
   if (anchor.depth <= 0 || maxX < minX || !containsScreenPoint(area, anchor)) return undefined;
 
-  const x = clamp(Math.round(anchor.x - width / 2), minX, maxX);
+  const centeredX = Math.round(anchor.x - width / 2);
+  const x = clamp(centeredX, minX, maxX);
   for (const row of ROWS_BY_KIND[label.kind]) {
     const leaderOffset = row < 0 ? LEADER_LENGTH : LABEL_GAP - LEADER_LENGTH;
     const y = Math.round(anchor.y) + leaderOffset - (row + 1) * (height + LABEL_GAP);
-    const position = { id: label.id, tag: label.tag, anchor, x, y, width, height };
+    const anchorOffset = { x: centeredX + width / 2 - x, y: Math.round(anchor.y) - y };
+    const position = { id: label.id, tag: label.tag, anchorOffset, x, y, width, height };
     const isInside = y >= area.y && y + height <= area.y + area.height;
     if (isInside && !occupiedRects.some((rect) => areOverlapping(position, rect))) return position;
   }

@@ -7,7 +7,7 @@ import type { CameraController, CameraView } from '../camera/camera-controller';
 import type { ScreenRect } from '../camera/viewport';
 import type { VisibleGroups } from '../picking/pick-groups';
 import type { SceneManifest } from '../scene-manifest';
-import { createLabelCandidates, type LabelCandidate } from './label-candidates';
+import { createLabelCandidates, getVisibleCandidates, type LabelCandidate } from './label-candidates';
 import { positionLabels, type LabelPosition } from './position-labels';
 import type { SceneLabel } from './scene-label';
 import { selectLabels } from './select-labels';
@@ -39,10 +39,11 @@ export function useLabels(
   const labelPositions = useSharedValue<LabelPosition[]>([]);
   const lastSelection = useRef<LabelSelection>(null);
   const area = useMemo(() => ({ x, y, width, height }), [x, y, width, height]);
-  const candidates = useMemo(
-    () => createLabelCandidates(labels, manifest, visibleGroups, fontScale),
-    [labels, manifest, visibleGroups, fontScale],
+  const allCandidates = useMemo(
+    () => createLabelCandidates(labels, manifest, fontScale),
+    [labels, manifest, fontScale],
   );
+  const candidates = useMemo(() => getVisibleCandidates(allCandidates, visibleGroups), [allCandidates, visibleGroups]);
 
   const updateLabels = useCallback(
     (isCameraMoving: boolean) => {
@@ -51,7 +52,7 @@ export function useLabels(
       if (selection?.view === view && selection.area === area) return;
       if (!selection || !isCameraMoving) {
         const nextLabels = selectLabels(candidates, view, area, visibleGroups);
-        if (!shallow(nextLabels, selection?.selectedLabels)) setSelectedLabels(nextLabels);
+        if (!shallow(nextLabels, lastSelection.current?.selectedLabels)) setSelectedLabels(nextLabels);
         selection = { view, area, candidates, selectedLabels: nextLabels };
         lastSelection.current = selection;
       }
