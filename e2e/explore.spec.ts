@@ -1,6 +1,8 @@
 import { getCameraPosition } from './support/camera';
 import { openExplore, tapSceneControl, waitForScene } from './support/explore';
 import { expect, test } from './support/fixtures';
+import { emulateScreen } from './support/screen';
+import { dragFinger, getCenter } from './support/touch';
 import { waitForIdleScene } from './support/webgl';
 
 test.use({ reducedMotion: 'reduce' });
@@ -25,4 +27,20 @@ test('Locate in 3D reaches the one Explore screen twice in a row', async ({ page
     await tapSceneControl(page, 'button', 'Close card');
     await tapSceneControl(page, 'button', 'Reset camera');
   }
+});
+
+test('a card that was dragged open stays open on rotation, and its title drags it down', async ({ page }) => {
+  await openExplore(page, '/?deviceTag=T1');
+  const codesTab = page.getByRole('tab', { name: 'Codes' });
+  await dragFinger(page, { x: 200, y: 700 }, { x: 200, y: 150 });
+  await expect(page.getByRole('button', { name: 'Collapse card' })).toBeVisible();
+
+  await emulateScreen(page, 'phoneLandscape');
+  await waitForIdleScene(page);
+  await expect(codesTab).toBeInViewport();
+
+  await codesTab.tap();
+  const titleCenter = await getCenter(page.getByRole('heading', { name: 'Main Power Transformer' }));
+  await dragFinger(page, titleCenter, { ...titleCenter, y: titleCenter.y + 180 });
+  await expect(page.getByRole('button', { name: 'Expand card' })).toBeVisible();
 });

@@ -26,7 +26,7 @@ describe('useIsScreenActive', () => {
     await renderWithProviders(<ActivityLabel />);
     const label = screen.getByText('active');
 
-    act(() => router.navigate('/'));
+    act(() => router.push('/'));
 
     expect(label).toHaveTextContent('paused');
   });

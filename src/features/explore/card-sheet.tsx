@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,8 +18,7 @@ import type { ScrollComponent } from '@/features/component-card/section-scroller
 
 import type { SheetLayout } from './explore-layout';
 import type { Selection } from './use-selection';
-
-export const SHEET_INDICES = { closed: -1, collapsed: 0, expanded: 1 };
+import { useSheetPosition } from './use-sheet-position';
 
 interface CardSheetProps {
   selection: Selection;
@@ -28,34 +27,35 @@ interface CardSheetProps {
   animatedIndex: SharedValue<number>;
 }
 
+const HeadingContext = createContext<ReactNode>(null);
+
+/** Includes the heading, because a drag anywhere else does not move the sheet while the card is scrolled. */
 function SheetHandle(): ReactElement {
-  return <View style={styles.handle} />;
+  return (
+    <View style={styles.heading}>
+      <View style={styles.handle} />
+      {use(HeadingContext)}
+    </View>
+  );
 }
 
 export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps): ReactElement | null {
   const { isCardExpanded, setIsCardExpanded, selectDevice, clearSelection } = selection;
   const { collapsedHeight, ...frame } = layout;
   const safeArea = useSafeAreaInsets();
-  const sheet = useRef<BottomSheet>(null);
-  const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+  const positionProps = useSheetPosition({ selection, collapsedHeight, animatedIndex });
   const isOpen = selection.device !== undefined;
-  const openIndex = isCardExpanded ? SHEET_INDICES.expanded : SHEET_INDICES.collapsed;
 
   // The card outlasts the selection until the sheet has slid away.
   const [device, setDevice] = useState(selection.device);
   if (isOpen && selection.device !== device) setDevice(selection.device);
 
-  useEffect(() => {
-    if (isOpen) sheet.current?.snapToIndex(openIndex);
-    else sheet.current?.close();
-  }, [isOpen, openIndex]);
   useAndroidBack(isOpen, clearSelection);
   useAnnouncement(selection.device && `${getComponent(selection.device.componentId).name} card`);
 
   if (!device) return null;
 
-  function handleChange(index: number): void {
-    if (index !== SHEET_INDICES.closed) return setIsCardExpanded(index === SHEET_INDICES.expanded);
+  function handleClose(): void {
     clearSelection();
     setDevice(undefined);
   }
@@ -74,35 +74,32 @@ export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps):
 
   return (
     <View style={[styles.frame, frame]}>
-      <BottomSheet
-        ref={sheet}
-        index={openIndex}
-        snapPoints={snapPoints}
-        animatedIndex={animatedIndex}
-        onChange={handleChange}
-        enableDynamicSizing={false}
-        enableOverDrag={false}
-        enablePanDownToClose
-        // An accessible container would hide the card's contents from VoiceOver.
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel="Component card"
-        handleComponent={SheetHandle}
-        backgroundComponent={null}
-        style={styles.sheet}
-      >
-        <View style={styles.heading}>
-          <CardHeading device={device} onSelectDevice={selectDevice} trailing={buttons} />
-        </View>
-        <ComponentCard
-          device={device}
-          onSelectDevice={selectDevice}
-          onLocate={() => selectDevice(device.tag)}
-          onOpenComponent={(componentId) => selectDevice(getComponent(componentId).tag)}
-          scrollComponent={BottomSheetScrollView as ScrollComponent}
-          bottomInset={Math.max(safeArea.bottom - frame.bottom, 0)}
-        />
-      </BottomSheet>
+      <HeadingContext value={<CardHeading device={device} onSelectDevice={selectDevice} trailing={buttons} />}>
+        <BottomSheet
+          {...positionProps}
+          animatedIndex={animatedIndex}
+          onClose={handleClose}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          enablePanDownToClose
+          // An accessible container would hide the card's contents from VoiceOver.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel="Component card"
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={styles.sheet}
+        >
+          <ComponentCard
+            device={device}
+            onSelectDevice={selectDevice}
+            onLocate={() => selectDevice(device.tag)}
+            onOpenComponent={(componentId) => selectDevice(getComponent(componentId).tag)}
+            scrollComponent={BottomSheetScrollView as ScrollComponent}
+            bottomInset={Math.max(safeArea.bottom - frame.bottom, 0)}
+          />
+        </BottomSheet>
+      </HeadingContext>
     </View>
   );
 }

@@ -10,12 +10,13 @@ import { ComponentBrowser } from '@/features/component-card/component-browser';
 import { useSceneStatus } from '@/features/scene/scene-status-store';
 import { SceneUnavailable } from '@/features/scene/scene-unavailable';
 
-import { CardSheet, SHEET_INDICES } from './card-sheet';
+import { CardSheet } from './card-sheet';
 import { ExploreHeader } from './explore-header';
 import { getExploreLayout } from './explore-layout';
 import { ExploreScene } from './explore-scene';
 import { FilterDrawer } from './filter-drawer';
 import { useSelection } from './use-selection';
+import { SHEET_INDICES } from './use-sheet-position';
 
 function SceneExplorer(): ReactElement {
   const windowSize = useWindowDimensions();
