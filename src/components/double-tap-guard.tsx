@@ -19,7 +19,7 @@ export function DoubleTapGuard({ style, ...props }: ViewProps): ReactElement {
   return <View style={[style, useIsTimeoutPending() && styles.blocking]} {...props} />;
 }
 
-/** Does the same for all of its parent, which it covers. Render it as the last child. */
+/** Intercepts every touch on its parent just after mounting. Render it as the last child. */
 export function DoubleTapOverlay(): ReactElement | null {
   return useIsTimeoutPending() ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }

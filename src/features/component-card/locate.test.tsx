@@ -2,8 +2,7 @@ import { renderRoute } from '@test/render';
 
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { CRASH_MARKER_KEY } from '@/features/scene/scene-status-store';
-import { InMemoryStorage } from '@test/in-memory-storage';
+import { createSceneCrashStorage } from '@test/scene-crash';
 import { pressButton } from '@test/user-actions';
 
 test('Back leads from the located device through its card and the tour stage to the Learn tab', async () => {
@@ -33,7 +32,7 @@ test('a visit to another tab removes Back from Explore', async () => {
 });
 
 test('a card does not offer Locate in 3D while the 3D view is unavailable', async () => {
-  await renderRoute('/components/recloser', new InMemoryStorage({ [CRASH_MARKER_KEY]: 'true' }));
+  await renderRoute('/components/recloser', createSceneCrashStorage());
 
   expect(screen.queryByRole('button', { name: 'Locate in 3D' })).not.toBeOnTheScreen();
 });

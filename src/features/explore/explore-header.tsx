@@ -35,7 +35,7 @@ function TitleAndActions({ isCompact }: { isCompact: boolean }): ReactElement {
   );
 }
 
-/** After "Locate in 3D", it leads back to the card and the screens under it, also without a title. */
+/** After "Locate in 3D" it has a Back button, whatever `hasTitle` is, that resumes the suspended stack. */
 export function ExploreHeader({ hasTitle = true }: { hasTitle?: boolean }): ReactElement {
   const { isNarrow } = useBreakpoints();
   const resumeStack = useResumeStack();

@@ -2,9 +2,8 @@ import { advanceTime, renderRoute, setScreenSize } from '@test/render';
 
 import { screen, userEvent, within } from '@testing-library/react-native';
 
-import { CRASH_MARKER_KEY } from '@/features/scene/scene-status-store';
 import { layOutDiagram } from '@test/diagram';
-import { InMemoryStorage } from '@test/in-memory-storage';
+import { createSceneCrashStorage } from '@test/scene-crash';
 import { pressButton } from '@test/user-actions';
 
 import { getFaultScenario } from './fault-scenarios';
@@ -105,7 +104,7 @@ test('the diagram shows the state of the current step', async () => {
 });
 
 test('without 3D, the diagram follows the steps', async () => {
-  await renderRoute(ROUTE, new InMemoryStorage({ [CRASH_MARKER_KEY]: 'true' }));
+  await renderRoute(ROUTE, createSceneCrashStorage());
   await layOutDiagram();
   await advanceSteps(3);
   expect(screen.getByText('3D view unavailable on this device')).toBeOnTheScreen();

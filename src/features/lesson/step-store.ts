@@ -13,7 +13,7 @@ export interface StepState {
   pausePlayback: () => void;
 }
 
-export function createStepStore(stepCount: number): StoreApi<StepState> {
+function createStepStore(stepCount: number): StoreApi<StepState> {
   const lastIndex = stepCount - 1;
   return createStore((set, get) => ({
     stepIndex: 0,

@@ -1,6 +1,6 @@
-import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/double-tap-guard';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/double-tap-guard';
 import { createAttemptStorage, createUnshuffledAttempt, QUIZ_ATTEMPTS_KEY } from '@test/quiz-attempts';
 import { advanceTime, renderRoute, setScreenSize } from '@test/render';
 import { getStoredRecords } from '@test/stored-items';

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { NotFoundScreen } from '@/components/not-found-screen';

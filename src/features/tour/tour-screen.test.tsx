@@ -2,8 +2,7 @@ import { renderRoute, setScreenSize } from '@test/render';
 
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { CRASH_MARKER_KEY } from '@/features/scene/scene-status-store';
-import { InMemoryStorage } from '@test/in-memory-storage';
+import { createSceneCrashStorage } from '@test/scene-crash';
 import { pressButton } from '@test/user-actions';
 
 import { tourStages } from './tour-stages';
@@ -55,7 +54,7 @@ test('rotation keeps the stage and its links', async () => {
 });
 
 test('without 3D, the controls work beside the diagram', async () => {
-  await renderRoute(ROUTE, new InMemoryStorage({ [CRASH_MARKER_KEY]: 'true' }));
+  await renderRoute(ROUTE, createSceneCrashStorage());
   await selectStage(/Feeders/);
   await pressButton('Back');
   expect(screen.getByText('Stage 7 of 11')).toBeOnTheScreen();
