@@ -25,13 +25,15 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 ${PRECISION_GLSL}
+const vec3 CORE_COLOR = vec3(1.0, 0.95, 0.9);
+const float RAY_SHARPNESS = 36.0;
 in vec2 vOffset;
 
 out vec4 fragmentColor;
 
 float getRayIntensity(vec2 direction, float rayLength) {
   float axialFalloff = max(1.0 - abs(dot(vOffset, direction)) / rayLength, 0.0);
-  return axialFalloff * axialFalloff * max(1.0 - 36.0 * abs(dot(vOffset, vec2(-direction.y, direction.x))), 0.0);
+  return axialFalloff * axialFalloff * max(1.0 - RAY_SHARPNESS * abs(dot(vOffset, vec2(-direction.y, direction.x))), 0.0);
 }
 
 void main() {
@@ -41,7 +43,7 @@ void main() {
     + getRayIntensity(vec2(0.5, 0.87), 0.5) + getRayIntensity(vec2(-0.87, 0.5), 0.55);
   float core = 1.0 - smoothstep(0.05, 0.24, radius);
   vec3 halo = ${formatColor(colors.fault)} * 1.3 * falloff * falloff * falloff;
-  fragmentColor = vec4(halo + vec3(1.0, 0.95, 0.9) * (core + rays), 0.3 * falloff * falloff);
+  fragmentColor = vec4(halo + CORE_COLOR * (core + rays), 0.3 * falloff * falloff);
 }
 `;
 

@@ -11,6 +11,12 @@ ${STRIP_GLSL}
 ${FADE_GLSL}
 /** In meters. Lifts the glow out of a rigid bus or blade. */
 const float DEPTH_BIAS = 0.24;
+const float MEDIUM_VOLTAGE_SIZE_RATIO = 0.68;
+const float FAULTED_SIZE_RATIO = 1.3;
+/** The half width is the sum of a screen size and a world size, up to a limit. */
+const float HALF_WIDTH_POINTS = 3.6;
+const float HALF_WIDTH_METERS = 0.17;
+const float MAX_HALF_WIDTH_POINTS = 26.0;
 uniform sampler2D flowSegments;
 uniform sampler2D flowStates;
 uniform float focalLength;
@@ -39,8 +45,8 @@ void main() {
   bool isHighVoltage = state.z > 0.5;
   bool isFaulted = state.w > 0.5;
   float pointsPerMeter = focalLength / strip.depth;
-  float sizeRatio = (isHighVoltage ? 1.0 : 0.68) * (isFaulted ? 1.3 : 1.0);
-  float halfWidth = min(3.6 + 0.17 * pointsPerMeter, 26.0) * sizeRatio * pixelRatio;
+  float sizeRatio = (isHighVoltage ? 1.0 : MEDIUM_VOLTAGE_SIZE_RATIO) * (isFaulted ? FAULTED_SIZE_RATIO : 1.0);
+  float halfWidth = min(HALF_WIDTH_POINTS + HALF_WIDTH_METERS * pointsPerMeter, MAX_HALF_WIDTH_POINTS) * sizeRatio * pixelRatio;
   emitStripVertex(strip, halfWidth, 0.0, DEPTH_BIAS);
 
   vec4 point = mix(segmentStart, segmentEnd, strip.fraction);
@@ -55,6 +61,8 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 ${PRECISION_GLSL}
+const float PULSE_START_PHASE = 0.45;
+const float PULSE_PEAK_PHASE = 0.94;
 in vec2 vStripPoint;
 in vec4 vColor;
 in vec3 vPulse;
@@ -65,8 +73,8 @@ out vec4 fragmentColor;
 void main() {
   // A pulse has a long tail and a short head, so a still frame also shows its direction.
   float phase = fract(vPulse.x);
-  float pulse = smoothstep(0.45, 0.94, phase);
-  float intensity = mix(vPulse.z, 1.0, pulse * pulse * (1.0 - smoothstep(0.94, 1.0, phase)) * vPulse.y);
+  float pulse = smoothstep(PULSE_START_PHASE, PULSE_PEAK_PHASE, phase);
+  float intensity = mix(vPulse.z, 1.0, pulse * pulse * (1.0 - smoothstep(PULSE_PEAK_PHASE, 1.0, phase)) * vPulse.y);
 
   float offset = abs(vStripPoint.y) / vHalfWidth;
   float halfWidth = vHalfWidth * gl_FragCoord.w;

@@ -15,6 +15,11 @@ function formatFraction(field: BitField, repeatIndexExpression?: string): string
 
 /** For vertex shaders: resolves a surface word through the lookup tables. TABLE_WIDTHS documents their columns. */
 export const PART_GLSL = /* glsl */ `
+const float MAX_OPEN_TINT = 0.94;
+const float MAX_FAULT_TINT = 0.97;
+const float INTERIOR_FILL = 0.7;
+const float DISTANT_EQUIPMENT_FILL = 2.0;
+const float DISTANT_SUPPORT_FILL = 0.6;
 uniform sampler2D placementTable;
 uniform sampler2D partTable;
 uniform sampler2D materialTable;
@@ -94,14 +99,15 @@ vec3 getWorldPosition(Part part, vec3 quantizedPosition) {
 vec4 getAlbedoAndGloss(Part part) {
   vec4 material = getMaterialTexel(part, 0);
   float brightness = 0.4 + 0.9 * material.g;
-  vec3 albedo = mix(material.rgb, ${formatVec3(new Color(colors.deviceOpen).toArray())} * brightness, 0.94 * part.openTint);
+  vec3 albedo = mix(material.rgb, ${formatVec3(new Color(colors.deviceOpen).toArray())} * brightness, MAX_OPEN_TINT * part.openTint);
   vec3 faultColor = ${formatVec3(new Color(colors.fault).toArray())} * vec3(0.72, 0.34, 0.34);
-  return vec4(mix(albedo, faultColor * brightness, 0.97 * part.faultTint), material.a);
+  return vec4(mix(albedo, faultColor * brightness, MAX_FAULT_TINT * part.faultTint), material.a);
 }
 
 /** Lights the interior, and keeps distant equipment brighter than its supports and the gravel. */
 float getExtraFill(Part part, float depth) {
-  if (part.layerIndex == ${LAYERS.indexOf('interior')}) return 0.7;
-  return (part.layerIndex == ${LAYERS.indexOf('equipment')} ? 2.0 : 0.6) * smoothstep(0.05, 0.18, depth / focalLength);
+  if (part.layerIndex == ${LAYERS.indexOf('interior')}) return INTERIOR_FILL;
+  return (part.layerIndex == ${LAYERS.indexOf('equipment')} ? DISTANT_EQUIPMENT_FILL : DISTANT_SUPPORT_FILL)
+    * smoothstep(0.05, 0.18, depth / focalLength);
 }
 `;

@@ -1,9 +1,7 @@
-import { colors } from '@/components/theme';
-
 import { MAX_RIBBON_RADIUS, RIBBON_SEGMENT_TEXEL_COUNT } from '../../model/model-format';
-import { CULLED_POSITION_GLSL, formatColor, PRECISION_GLSL, type ShaderSource } from './glsl';
+import { CULLED_POSITION_GLSL, PRECISION_GLSL, type ShaderSource } from './glsl';
 import { PART_GLSL } from './part-glsl';
-import { BACKGROUND_GLSL, FADE_GLSL, LIGHTING_GLSL } from './shading-glsl';
+import { BACKGROUND_GLSL, FADE_GLSL, LIGHTING_GLSL, SELECTION_GLSL } from './shading-glsl';
 import { XRAY_OPACITY } from './solid-shader';
 import { STRIP_GLSL } from './strip-glsl';
 
@@ -12,6 +10,10 @@ ${PRECISION_GLSL}
 ${PART_GLSL}
 ${STRIP_GLSL}
 const float MAX_UINT16 = 65535.0;
+const float MIN_OUTLINED_SKY_VISIBILITY = 0.8;
+const float THIN_WIDTH_EXPONENT = 0.62;
+const float MIN_HIGHLIGHTED_WIDTH_POINTS = 0.9;
+const float GLOW_TO_OUTLINE_RATIO = 2.6;
 /** Only the detailed level has this attribute. */
 in float placementIndex;
 
@@ -47,10 +49,10 @@ void main() {
   if (!part.isVisible || !strip.isInFront) return;
 
   // A ribbon that lies on a solid sees little sky, and leaves the outline to that solid.
-  float highlight = part.highlight * step(0.8, part.skyVisibility);
+  float highlight = part.highlight * step(MIN_OUTLINED_SKY_VISIBILITY, part.skyVisibility);
   float trueWidth = 2.0 * radius * focalLength / strip.depth;
   // Below one point, width shrinks more slowly than distance grows, so that wires stay visible in the overview.
-  float width = max(max(trueWidth, pow(trueWidth, 0.62)), 0.9 * highlight) * pixelRatio;
+  float width = max(max(trueWidth, pow(trueWidth, THIN_WIDTH_EXPONENT)), MIN_HIGHLIGHTED_WIDTH_POINTS * highlight) * pixelRatio;
   float halfWidth = 0.5 * max(width, 1.0);
   if (isDepthPass) {
     // Only the opaque core writes depth, and from behind the member, so that it cannot hide its own color pass.
@@ -58,7 +60,7 @@ void main() {
     return;
   }
   float outline = highlight * outlineWidth * pixelRatio * smoothstep(0.5, 5.0, trueWidth);
-  float glowWidth = 2.6 * highlight * outlineWidth * pixelRatio;
+  float glowWidth = GLOW_TO_OUTLINE_RATIO * highlight * outlineWidth * pixelRatio;
   // Round caps close the joints of wide ribbons. On thin ones they would show as dots.
   float capLength = halfWidth > 1.0 && part.translucency == 0.0 ? halfWidth + 0.5 : 0.0;
   emitStripVertex(strip, halfWidth + glowWidth + 0.5, capLength, radius);
@@ -78,7 +80,7 @@ ${PRECISION_GLSL}
 ${BACKGROUND_GLSL}
 ${FADE_GLSL}
 ${LIGHTING_GLSL}
-const vec3 SELECTION_COLOR = ${formatColor(colors.selection)};
+${SELECTION_GLSL}
 
 uniform vec3 cameraPosition;
 
@@ -119,7 +121,7 @@ void main() {
   float glow = max(1.0 + edgeDistance / max(vShape.w, 0.001), 0.0);
   float outline = clamp(edgeDistance + vShape.z, 0.0, 1.0);
   float haloOpacity = float(overshoot == 0.0) * vState.z * max(outline, 0.3 * min(glow * glow, 1.0));
-  vec3 haloColor = SELECTION_COLOR * mix(vec3(0.45, 0.7, 1.0), vec3(1.0), outline);
+  vec3 haloColor = SELECTION_COLOR * mix(SELECTION_GLOW_TINT, vec3(1.0), outline);
   color = mix(mix(color, SELECTION_COLOR, 0.3 * vState.z * (1.0 - roundness)), haloColor, vState.z * (1.0 - coverage));
   fragmentColor = vec4(color, max(coverage, haloOpacity) * opacity);
 }

@@ -1,18 +1,17 @@
-import { colors } from '@/components/theme';
-
-import { formatColor, PRECISION_GLSL, type ShaderSource } from './glsl';
+import { PRECISION_GLSL, type ShaderSource } from './glsl';
 import { QUAD_GLSL } from './quad-glsl';
-import { BACKGROUND_GLSL } from './shading-glsl';
+import { BACKGROUND_GLSL, SELECTION_GLSL } from './shading-glsl';
 
 /** Stretches the unit square over the view, just inside the far plane. */
 const vertexShader = /* glsl */ `
 ${PRECISION_GLSL}
 ${QUAD_GLSL}
+const float FAR_DEPTH = 0.99999;
 out vec2 vUv;
 
 void main() {
   vUv = getQuadCorner();
-  gl_Position = vec4(2.0 * vUv - 1.0, 0.99999, 1.0);
+  gl_Position = vec4(2.0 * vUv - 1.0, FAR_DEPTH, 1.0);
 }
 `;
 
@@ -67,10 +66,13 @@ export const compositeShader: ShaderSource = {
   vertexShader,
   fragmentShader: /* glsl */ `
 ${PRECISION_GLSL}
-const vec3 SELECTION_COLOR = ${formatColor(colors.selection)};
+${SELECTION_GLSL}
 const vec3 LUMA_WEIGHTS = vec3(0.36, 0.53, 0.11);
 const float MIN_EDGE_CONTRAST = 0.045;
 
+const float MIN_RELATIVE_EDGE_CONTRAST = 0.14;
+/** At 22.5 degrees. With its mirror image and their quarter turns, it gives eight evenly spaced directions. */
+const vec2 OUTLINE_DIRECTION = vec2(0.92, 0.38);
 uniform sampler2D sceneTexture;
 uniform sampler2D glowTexture;
 uniform vec2 resolution;
@@ -96,7 +98,7 @@ vec4 getSmoothedColor() {
   vec4 lumas = vec4(LUMA_WEIGHTS, 0.0) * sampleCross(vec2(0.5));
   float minLuma = min(min(lumas.x, lumas.y), min(lumas.z, lumas.w));
   float maxLuma = max(max(lumas.x, lumas.y), max(lumas.z, lumas.w));
-  if (maxLuma - minLuma < max(MIN_EDGE_CONTRAST, 0.14 * maxLuma)) return sampleScene(vec2(0.0));
+  if (maxLuma - minLuma < max(MIN_EDGE_CONTRAST, MIN_RELATIVE_EDGE_CONTRAST * maxLuma)) return sampleScene(vec2(0.0));
 
   vec2 edge = vec2(dot(lumas, vec4(-1.0, -1.0, 1.0, 1.0)), dot(lumas, vec4(1.0, -1.0, -1.0, 1.0)));
   edge /= max(length(edge), 0.0001);
@@ -112,11 +114,11 @@ vec3 applyOutline(vec4 color) {
   if (glow == 0.0 || color.a == 1.0) return color.rgb;
   float radius = outlineWidth * pixelRatio;
   vec4 alphaChannel = vec4(0.0, 0.0, 0.0, 1.0);
-  vec4 masks = max(alphaChannel * sampleCross(vec2(0.92, 0.38) * radius), alphaChannel * sampleCross(vec2(0.38, 0.92) * radius));
+  vec4 masks = max(alphaChannel * sampleCross(OUTLINE_DIRECTION * radius), alphaChannel * sampleCross(OUTLINE_DIRECTION.yx * radius));
   float outline = max(max(max(masks.x, masks.y), max(masks.z, masks.w)) - color.a, 0.0);
   // A gap that the selection almost surrounds gets no outline, which keeps the line on the silhouette.
   float exposure = 1.0 - smoothstep(0.6, 0.85, glow);
-  vec3 glowColor = SELECTION_COLOR * vec3(0.45, 0.7, 1.0) * 0.8 * max(glow - color.a, 0.0);
+  vec3 glowColor = SELECTION_COLOR * SELECTION_GLOW_TINT * 0.8 * max(glow - color.a, 0.0);
   return mix(color.rgb + glowColor * exposure, SELECTION_COLOR, outline * exposure);
 }
 

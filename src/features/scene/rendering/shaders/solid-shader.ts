@@ -77,6 +77,10 @@ ${BACKGROUND_GLSL}
 ${FADE_GLSL}
 ${LIGHTING_GLSL}
 ${GROUND_MASK_GLSL}
+const float HIGHLIGHTED_XRAY_OPACITY = 0.45;
+const float LOCATED_WALL_CLEARANCE = 0.88;
+const float CLOSE_VIEW_WALL_CLEARANCE = 0.65;
+const float EMISSIVE_GAIN = 1.2;
 uniform vec3 cameraPosition;
 uniform sampler2D patternTexture;
 uniform bool isBlended;
@@ -94,9 +98,9 @@ in vec4 vState;
 out vec4 fragmentColor;
 
 float getOpacity(float meshCoverage) {
-  float opacity = mix(1.0, mix(${XRAY_OPACITY}, 0.45, vState.z), vState.y);
+  float opacity = mix(1.0, mix(${XRAY_OPACITY}, HIGHLIGHTED_XRAY_OPACITY, vState.z), vState.y);
   // Siding, walls and roof overlap, so they thin out in a close view and almost vanish around a located device.
-  float wallClearance = max(0.88 * effects.y, 0.65 * distanceFade.z * vState.y);
+  float wallClearance = max(LOCATED_WALL_CLEARANCE * effects.y, CLOSE_VIEW_WALL_CLEARANCE * distanceFade.z * vState.y);
   return opacity * mix(1.0, meshCoverage, vFlags.y) * (1.0 - wallClearance * vFlags.w);
 }
 
@@ -112,7 +116,7 @@ void main() {
   vec3 albedo = vAlbedoAndGloss.rgb * (1.0 + dot(pattern.rg - 0.5, vPattern.zw));
   Surface surface = Surface(albedo, vAlbedoAndGloss.a, vLighting.w, visibility.y, visibility.x, vLighting.z);
   vec3 radiance = getRadiance(surface, normalize(vNormal), normalize(cameraPosition - vPosition));
-  vec3 color = applyXrayTint(applyToneCurve(mix(radiance, albedo * 1.2, vFlags.x)), vState.y);
+  vec3 color = applyXrayTint(applyToneCurve(mix(radiance, albedo * EMISSIVE_GAIN, vFlags.x)), vState.y);
   color = mix(getBackgroundColor(), color, vState.x * (1.0 - getFade(vPosition, vState.w)));
 
   // Except where it controls blending, alpha is the selection mask from which the outline is drawn.

@@ -3,6 +3,8 @@ import { QUAD_GLSL } from './quad-glsl';
 /** For vertex shaders: expands a world-space segment into a camera-facing strip whose width is set in pixels. */
 export const STRIP_GLSL = /* glsl */ `
 ${QUAD_GLSL}
+/** Keeps a clipped end just inside the near plane. */
+const float NEAR_DEPTH_RATIO = 1.002;
 uniform mat4 projectionMatrix;
 uniform mat4 viewMatrix;
 uniform vec2 resolution;
@@ -27,7 +29,7 @@ vec2 projectToPixels(vec3 viewPosition) {
 }
 
 float getNearDepth() {
-  return 1.002 * projectionMatrix[3][2] / (projectionMatrix[2][2] - 1.0);
+  return NEAR_DEPTH_RATIO * projectionMatrix[3][2] / (projectionMatrix[2][2] - 1.0);
 }
 
 Strip projectSegment(vec3 worldStart, vec3 worldEnd) {

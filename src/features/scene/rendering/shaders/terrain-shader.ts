@@ -9,6 +9,8 @@ const vertexShader = /* glsl */ `
 ${PRECISION_GLSL}
 ${PART_GLSL}
 ${LIGHTING_GLSL}
+const float SIDE_DETAIL_UV_PER_METER = 0.2;
+const float TOP_DETAIL_UV_PER_METER = 0.011;
 in vec3 position;
 in vec3 normal;
 in vec2 surfaceWord;
@@ -44,7 +46,7 @@ void main() {
   vSunRadiance = albedo * SUN_COLOR * max(dot(worldNormal, SUN_DIRECTION), 0.2);
   vSkyRadiance = albedo * (mix(GROUND_COLOR, SKY_COLOR, 0.5 + 0.5 * worldNormal.y) + 0.5 * FILL_COLOR);
   vUvs = vec4((isSide ? sidePosition : vPosition.xz) * pattern.w, (vPosition.xz - maskFrame.xy) / maskFrame.zw);
-  vDetailUv = isSide ? vec2(sidePosition.x, vPosition.y) * 0.2 : vPosition.xz * 0.011;
+  vDetailUv = isSide ? vec2(sidePosition.x, vPosition.y) * SIDE_DETAIL_UV_PER_METER : vPosition.xz * TOP_DETAIL_UV_PER_METER;
   vPatternContrast = pattern.xyz;
   vState = vec2(part.translucency, float(isSide));
 }
@@ -56,6 +58,12 @@ ${BACKGROUND_GLSL}
 ${FADE_GLSL}
 ${LIGHTING_GLSL}
 ${GROUND_MASK_GLSL}
+const vec3 ARC_GLOW_COLOR = vec3(0.34, 0.0, 0.012);
+const float ARC_GLOW_RADIUS_SQUARED = 130.0;
+const vec3 XRAY_BASE_COLOR = vec3(0.02, 0.05, 0.09);
+const vec3 XRAY_LIT_COLOR = vec3(0.17, 0.3, 0.44);
+const float XRAY_SLAB_OPACITY = 0.45;
+const vec4 XRAY_EDGE_COLOR = vec4(0.42, 0.64, 0.88, 0.95);
 uniform sampler2D patternTexture;
 uniform float slabDepth;
 uniform float pixelRatio;
@@ -78,11 +86,11 @@ vec3 getTerrainRadiance() {
   vec2 visibility = mix(getGroundVisibility(vUvs.zw, vUvs.zw, 1.0), vec2(1.0), vState.y);
   vec2 centerOffset = vUvs.zw - 0.5;
   float sunFalloff = 1.04 - 0.95 * dot(centerOffset, centerOffset);
-  // The glow is weaker in a close view, which it would otherwise flood.
+  // The glow is weaker in a close view, which it would otherwise saturate.
   vec2 arcOffset = vPosition.xz - arc.xz;
-  float arcGlow = arc.w * smoothstep(-15.0, 28.0, distanceFade.x) / (1.0 + dot(arcOffset, arcOffset) / 130.0);
+  float arcGlow = arc.w * smoothstep(-15.0, 28.0, distanceFade.x) / (1.0 + dot(arcOffset, arcOffset) / ARC_GLOW_RADIUS_SQUARED);
   vec3 radiance = vSunRadiance * sunFalloff * visibility.x * (0.4 + 0.6 * visibility.y) + vSkyRadiance * visibility.y;
-  return (radiance + vec3(0.34, 0.0, 0.012) * arcGlow * arcGlow) * variation;
+  return (radiance + ARC_GLOW_COLOR * arcGlow * arcGlow) * variation;
 }
 
 /** Returns the strength of the line along the slab's upper edge, and of the fainter one along its lower edge. */
@@ -94,8 +102,8 @@ float getEdgeLine() {
 
 void main() {
   vec3 color = applyToneCurve(getTerrainRadiance());
-  vec4 tint = vec4(vec3(0.02, 0.05, 0.09) + vec3(0.17, 0.3, 0.44) * (color.g + 0.3 * vState.y), 0.45);
-  vec4 translucentColor = mix(tint, vec4(0.42, 0.64, 0.88, 0.95), getEdgeLine());
+  vec4 tint = vec4(XRAY_BASE_COLOR + XRAY_LIT_COLOR * (color.g + 0.3 * vState.y), XRAY_SLAB_OPACITY);
+  vec4 translucentColor = mix(tint, XRAY_EDGE_COLOR, getEdgeLine());
   vec4 blendedColor = mix(vec4(color, 1.0), translucentColor, vState.x);
   fragmentColor = vec4(mix(blendedColor.rgb, getBackgroundColor(), getFade(vPosition, 0.0)), blendedColor.a);
   // The opaque pass does not blend, and its alpha clears the selection mask.
