@@ -34,13 +34,18 @@ export class TouchGesture {
     const origins = this.fingers;
     for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
       const fraction = step / MOVE_STEP_COUNT;
-      this.fingers = origins.map(({ x, y, id }, index) => ({
-        id,
+      const points = origins.map(({ x, y }, index) => ({
         x: x + (targets[index].x - x) * fraction,
         y: y + (targets[index].y - y) * fraction,
       }));
-      await this.dispatchEvent('touchMove', this.fingers);
+      await this.stepTo(...points);
     }
+  }
+
+  /** Like `moveTo`, in a single touch event. */
+  async stepTo(...targets: Point[]) {
+    this.fingers = this.fingers.map(({ id }, index) => ({ id, x: targets[index].x, y: targets[index].y }));
+    await this.dispatchEvent('touchMove', this.fingers);
   }
 
   /** Brings the velocity to zero. Chromium drops a move of no distance, so the fingers shift by a point and return. */

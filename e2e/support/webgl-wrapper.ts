@@ -25,6 +25,7 @@ const total = createCounters();
 let currentTask: GlCounters | undefined;
 let lastFrame = createCounters();
 let frameCount = 0;
+let maxMountedContextCount = 0;
 
 function createCounters(): GlCounters {
   return { callCount: 0, blockingCallCount: 0, drawCallCount: 0, triangleCount: 0 };
@@ -88,14 +89,19 @@ function wrapMethod(methodName: string, method: GlMethod): GlMethod {
   };
 }
 
+function getMountedContexts() {
+  return contexts.filter(({ canvas }) => canvas.deref()?.isConnected);
+}
+
 function getStatistics(): GlStatistics {
-  const mountedContexts = contexts.filter(({ canvas }) => canvas.deref()?.isConnected);
+  const mountedContexts = getMountedContexts();
   const unmountedContexts = contexts.filter((context) => !mountedContexts.includes(context));
   return {
     frameCount,
     total,
     lastFrame,
     mountedContextCount: mountedContexts.length,
+    maxMountedContextCount,
     liveResourceCount: mountedContexts.reduce((sum, { resources }) => sum + resources.size, 0),
     undisposedResourceCounts: unmountedContexts.map(({ resources }) => resources.size),
   };
@@ -115,6 +121,7 @@ HTMLCanvasElement.prototype.getContext = new Proxy(HTMLCanvasElement.prototype.g
       const resources = new Set();
       resourcesByContext.set(context, resources);
       contexts.push({ canvas: new WeakRef(canvas), resources });
+      maxMountedContextCount = Math.max(maxMountedContextCount, getMountedContexts().length);
     }
     return context;
   },

@@ -1,7 +1,10 @@
 import path from 'node:path';
 
 import { expect, type BrowserContext, type Page } from '@playwright/test';
-import { build } from 'esbuild';
+
+import { bundlePageScript } from '../../scripts/bundle-page-script';
+
+export const WEBGL_WRAPPER_PATH = path.join(__dirname, 'webgl-wrapper.ts');
 
 const IDLE_ANIMATION_FRAME_COUNT = 10;
 const RENDER_TIMEOUT_MS = 60_000;
@@ -21,6 +24,7 @@ export interface GlStatistics {
   lastFrame: GlCounters;
   /** Contexts whose canvas is in the document. */
   mountedContextCount: number;
+  maxMountedContextCount: number;
   /** GL objects created and not deleted, in the mounted contexts. */
   liveResourceCount: number;
   /** The same count for each unmounted context. three never deletes a few objects of its own. */
@@ -35,12 +39,7 @@ declare global {
 
 /** Installs `webgl-wrapper.ts` in every page of `context`. A call that expo-gl rejects logs a console error. */
 export async function limitWebGl(context: BrowserContext) {
-  const { outputFiles } = await build({
-    entryPoints: [path.join(__dirname, 'webgl-wrapper.ts')],
-    bundle: true,
-    write: false,
-  });
-  await context.addInitScript(outputFiles[0].text);
+  await context.addInitScript(await bundlePageScript(WEBGL_WRAPPER_PATH));
 }
 
 export function getGlStatistics(page: Page) {

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
-import { build } from 'esbuild';
 
+import { bundlePageScript } from '../bundle-page-script';
 import { getChromiumLaunchOptions } from '../chromium';
 import { MODEL_PATH } from '../model/model-path';
 import { serializeView, type RenderStatistics, type RenderView } from './render-view';
@@ -14,11 +14,7 @@ export interface RenderedView extends RenderStatistics {
 
 /** Draws each view with the app's own renderer in headless Chromium, without multisampling. */
 export async function renderViews(views: readonly RenderView[], modelPath = MODEL_PATH): Promise<RenderedView[]> {
-  const { outputFiles } = await build({
-    entryPoints: [path.join(__dirname, 'render-page.ts')],
-    bundle: true,
-    write: false,
-  });
+  const pageScript = await bundlePageScript(path.join(__dirname, 'render-page.ts'));
   const modelBase64 = await readFile(modelPath, 'base64');
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
@@ -28,7 +24,7 @@ export async function renderViews(views: readonly RenderView[], modelPath = MODE
     page.on('console', (message) => {
       if (message.type() === 'error') errors.push(message.text());
     });
-    await page.addScriptTag({ content: outputFiles[0].text });
+    await page.addScriptTag({ content: pageScript });
     const viewRenderer = await page.evaluateHandle((base64) => window.createViewRenderer(base64), modelBase64);
     const renderedViews: RenderedView[] = [];
     for (const view of views) {
