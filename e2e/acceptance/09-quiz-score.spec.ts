@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { quizQuestions } from '@/features/quiz/quiz-questions';
+import { joinQuantities } from '@/utils/join-quantities';
 
 import { expect, test } from '../support/fixtures';
 
 async function answerQuestion(page: Page, shouldBeCorrect: boolean) {
   const headings = await page.getByRole('heading').allTextContents();
-  const { options, correctIndex } = quizQuestions.find(({ prompt }) => headings.includes(prompt))!;
+  const { options, correctIndex } = quizQuestions.find(({ prompt }) => headings.includes(joinQuantities(prompt)))!;
   const optionIndex = shouldBeCorrect ? correctIndex : (correctIndex + 1) % options.length;
   await page.getByText(options[optionIndex], { exact: true }).tap();
   await expect(

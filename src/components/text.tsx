@@ -1,6 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { joinQuantities } from '@/utils/join-quantities';
+
 import { colors, fonts, typography, type TextVariant } from './theme';
 
 const GREEK_RUN_PATTERN = /([\u0370-\u03ff]+)/;
@@ -24,6 +26,12 @@ function applyGreekFont(child: ReactNode): ReactNode {
   );
 }
 
+function applyNoBreakSpaces(children: ReactNode): ReactNode {
+  if (typeof children === 'string') return joinQuantities(children);
+  return Array.isArray(children) ? Children.map(children, applyNoBreakSpaces) : children;
+}
+
+/** Keeps each number on one line with its unit, except in `selectable` text, which must copy as it was typed. */
 export function Text({
   variant = 'body',
   color = colors.textPrimary,
@@ -32,9 +40,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const isMonospaced = typography[variant].fontFamily === fonts.mono;
+  const content = props.selectable ? children : applyNoBreakSpaces(children);
   return (
     <NativeText style={[typography[variant], { color }, style]} {...props}>
-      {isMonospaced ? Children.map(children, applyGreekFont) : children}
+      {isMonospaced ? Children.map(content, applyGreekFont) : content}
     </NativeText>
   );
 }

@@ -7,7 +7,6 @@ import { Icon } from '@/components/icon';
 import { PressableSurface } from '@/components/pressable-surface';
 import { Text } from '@/components/text';
 import { colors, radii, sizes, spacing } from '@/components/theme';
-import { joinQuantities } from '@/features/lesson/join-quantities';
 import { openDeviceCard } from '@/features/station/open-device-card';
 
 import type { RelayResponse } from './fault-schema';
@@ -41,7 +40,7 @@ function RelayRow({ tag, status, reason }: RelayResponse): ReactElement {
           </Text>
         </View>
         <Text variant={isTablet ? 'body' : 'caption'} color={colors.textSecondary}>
-          {joinQuantities(reason)}
+          {reason}
         </Text>
       </View>
       <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />

@@ -11,8 +11,6 @@ import { useAnnouncement } from '@/components/use-announcement';
 import { useSceneStatus } from '@/features/scene/scene-status-store';
 import { SceneUnavailable } from '@/features/scene/scene-unavailable';
 
-import { joinQuantities } from './join-quantities';
-
 interface StepPanelProps {
   stepIndex: number;
   stepCount: number;
@@ -72,7 +70,7 @@ export function StepPanel({
                 {title}
               </Text>
               <Text variant={isTablet ? 'largeBody' : 'body'} color={colors.textSecondary}>
-                {joinQuantities(text)}
+                {text}
               </Text>
             </View>
             {children}

@@ -1,4 +1,4 @@
-const UNIT_SPACE_PATTERN = /(\d) (?=(?:k?[AV]|MVA|ms)\b)/g;
+const UNIT_SPACE_PATTERN = /(\d) (?=(?:[kM]?(?:VA|var|[AVW])|Ah|Hz|m?s|h|[km]?m|ft|cal|ppm|°[CF])\b|Ω)/g;
 
 /** Puts a no-break space between each number and its unit symbol, so that "17 kA" stays on one line. */
 export function joinQuantities(text: string): string {
