@@ -6,7 +6,7 @@ import { useBreakpoints } from '@/components/breakpoints';
 import { Button } from '@/components/button';
 import { PinnedFooter } from '@/components/pinned-footer';
 import { ScrollContent } from '@/components/scroll-content';
-import { sizes, spacing } from '@/components/theme';
+import { radii, sizes, spacing } from '@/components/theme';
 import { useLayoutSize } from '@/components/use-layout-size';
 
 import type { CalculatorForm } from './calculator-form';
@@ -58,11 +58,7 @@ export function CalculatorView({ form, isSideBySide, notice }: CalculatorViewPro
     <View onLayout={handleLayout} style={[styles.view, isSideBySide && styles.row]}>
       <View style={isSideBySide ? styles.sideResultPane : styles.topResultPane}>
         {/* The card scrolls only when large text or the keyboard leaves too little height for it. */}
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={[styles.resultViewport, isPhoneLandscape && styles.pane]}
-          contentContainerStyle={styles.result}
-        >
+        <ScrollView alwaysBounceVertical={false} style={[styles.resultViewport, isPhoneLandscape && styles.pane]}>
           <ResultCard form={form} />
         </ScrollView>
         {hasDetailsPane && (
@@ -113,7 +109,11 @@ const styles = StyleSheet.create({
   topResultPane: { maxHeight: '55%' },
   // The negative margin merges the facing paddings of the two panes into one gap.
   sideResultPane: { width: '48%', marginRight: -spacing.lg },
-  resultViewport: { flexGrow: 0 },
-  result: { paddingVertical: spacing.xs, paddingHorizontal: spacing.screen },
-  field: { paddingBottom: spacing.xs },
+  resultViewport: {
+    flexGrow: 0,
+    marginVertical: spacing.xs,
+    marginHorizontal: spacing.screen,
+    borderRadius: radii.card,
+  },
+  field: { paddingBottom: spacing.sm },
 });

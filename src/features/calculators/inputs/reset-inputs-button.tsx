@@ -15,5 +15,5 @@ export function ResetInputsButton({ form }: { form: CalculatorForm }): ReactElem
     showToast({ message: 'Inputs reset', action: { label: 'Undo', onPress: () => form.setState(previousState) } });
   }
 
-  return <IconButton variant="compact" icon={RotateCcw} label="Reset inputs" onPress={resetInputs} />;
+  return <IconButton icon={RotateCcw} label="Reset inputs" onPress={resetInputs} />;
 }

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/icon-button';
@@ -23,9 +23,10 @@ export function SliderField(props: FieldProps): ReactElement {
   return (
     <>
       <View style={styles.header}>
-        <Text variant="bodyMedium" style={[styles.label, { flexBasis: sizes.minFieldLabelWidth * fontScale }]}>
-          {label}
-        </Text>
+        <View style={[styles.label, { flexBasis: sizes.minFieldLabelWidth * fontScale }]}>
+          <Text variant="bodyMedium">{label}</Text>
+          <CustomaryValue {...props} />
+        </View>
         <View style={styles.stepper}>
           <StepButton {...props} direction={-1} />
           <NumberReadout {...props} />
@@ -35,28 +36,19 @@ export function SliderField(props: FieldProps): ReactElement {
       <FieldError {...props} />
       <Slider {...props} />
       <View style={styles.rangeRow}>
-        <Text variant="monoLabel" color={colors.textTertiary} style={styles.minLabel}>
+        <Text variant="monoLabel" color={colors.textTertiary}>
           {formatNumber(min)}
         </Text>
-        <CustomaryValue {...props} />
-        <Text variant="monoLabel" color={colors.textTertiary} style={styles.maxLabel}>
+        <Text variant="monoLabel" color={colors.textTertiary}>
           {formatNumber(max)}
         </Text>
       </View>
       {presets && (
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label={`Common values of ${label}`}
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.presetViewport}
-          contentContainerStyle={styles.presets}
-        >
+        <View role="radiogroup" aria-label={`Common values of ${label}`} style={styles.presets}>
           {presets.map((value) => (
             <ValueChip key={value} {...props} value={value} label={formatQuantity(value, unit)} />
           ))}
-        </ScrollView>
+        </View>
       )}
       {hint !== undefined && (
         <Text variant="caption" color={colors.textTertiary} style={styles.message}>
@@ -99,7 +91,7 @@ function CustomaryValue({ form, input }: FieldProps): ReactElement | null {
   });
   if (text === undefined) return null;
   return (
-    <Text variant="monoTag" color={colors.textSecondary}>
+    <Text variant="monoTag" color={colors.textTertiary}>
       {text}
     </Text>
   );
@@ -110,10 +102,7 @@ const styles = StyleSheet.create({
   // The label takes nearly all free width beside the stepper, and the stepper all of it once it wraps.
   label: { flexGrow: 1000 },
   stepper: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%', alignItems: 'center', gap: spacing.xs },
-  rangeRow: { flexDirection: 'row', gap: spacing.sm, marginTop: -spacing.xs, pointerEvents: 'none' },
-  minLabel: { flex: 1 },
-  maxLabel: { flex: 1, textAlign: 'right' },
-  presetViewport: { flexGrow: 0, marginTop: spacing.xs, marginHorizontal: -spacing.screen },
-  presets: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  rangeRow: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -spacing.xs, pointerEvents: 'none' },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
   message: { marginTop: spacing.xs },
 });

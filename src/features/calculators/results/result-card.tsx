@@ -119,7 +119,11 @@ function Interpretation({ form }: ResultProps): ReactElement {
   return (
     <>
       {/* Two lines are reserved, so that the inputs below do not shift as the text changes. */}
-      <Text variant={variant} color={colors.textSecondary} style={{ minHeight: 2 * typography[variant].lineHeight }}>
+      <Text
+        variant={variant}
+        color={colors.textSecondary}
+        style={[styles.interpretation, { minHeight: 2 * typography[variant].lineHeight }]}
+      >
         {text}
       </Text>
       {warning !== undefined && (
@@ -140,6 +144,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  interpretation: { marginTop: spacing.xs },
   shrinkable: { flexShrink: 1 },
   // Android applies a nested line height to the whole line, which would clip the number.
   unit: { lineHeight: undefined, letterSpacing: 0 },
