@@ -5,7 +5,8 @@ import { sizes, spacing } from '@/components/theme';
 import type { ViewportInsets } from '@/features/scene/camera/viewport';
 
 const MAX_SIDE_SHEET_RATIO = 0.56;
-const COLLAPSED_HEIGHT_RATIOS = { phone: 0.52, tablet: 0.42 };
+/** A side sheet is taller, since the camera frames its subject beside it. */
+const COLLAPSED_HEIGHT_RATIOS = { phone: 0.52, tablet: 0.42, side: 0.72 };
 
 export interface LayoutInput {
   windowSize: { width: number; height: number };
@@ -37,13 +38,15 @@ export function getExploreLayout(input: LayoutInput): ExploreLayout {
     ? Math.min(sizes.sidePanelWidth, windowSize.width * MAX_SIDE_SHEET_RATIO)
     : Math.min(sizes.maxTextWidth, sceneWidth);
   const sheetRight = isLandscape ? Math.max(safeArea.right, spacing.md) : (sceneWidth - sheetWidth) / 2;
+  const sheetType = isLandscape ? 'side' : isTablet ? 'tablet' : 'phone';
   const sheet: SheetLayout = {
-    top: safeArea.top + spacing.sm,
+    // A tablet's sheet is narrower than the header, and would cut through its title.
+    top: safeArea.top + (sheetType === 'tablet' ? sizes.header + spacing.screen : spacing.sm),
     right: sheetRight,
     // On a phone the sheet needs the tab bar's room as well.
     bottom: isTablet ? tabBarHeight : 0,
     left: windowSize.width - sheetRight - sheetWidth,
-    collapsedHeight: Math.round(windowSize.height * COLLAPSED_HEIGHT_RATIOS[isTablet ? 'tablet' : 'phone']),
+    collapsedHeight: Math.round(windowSize.height * COLLAPSED_HEIGHT_RATIOS[sheetType]),
   };
   const coversBottom = isCardOpen && !isLandscape;
   return {
