@@ -20,10 +20,10 @@ export function LibraryScreen(): ReactElement {
   const minWidth = sizes.minTileWidth * useWindowDimensions().fontScale;
   // One row on a short screen, two rows of two on a tablet in landscape, and otherwise three rows.
   const pictureTileStyle = [
-    isShort ? styles.shortPictureTile : isLandscape ? styles.landscapePictureTile : styles.pictureTile,
+    isShort ? styles.shortTile : isLandscape ? styles.landscapePictureTile : styles.pictureTile,
     { minWidth },
   ];
-  const listTileStyle = [isShort ? styles.shortListTile : styles.listTile, { minWidth }];
+  const listTileStyle = [isShort ? styles.shortTile : styles.listTile, { minWidth }];
 
   return (
     <TabScreen
@@ -71,7 +71,6 @@ const styles = StyleSheet.create({
   grid: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: spacing.md },
   pictureTile: { flexBasis: '100%' },
   landscapePictureTile: { flexBasis: '55%' },
-  shortPictureTile: { flexBasis: '27%' },
   listTile: { flexBasis: '35%' },
-  shortListTile: { flexBasis: '18%' },
+  shortTile: { flexBasis: '20%' },
 });

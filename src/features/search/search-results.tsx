@@ -59,6 +59,6 @@ export const SearchResults = memo(function SearchResults({ query, onChangeQuery 
 });
 
 const styles = StyleSheet.create({
-  columns: { gap: spacing.screen },
-  column: { flex: 1 },
+  columns: { marginHorizontal: -spacing.sm },
+  column: { width: '50%', paddingHorizontal: spacing.sm },
 });
