@@ -38,8 +38,10 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const size = customSize ?? (variant === 'primary' ? 'large' : 'regular');
-  const color = customColor ?? VARIANT_COLORS[variant].color;
-  const { backgroundColor } = VARIANT_COLORS[variant];
+  // Amber turns brown at the disabled opacity, so a disabled primary button is neutral.
+  const palette = VARIANT_COLORS[variant === 'primary' && props.disabled ? 'secondary' : variant];
+  const { backgroundColor } = palette;
+  const color = customColor ?? palette.color;
   return (
     <PressableSurface aria-label={label} style={[styles.button, styles[size], { backgroundColor }, style]} {...props}>
       {icon && <Icon icon={icon} size="button" color={color} isFilled={isIconFilled} />}

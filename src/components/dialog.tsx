@@ -86,7 +86,7 @@ export function Dialog({ isOpen, ...panelProps }: DialogProps): ReactElement {
                 aria-hidden
                 tabIndex={-1}
                 onPress={() => panelProps.onCancel()}
-                style={StyleSheet.absoluteFill}
+                style={[StyleSheet.absoluteFill, styles.dismissTarget]}
               />
               <DialogPanel {...panelProps} />
             </View>
@@ -102,6 +102,7 @@ export function Dialog({ isOpen, ...panelProps }: DialogProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   backdrop: { backgroundColor: colors.backdrop },
+  dismissTarget: { outlineStyle: 'solid', outlineWidth: 0 },
   viewport: {
     flex: 1,
     alignItems: 'center',

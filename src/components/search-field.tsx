@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.textTertiary },
+  focused: { borderColor: colors.accent },
   input: { flex: 1 },
 });

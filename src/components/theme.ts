@@ -113,6 +113,7 @@ export const sizes = {
   tallLessonPanel: 460,
   eventTimeWidth: 92,
   maxDialogWidth: 440,
+  maxPictureHeight: 480,
   maxTextWidth: 680,
   maxContentWidth: 1240,
 } as const;

@@ -8,6 +8,7 @@ import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture
 
 import { formatTimestamp } from '@/utils/format-timestamp';
 
+import { useBreakpoints } from '../breakpoints';
 import { Icon, type IconComponent } from '../icon';
 import { IconButton } from '../icon-button';
 import { IconTile } from '../icon-tile';
@@ -26,10 +27,12 @@ export interface SavedRowContent {
   /** The user's own text. It is shortened to an excerpt when `href` leads to the whole. */
   body?: string;
   image?: ImageProps['source'];
-  /** For a row without an `image`. */
+  /** For a row without an `image`. The narrowest phones omit it to make room for `trailing`. */
   icon?: IconComponent;
   iconColor?: string;
-  /** A result or score at the end of the row. */
+  /** Leading content other than an image or icon. */
+  leading?: ReactNode;
+  /** A result at the end of the row. */
   trailing?: ReactNode;
   /** ISO 8601. */
   timestamp: string;
@@ -47,7 +50,8 @@ interface SavedRowProps<Item> {
 
 /** A dated row that opens its source on a press, and is deleted by a swipe, an accessibility action or a button. */
 export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }: SavedRowProps<Item>): ReactElement {
-  const { title, subtitle, body, image, icon, iconColor, trailing, timestamp, href } = getContent(record);
+  const { title, subtitle, body, image, icon, iconColor, leading, trailing, timestamp, href } = getContent(record);
+  const { isNarrow } = useBreakpoints();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipedRef = useRef(false);
 
@@ -80,7 +84,8 @@ export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }
       >
         <View style={styles.summary}>
           {image !== undefined && <RowThumbnail source={image} />}
-          {icon && <IconTile icon={icon} color={iconColor} isLarge />}
+          {icon && !(isNarrow && trailing) && <IconTile icon={icon} color={iconColor} isLarge />}
+          {leading}
           <View style={styles.text}>
             <Text variant="bodyMedium">{title}</Text>
             {subtitle !== undefined && (

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,12 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { useRetainedState, useSuspendStack } from '@/components/navigation/suspended-stack';
-import { colors, radii, spacing } from '@/components/theme';
+import { spacing } from '@/components/theme';
+import { ComponentPicture } from '@/features/catalog/component-picture';
+import { getComponent } from '@/features/catalog/components';
 import { getCardHref } from '@/features/catalog/get-card-href';
-import { getComponentThumbnail } from '@/features/catalog/thumbnails';
 import { getDevice } from '@/features/station/devices';
 
 import { CardHeading } from './card-heading';
+import { CardSummary } from './card-summary';
 import { ComponentCard } from './component-card';
 import type { ScrollComponent } from './section-scroller';
 
@@ -34,13 +35,23 @@ export function CardPage({ initialTag, hasPicturePane }: CardPageProps): ReactEl
   const { isShort } = useBreakpoints();
   const [tag, setTag] = useRetainedState(`tag/${initialTag}`, initialTag);
   const device = getDevice(tag);
+  const hasSummaryPane = hasPicturePane && !isShort;
+
+  function locateDevice(): void {
+    suspendStack(`/?deviceTag=${tag}`);
+  }
 
   const header = (
-    <View style={styles.header}>
+    <View style={[styles.header, hasPicturePane && styles.growing]}>
       {(hasPicturePane || !isShort) && (
-        <Image source={getComponentThumbnail(device.componentId)} alt="" style={styles.picture} />
+        <ComponentPicture componentId={device.componentId} isFlexible={hasPicturePane} />
       )}
       <CardHeading device={device} onSelectDevice={setTag} />
+      {hasSummaryPane && (
+        <View style={styles.summary}>
+          <CardSummary component={getComponent(device.componentId)} onLocate={locateDevice} />
+        </View>
+      )}
     </View>
   );
 
@@ -48,7 +59,7 @@ export function CardPage({ initialTag, hasPicturePane }: CardPageProps): ReactEl
     <View style={styles.page}>
       {hasPicturePane && (
         <View style={styles.picturePane}>
-          <ScrollView>{header}</ScrollView>
+          <ScrollView contentContainerStyle={[styles.growing, { paddingBottom: bottom }]}>{header}</ScrollView>
         </View>
       )}
       <View style={styles.textPane}>
@@ -56,7 +67,8 @@ export function CardPage({ initialTag, hasPicturePane }: CardPageProps): ReactEl
           device={device}
           onSelectDevice={setTag}
           header={!hasPicturePane && header}
-          onLocate={() => suspendStack(`/?deviceTag=${tag}`)}
+          hasSummary={!hasSummaryPane}
+          onLocate={locateDevice}
           onOpenComponent={(componentId) => router.navigate(getCardHref(componentId))}
           scrollComponent={PageScrollView}
           bottomInset={bottom}
@@ -71,5 +83,6 @@ const styles = StyleSheet.create({
   picturePane: { width: '42%', paddingLeft: spacing.screen },
   textPane: { flex: 1 },
   header: { gap: spacing.xs, paddingBottom: spacing.md },
-  picture: { width: '100%', aspectRatio: 3 / 2, borderRadius: radii.card, backgroundColor: colors.surface },
+  growing: { flexGrow: 1 },
+  summary: { marginTop: spacing.sm },
 });

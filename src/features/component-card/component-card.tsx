@@ -17,6 +17,8 @@ import { SectionScroller, type SectionScrollerHost } from './section-scroller';
 interface ComponentCardProps extends DeviceSelection, SectionScrollerHost {
   /** Scrolls with the card, above its actions. */
   header?: ReactNode;
+  /** False where the host shows `CardSummary` elsewhere. */
+  hasSummary?: boolean;
   onLocate: () => void;
   onOpenComponent: (componentId: string) => void;
 }
@@ -26,6 +28,7 @@ export function ComponentCard({
   device,
   onSelectDevice,
   header,
+  hasSummary = true,
   onLocate,
   onOpenComponent,
   ...host
@@ -38,7 +41,7 @@ export function ComponentCard({
       header={
         <>
           {header}
-          <CardSummary component={component} onLocate={onLocate} />
+          {hasSummary && <CardSummary component={component} onLocate={onLocate} />}
           <ComponentNotes componentId={component.id} />
         </>
       }

@@ -19,7 +19,12 @@ export function SectionBar({ labels, activeIndex, onSelect, bottomInset }: Secti
   const { isNarrow } = useBreakpoints();
   return (
     <View role="tablist" aria-label="Card sections" style={[styles.bar, { paddingBottom: bottomInset }]}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.viewport}
+        contentContainerStyle={styles.content}
+      >
         {labels.map((label, index) => (
           <PressableSurface
             key={label}
@@ -44,6 +49,7 @@ export function SectionBar({ labels, activeIndex, onSelect, bottomInset }: Secti
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: sizes.border, borderTopColor: colors.divider },
+  viewport: { width: '100%', maxWidth: sizes.maxTextWidth, alignSelf: 'center' },
   content: { flexGrow: 1, paddingHorizontal: spacing.sm },
   tab: {
     flexGrow: 1,

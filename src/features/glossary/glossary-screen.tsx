@@ -50,6 +50,10 @@ export function GlossaryScreen(): ReactElement {
     );
   }
 
+  const noMatches = (
+    <NoMatches message="Check the spelling, or try an abbreviation such as BIL." onReset={() => setQuery('')} />
+  );
+
   return (
     <StackScreen
       title="Glossary"
@@ -62,10 +66,7 @@ export function GlossaryScreen(): ReactElement {
               <SearchField label="Search terms" value={query} onChangeText={setQuery} />
             </View>
             {matchingTerms.length === 0 ? (
-              <NoMatches
-                message="Check the spelling, or try an abbreviation such as BIL."
-                onReset={() => setQuery('')}
-              />
+              !isWide && noMatches
             ) : (
               // The key returns the list to its top when the query changes.
               <ScrollContent key={query} keyboardDismissMode="on-drag">
@@ -74,7 +75,7 @@ export function GlossaryScreen(): ReactElement {
             )}
           </>
         }
-        detail={selectedTerm && <TermDetail key={selectedTerm.id} term={selectedTerm} />}
+        detail={selectedTerm ? <TermDetail key={selectedTerm.id} term={selectedTerm} /> : noMatches}
       />
     </StackScreen>
   );

@@ -3,6 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useBreakpoints } from '@/components/breakpoints';
 import { Icon } from '@/components/icon';
 import { TagChip } from '@/components/tag-chip';
 import { Text } from '@/components/text';
@@ -25,6 +26,7 @@ interface AnswerOptionProps {
 
 /** Not a `PressableSurface`, whose disabled state would fade the verdict. */
 export function AnswerOption({ letter, text, isAnswered, verdict, onPress }: AnswerOptionProps): ReactElement {
+  const { isTablet } = useBreakpoints();
   const mark = verdict && VERDICTS[verdict];
   return (
     <Pressable
@@ -34,12 +36,17 @@ export function AnswerOption({ letter, text, isAnswered, verdict, onPress }: Ans
       onPress={onPress}
       style={({ pressed }) => [
         styles.option,
+        isTablet && styles.tabletOption,
         pressed && styles.pressed,
         mark && { borderColor: mark.color, backgroundColor: applyOpacity(mark.color, opacities.subtleTint) },
       ]}
     >
       <TagChip label={letter} />
-      <Text color={isAnswered && !mark ? colors.textTertiary : colors.textPrimary} style={styles.text}>
+      <Text
+        variant={isTablet ? 'largeBody' : 'body'}
+        color={isAnswered && !mark ? colors.textTertiary : colors.textPrimary}
+        style={styles.text}
+      >
         {text}
       </Text>
       <View style={styles.iconSlot}>{mark && <Icon icon={mark.icon} size="lg" color={mark.color} />}</View>
@@ -60,6 +67,7 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  tabletOption: { paddingVertical: spacing.screen, paddingHorizontal: spacing.lg },
   pressed: { borderColor: colors.borderStrong, backgroundColor: colors.surfaceRaised },
   text: { flex: 1 },
   // Reserved before the answer, so that the text does not wrap anew when the icon appears.

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { Button } from '@/components/button';
+import { GradientScrim } from '@/components/gradient-scrim';
 import { PinnedFooter } from '@/components/pinned-footer';
 import { ProgressBar } from '@/components/progress-bar';
 import { ScrollContent } from '@/components/scroll-content';
@@ -11,10 +12,10 @@ import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
 import { sizes, spacing } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
+import { ComponentPicture } from '@/features/catalog/component-picture';
 
 import { AnswerFeedback } from './answer-feedback';
 import { AnswerOption, type Verdict } from './answer-option';
-import { EquipmentPicture } from './equipment-picture';
 import { getAttemptQuestion } from './quiz-attempt';
 import type { QuizAnswer, QuizAttempt } from './quiz-attempt-record';
 import { QUIZ_TOPICS } from './quiz-topics';
@@ -52,7 +53,12 @@ export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: Quest
 
   const prompt = (
     <>
-      {isTablet && <EquipmentPicture componentId={question.pictureComponentId ?? question.componentId} />}
+      {isTablet && (
+        <ComponentPicture
+          componentId={question.pictureComponentId ?? question.componentId}
+          isFlexible={hasPromptPane}
+        />
+      )}
       <View style={styles.prompt}>
         <Text variant="captionMedium" color={topic.color}>
           {topic.name}
@@ -92,7 +98,7 @@ export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: Quest
             </ScrollContent>
           )}
           <View style={styles.pane}>
-            <ScrollContent key={question.id} ref={scrollViewRef}>
+            <ScrollContent key={question.id} ref={scrollViewRef} contentContainerStyle={styles.aboveFooter}>
               {!hasPromptPane && prompt}
               {!hasOptionsPane && options}
               {answer && <AnswerFeedback question={question} isCorrect={answer.correct} onLayout={scrollToFeedback} />}
@@ -101,8 +107,7 @@ export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: Quest
             <PinnedFooter>
               <Button
                 label={questionIndex + 1 < questionCount ? 'Next question' : 'See results'}
-                variant={answer ? 'primary' : 'secondary'}
-                size="large"
+                variant="primary"
                 disabled={!answer}
                 onPress={onNext}
               />
@@ -113,6 +118,7 @@ export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: Quest
               {options}
             </ScrollContent>
           )}
+          <GradientScrim edge="top" height={spacing.sm} />
         </View>
       </View>
     </StackScreen>
@@ -124,6 +130,7 @@ const styles = StyleSheet.create({
   progress: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1, flexBasis: 0 },
+  aboveFooter: { paddingBottom: spacing.lg },
   prompt: { gap: spacing.sm, marginBottom: spacing.xs },
   options: { gap: spacing.sm },
 });

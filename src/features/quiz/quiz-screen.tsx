@@ -7,17 +7,18 @@ import { Button } from '@/components/button';
 import { IconTile } from '@/components/icon-tile';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
+import { PinnedFooter } from '@/components/pinned-footer';
 import { ScrollContent } from '@/components/scroll-content';
 import { SectionHeading } from '@/components/section-heading';
 import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
+import { ComponentPicture } from '@/features/catalog/component-picture';
 import { groupBy } from '@/utils/group-by';
 import { useRecords } from '@/utils/storage/use-records';
 
 import { AttemptActions } from './attempt-actions';
 import { describeAttempt, formatResumeLabel } from './attempt-results';
-import { EquipmentPicture } from './equipment-picture';
 import { getAttemptHref } from './get-attempt-href';
 import { findLastFullAttempt, findResumableAttempt } from './quiz-attempt';
 import { useQuizAttemptStore } from './quiz-attempt-store';
@@ -86,41 +87,47 @@ export function QuizScreen(): ReactElement {
     <Button label="Start quiz" variant="primary" onPress={startFullAttempt} />
   );
 
+  const introduction = (
+    <View style={[styles.section, isLandscape && styles.growing]}>
+      <ComponentPicture componentId="hv-circuit-breaker" isFlexible={isLandscape} />
+      <Text role="heading" variant="title" style={!isShort && styles.title}>
+        {`${quizQuestions.length} exam-style questions`}
+      </Text>
+      <Text color={colors.textSecondary}>
+        Every answer is explained and saved as you go, so you can stop at any question.
+      </Text>
+    </View>
+  );
+
   return (
-    <StackScreen title="Quiz" footer={footer}>
-      <ScrollContent
-        isWide={isLandscape}
-        contentContainerStyle={isLandscape && [styles.columns, !isShort && styles.centered]}
-      >
-        <View style={[styles.section, isLandscape && styles.fill]}>
-          {!isShort && <EquipmentPicture componentId="hv-circuit-breaker" />}
-          <Text
-            role="heading"
-            variant="title"
-            style={styles.title}
-          >{`${quizQuestions.length} exam-style questions`}</Text>
-          <Text color={colors.textSecondary}>
-            Every answer is explained and saved as you go, so you can stop at any question.
-          </Text>
+    <StackScreen title="Quiz">
+      <View style={styles.panes}>
+        {isLandscape && <ScrollContent style={styles.pane}>{introduction}</ScrollContent>}
+        <View style={styles.pane}>
+          <ScrollContent>
+            {!isLandscape && introduction}
+            <View style={styles.section}>
+              {resumableAttempt && <AttemptSection title="In progress" attempt={resumableAttempt} />}
+              {lastAttempt && <AttemptSection title="Last score" attempt={lastAttempt} />}
+              <SectionHeading title="Topics" />
+              <ListGroup>
+                {[...questionsByTopic].map(([topic, questions]) => (
+                  <TopicRow key={topic} topic={topic} questionCount={questions.length} />
+                ))}
+              </ListGroup>
+            </View>
+          </ScrollContent>
+          <PinnedFooter>{footer}</PinnedFooter>
         </View>
-        <View style={[styles.section, isLandscape && styles.fill]}>
-          {resumableAttempt && <AttemptSection title="In progress" attempt={resumableAttempt} />}
-          {lastAttempt && <AttemptSection title="Last score" attempt={lastAttempt} />}
-          <SectionHeading title="Topics" />
-          <ListGroup>
-            {[...questionsByTopic].map(([topic, questions]) => (
-              <TopicRow key={topic} topic={topic} questionCount={questions.length} />
-            ))}
-          </ListGroup>
-        </View>
-      </ScrollContent>
+      </View>
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center' },
-  columns: { flexDirection: 'row', gap: spacing.xxl },
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1, flexBasis: 0 },
+  growing: { flexGrow: 1 },
   section: { gap: spacing.sm },
   title: { marginTop: spacing.sm },
   fill: { flex: 1 },

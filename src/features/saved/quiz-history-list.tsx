@@ -3,8 +3,10 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 
+import { Icon } from '@/components/icon';
 import { SavedList } from '@/components/saved-list/saved-list';
 import type { SavedRowContent } from '@/components/saved-list/saved-row';
+import { colors, sizes } from '@/components/theme';
 import { describeAttempt } from '@/features/quiz/attempt-results';
 import { getAttemptHref } from '@/features/quiz/get-attempt-href';
 import { hasKnownQuestions } from '@/features/quiz/quiz-attempt';
@@ -17,8 +19,11 @@ import { NothingSaved } from './nothing-saved';
 function getAttemptRowContent(attempt: QuizAttempt): SavedRowContent {
   return {
     ...describeAttempt(attempt),
-    icon: ListChecks,
-    trailing: <ScoreRing attempt={attempt} />,
+    leading: (
+      <ScoreRing attempt={attempt} diameter={sizes.thumbnail}>
+        <Icon icon={ListChecks} color={colors.textSecondary} />
+      </ScoreRing>
+    ),
     timestamp: attempt.finishedAt ?? attempt.startedAt,
     href: hasKnownQuestions(attempt) ? getAttemptHref(attempt) : undefined,
   };
