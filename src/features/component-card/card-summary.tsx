@@ -35,18 +35,20 @@ export function CardSummary({
         <AddNoteButton componentId={component.id} {...recordProps} />
       </View>
       <Divider />
-      <View style={styles.facts}>
-        <View accessible style={styles.voltage}>
-          <Text variant="caption" color={colors.textTertiary}>
-            Voltage level
-          </Text>
-          <Text variant="mono">{component.voltageLevel}</Text>
-        </View>
-        <View accessible style={styles.classification}>
-          <Text variant="caption" color={colors.textTertiary}>
-            Classification
-          </Text>
-          <Text variant="bodyMedium">{component.classification}</Text>
+      <View style={styles.factClip}>
+        <View style={styles.facts}>
+          <View accessible style={styles.fact}>
+            <Text variant="caption" color={colors.textTertiary}>
+              Voltage level
+            </Text>
+            <Text variant="mono">{component.voltageLevel}</Text>
+          </View>
+          <View accessible style={[styles.fact, styles.classification]}>
+            <Text variant="caption" color={colors.textTertiary}>
+              Classification
+            </Text>
+            <Text variant="bodyMedium">{component.classification}</Text>
+          </View>
         </View>
       </View>
       <Divider />
@@ -59,7 +61,15 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
   iconAction: { borderRadius: radii.button, backgroundColor: colors.surfaceRaised },
-  facts: { flexDirection: 'row', gap: spacing.lg },
-  voltage: { maxWidth: '48%' },
-  classification: { flex: 1, paddingLeft: spacing.lg, borderLeftWidth: sizes.border, borderLeftColor: colors.divider },
+  // The first column's border lies outside the clip, also when large text stacks the facts.
+  factClip: { overflow: 'hidden' },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.sm,
+    marginLeft: -spacing.lg - sizes.border,
+  },
+  fact: { maxWidth: '100%', paddingLeft: spacing.lg, borderLeftWidth: sizes.border, borderLeftColor: colors.divider },
+  classification: { flexGrow: 1, flexBasis: '48%' },
 });

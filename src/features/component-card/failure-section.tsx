@@ -38,7 +38,8 @@ export function FailureSection({ failureModes }: { failureModes: readonly Failur
 }
 
 const styles = StyleSheet.create({
-  detail: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   label: { minWidth: '15%' },
-  text: { flex: 1 },
+  // At large text sizes the label outgrows its column, and the text wraps below it.
+  text: { flexGrow: 1, flexBasis: '79%' },
 });

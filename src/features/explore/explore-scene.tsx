@@ -74,7 +74,7 @@ export function ExploreScene({ selection, layout, ...filterProps }: ExploreScene
         onPressBackground={clearSelection}
       />
       {isEverythingHidden && <View style={[StyleSheet.absoluteFill, styles.backdrop]} />}
-      <GradientScrim edge="top" height={top + headerMargin + spacing.xxl} maxOpacity={opacities.scrim} />
+      <GradientScrim edge="top" height={top + 2 * headerMargin + spacing.xl} maxOpacity={opacities.scrim} />
       <View style={[styles.overlay, coveredInsets]}>
         <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.header}>
           <ExploreHeader hasTitle={hasHeader} />
