@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { components, getComponent } from '@/features/catalog/components';
 import type { CameraPose } from '@/features/scene/camera/camera-pose';
 import { getFramingPose, OVERVIEW_FRAMING } from '@/features/scene/camera/framing';
 import { getUncoveredRect, type ScreenRect } from '@/features/scene/camera/viewport';
@@ -11,7 +12,7 @@ import type { SceneManifest } from '@/features/scene/scene-manifest';
 import { NORMAL_RENDER_STATE } from '@/features/scene/scene-render-state';
 import { readStationModel } from '@test/station-model';
 
-import { EXPLORE_LABELS } from './explore-labels';
+import { getExploreLabels } from './explore-labels';
 
 const VIEWPORT = { width: 390, height: 844, insets: { top: 110, right: 0, bottom: 170, left: 0 } };
 const AREA = getUncoveredRect(VIEWPORT);
@@ -29,7 +30,10 @@ beforeAll(async () => ({ manifest } = await readStationModel()));
 function getLabelPositions(pose: CameraPose, hiddenComponentIds: string[] = []) {
   const view = { pose, viewport: VIEWPORT };
   const groups = getVisibleGroups(manifest, { ...NORMAL_RENDER_STATE, hiddenComponentIds });
-  const candidates = getVisibleCandidates(createLabelCandidates(EXPLORE_LABELS, manifest, 1), groups);
+  const candidates = getVisibleCandidates(
+    createLabelCandidates(getExploreLabels(hiddenComponentIds), manifest, 1),
+    groups,
+  );
   return positionLabels(selectLabels(candidates, view, AREA, groups), view, AREA);
 }
 
@@ -57,6 +61,13 @@ test('a closer view names the devices', () => {
 
 test('a hidden component has no label', () => {
   expect(getLabelPositions(TRANSFORMER_POSE, ['power-transformer']).map(({ id }) => id)).not.toContain('T1');
+});
+
+test('the overview points at an isolated system', () => {
+  const { categoryId } = getComponent('distance-relay');
+  const hiddenIds = components.filter((component) => component.categoryId !== categoryId).map(({ id }) => id);
+  const positions = getLabelPositions(getFramingPose(manifest, OVERVIEW_FRAMING, VIEWPORT), hiddenIds);
+  expect(positions.map(({ id }) => id)).toContain('distance-relay');
 });
 
 test('labels never overlap each other', () => {

@@ -1,3 +1,4 @@
+import { components } from '@/features/catalog/components';
 import type { SceneLabel } from '@/features/scene/labels/scene-label';
 import { onSiteDevices } from '@/features/station/devices';
 
@@ -20,7 +21,10 @@ const ACCESSORY_COMPONENT_IDS = [
   'disconnect-switch',
 ];
 
-export const EXPLORE_LABELS: readonly SceneLabel[] = [
+/** With no more components than this, the filters have isolated a system and hidden most of the areas. */
+const MAX_ISOLATED_COMPONENT_COUNT = 17;
+
+const EXPLORE_LABELS: readonly SceneLabel[] = [
   ...AREAS.map((area): SceneLabel => ({ ...area, id: area.text, kind: 'area' })),
   ...onSiteDevices.map(({ tag, name, componentId }): SceneLabel => ({
     id: tag,
@@ -31,3 +35,13 @@ export const EXPLORE_LABELS: readonly SceneLabel[] = [
     isMinor: ACCESSORY_COMPONENT_IDS.includes(componentId),
   })),
 ];
+
+/** An isolated system also has its components named from afar, where small ones could not be found otherwise. */
+export function getExploreLabels(hiddenComponentIds: readonly string[]): readonly SceneLabel[] {
+  const visibleComponents = components.filter(({ id }) => !hiddenComponentIds.includes(id));
+  if (visibleComponents.length > MAX_ISOLATED_COMPONENT_COUNT) return EXPLORE_LABELS;
+  return [
+    ...visibleComponents.map(({ id, tag, name }): SceneLabel => ({ id, tag, text: name, kind: 'area' })),
+    ...EXPLORE_LABELS.filter(({ kind }) => kind === 'device'),
+  ];
+}

@@ -15,7 +15,7 @@ import { NORMAL_FLOW } from '@/features/station/compute-power-flow';
 import { VoltageLegend } from '@/features/station/voltage-legend';
 
 import { ExploreHeader } from './explore-header';
-import { EXPLORE_LABELS } from './explore-labels';
+import { getExploreLabels } from './explore-labels';
 import type { ExploreLayout } from './explore-layout';
 import { GestureHint } from './gesture-hint';
 import { Toolbar, type ToolbarProps } from './toolbar';
@@ -41,7 +41,9 @@ export function ExploreScene({ selection, layout, ...filterProps }: ExploreScene
   const [controlsHeight, setControlsHeight] = useState(0);
   const isEverythingHidden = hiddenComponentIds.length === components.length;
   const hasHeader = isTablet || !device;
+  const isCoveredByCard = !isTablet && !hasToolbar && selection.isCardExpanded;
 
+  const labels = useMemo(() => getExploreLabels(hiddenComponentIds), [hiddenComponentIds]);
   const renderState = useMemo(
     (): SceneRenderState => ({
       ...NORMAL_RENDER_STATE,
@@ -63,12 +65,12 @@ export function ExploreScene({ selection, layout, ...filterProps }: ExploreScene
   const toolbar = hasToolbar && <Toolbar {...filterProps} onResetCamera={resetCamera} />;
 
   return (
-    <View style={styles.fill}>
+    <View aria-hidden={isCoveredByCard} style={styles.fill}>
       <SubstationScene
         renderState={renderState}
         framing={framing}
         insets={cameraInsets}
-        labels={device ? NO_LABELS : EXPLORE_LABELS}
+        labels={device ? NO_LABELS : labels}
         labelInsets={{ ...cameraInsets, top: top + headerHeight, bottom: bottom + controlsHeight }}
         onPressDevice={selectDevice}
         onPressBackground={clearSelection}
