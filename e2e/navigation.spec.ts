@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { doubleTapPoint, getCenter, waitUntilTouchable } from './support/touch';
 
 test('the tab bar leads to each tab', async ({ page }) => {
   await page.goto('/saved');
@@ -16,4 +17,17 @@ test('Back leads to Explore after a cold start on an unknown link', async ({ pag
   await page.getByRole('button', { name: 'Go back' }).tap();
 
   await expect(page.getByRole('tab', { name: 'Explore', selected: true })).toBeVisible();
+});
+
+test('the second tap of a double tap does not reach the next screen', async ({ page }) => {
+  await page.goto('/learn/glossary');
+  await page.getByRole('button', { name: /^Recloser/ }).tap();
+  await expect(page.getByRole('searchbox')).toBeHidden();
+  const backButton = page.getByRole('button', { name: 'Go back' });
+  await waitUntilTouchable(backButton);
+
+  await doubleTapPoint(page, await getCenter(backButton));
+
+  await waitUntilTouchable(page.getByRole('searchbox'));
+  await expect(page).toHaveURL('/learn/glossary');
 });

@@ -43,22 +43,22 @@ export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps):
   const { isCardExpanded, setIsCardExpanded, selectDevice, clearSelection } = selection;
   const { collapsedHeight, ...frame } = layout;
   const safeArea = useSafeAreaInsets();
-  const positionProps = useSheetPosition({ selection, collapsedHeight, animatedIndex });
   const isOpen = selection.device !== undefined;
 
   // The card outlasts the selection until the sheet has slid away.
   const [device, setDevice] = useState(selection.device);
   if (isOpen && selection.device !== device) setDevice(selection.device);
 
-  useAndroidBack(isOpen, clearSelection);
-  useAnnouncement(selection.device && `${getComponent(selection.device.componentId).name} card`);
-
-  if (!device) return null;
-
   function handleClose(): void {
     clearSelection();
     setDevice(undefined);
   }
+
+  const positionProps = useSheetPosition({ selection, collapsedHeight, animatedIndex, onClose: handleClose });
+  useAndroidBack(isOpen, clearSelection);
+  useAnnouncement(selection.device && `${getComponent(selection.device.componentId).name} card`);
+
+  if (!device) return null;
 
   const buttons = (
     <View style={styles.buttons}>
@@ -78,7 +78,7 @@ export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps):
         <BottomSheet
           {...positionProps}
           animatedIndex={animatedIndex}
-          onClose={handleClose}
+
           enableDynamicSizing={false}
           enableOverDrag={false}
           enablePanDownToClose

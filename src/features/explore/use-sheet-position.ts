@@ -1,4 +1,5 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, type RefObject } from 'react';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,6 +12,7 @@ interface SheetPositionOptions {
   selection: Selection;
   collapsedHeight: number;
   animatedIndex: SharedValue<number>;
+  onClose: () => void;
 }
 
 interface SheetPositionProps {
@@ -18,20 +20,23 @@ interface SheetPositionProps {
   index: number;
   snapPoints: (number | string)[];
   onChange: (index: number) => void;
+  onClose: () => void;
 }
 
 /**
  * Returns the props that keep a `BottomSheet` and `selection` in agreement.
  *
- * The library records its index only at the end of an animation, and a drag all the way up needs none. It then
+ * The library records its index only at the end of an animation, and a drag to either end needs none. It then
  * reports neither that change nor the next collapse, and collapses on rotation. So this follows `animatedIndex`.
  */
 export function useSheetPosition({
   selection,
   collapsedHeight,
   animatedIndex,
+  onClose,
 }: SheetPositionOptions): SheetPositionProps {
   const { device, framing, isCardExpanded, setIsCardExpanded } = selection;
+  const isFocused = useIsFocused();
   const sheet = useRef<BottomSheet>(null);
   const recordedIndex = useRef(SHEET_INDICES.closed);
   const shouldRevertCollapse = useRef(false);
@@ -52,14 +57,17 @@ export function useSheetPosition({
   useLayoutEffect(() => handleResize(), [collapsedHeight]);
 
   function handleSnapPoint(index: number): void {
-    if (shouldRevertCollapse.current) sheet.current?.expand();
+    // A change of layout passes through other indices, and a hidden screen has no layout.
+    if (!isFocused || index !== animatedIndex.get()) return;
+    if (index === SHEET_INDICES.closed) onClose();
+    else if (shouldRevertCollapse.current) sheet.current?.expand();
     else setIsCardExpanded(index === SHEET_INDICES.expanded);
   }
   useAnimatedReaction(
     () => animatedIndex.get(),
     (index, previousIndex) => {
-      const isAtSnapPoint = index === SHEET_INDICES.collapsed || index === SHEET_INDICES.expanded;
-      if (isAtSnapPoint && index !== previousIndex) scheduleOnRN(handleSnapPoint, index);
+      const hasChanged = previousIndex !== null && index !== previousIndex;
+      if (hasChanged && Number.isInteger(index)) scheduleOnRN(handleSnapPoint, index);
     },
   );
 
@@ -68,5 +76,5 @@ export function useSheetPosition({
     shouldRevertCollapse.current = false;
   }
 
-  return { ref: sheet, index: openIndex, snapPoints, onChange: recordIndex };
+  return { ref: sheet, index: openIndex, snapPoints, onChange: recordIndex, onClose };
 }
