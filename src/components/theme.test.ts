@@ -1,4 +1,4 @@
-import { applyOpacity, colors, hues } from './theme';
+import { applyOpacity, colors, hues, opacities } from './theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -22,6 +22,15 @@ test.each(Object.entries({ textPrimary, textSecondary, textTertiary, success, wa
     expect(getContrastRatio(color, colors.surfaceRaised)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   },
 );
+
+test('danger text has sufficient contrast on its own tint', () => {
+  const tintBytes = Buffer.from(danger.slice(1), 'hex');
+  const blendedBytes = Buffer.from(colors.surfaceRaised.slice(1), 'hex').map((byte, index) =>
+    Math.round(byte + (tintBytes[index] - byte) * opacities.tint),
+  );
+  const backgroundColor = `#${Buffer.from(blendedBytes).toString('hex')}`;
+  expect(getContrastRatio(danger, backgroundColor)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});
 
 test('text on the accent color has sufficient contrast', () => {
   expect(getContrastRatio(colors.accent, colors.onAccent)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);

@@ -56,7 +56,7 @@ export const categoryColors: readonly string[] = Object.values(hues);
 
 export const opacities = {
   subtleTint: 0.08,
-  tint: 0.14,
+  tint: 0.12,
   faint: 0.4,
   disabled: 0.4,
   pressed: 0.65,

@@ -5,6 +5,7 @@ import { NoMatches } from '@/components/no-matches';
 import { ResultList } from '@/components/result-list';
 import { SearchField } from '@/components/search-field';
 import { sizes, spacing } from '@/components/theme';
+import { useMatchCountAnnouncement } from '@/components/use-announcement';
 import { DisclaimerNote } from '@/features/catalog/disclaimer-note';
 
 import { DeviceNumberRow } from './device-number-row';
@@ -18,6 +19,7 @@ interface DeviceNumberListProps {
 export function DeviceNumberList({ query, onChangeQuery }: DeviceNumberListProps): ReactElement {
   const deferredQuery = useDeferredValue(query);
   const results = useMemo(() => searchDeviceNumbers(deferredQuery).map(({ item }) => item), [deferredQuery]);
+  useMatchCountAnnouncement(deferredQuery, results.length);
 
   return (
     <View style={styles.pane}>

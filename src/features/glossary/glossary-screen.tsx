@@ -12,6 +12,7 @@ import { SplitLayout } from '@/components/split-layout';
 import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
 import { hues, spacing } from '@/components/theme';
+import { useMatchCountAnnouncement } from '@/components/use-announcement';
 import { useListSelection } from '@/components/use-list-selection';
 import { BookmarkButton } from '@/features/bookmarks/bookmark-button';
 import { groupBy } from '@/utils/group-by';
@@ -27,6 +28,7 @@ export function GlossaryScreen(): ReactElement {
   const { isWide } = useBreakpoints();
   const [query, setQuery] = useRetainedState('query', '');
   const matchingTerms = searchTerms(query).map(({ item }) => item);
+  useMatchCountAnnouncement(query, matchingTerms.length);
   const { selectedItem: selectedTerm, getRowProps } = useListSelection(matchingTerms, getTermHref);
 
   function renderTerms(terms: readonly GlossaryTerm[]): ReactElement {

@@ -9,6 +9,7 @@ import { SearchField } from '@/components/search-field';
 import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
 import { colors, maxBarFontScale, sizes, spacing } from '@/components/theme';
+import { useMatchCountAnnouncement } from '@/components/use-announcement';
 import { getCategory } from '@/features/catalog/categories';
 
 import { CategoryFilter } from './category-filter';
@@ -21,6 +22,7 @@ export function ScheduleScreen(): ReactElement {
   const [categoryId, setCategoryId] = useRetainedState<string | undefined>('categoryId', undefined);
   const deferredQuery = useDeferredValue(query);
   const rows = useMemo(() => findScheduleRows(deferredQuery, categoryId), [deferredQuery, categoryId]);
+  useMatchCountAnnouncement(deferredQuery, rows.length);
 
   const rowCount = (
     <Text

@@ -5,6 +5,7 @@ import { useBreakpoints } from '@/components/breakpoints';
 import { NoMatches } from '@/components/no-matches';
 import { ResultList } from '@/components/result-list';
 import { spacing } from '@/components/theme';
+import { useMatchCountAnnouncement } from '@/components/use-announcement';
 
 import { ResultSection } from './result-section';
 import { searchAll, type ResultGroup } from './search-all';
@@ -19,6 +20,7 @@ interface SearchResultsProps {
 
 export const SearchResults = memo(function SearchResults({ query, onChangeQuery }: SearchResultsProps): ReactElement {
   const groups = useMemo(() => searchAll(query), [query]);
+  useMatchCountAnnouncement(query, groups.flatMap(({ results }) => results).length);
   // Groups are compared by identity, so a new query starts collapsed.
   const [expandedGroups, setExpandedGroups] = useState<ResultGroup[]>([]);
   const hasColumns = useBreakpoints().isWide && groups.length > 1;

@@ -6,7 +6,7 @@ import { Card } from '@/components/card';
 import { StatusBadge } from '@/components/status-badge';
 import { Text } from '@/components/text';
 import { colors, maxBarFontScale, spacing, typography } from '@/components/theme';
-import { useAnnouncement } from '@/components/use-announcement';
+import { useDebouncedAnnouncement } from '@/components/use-announcement';
 
 import { findBandQuantity } from '../bands';
 import type { CalculatorForm } from '../calculator-form';
@@ -38,6 +38,7 @@ export function ResultCard({ form }: ResultProps): ReactElement {
       <BandValue form={form} />
       <BandGauge form={form} />
       <Interpretation form={form} />
+      <ResultAnnouncement form={form} />
     </Card>
   );
 }
@@ -86,12 +87,22 @@ function BandBadge({ form }: ResultProps): ReactElement {
   const appearance = useStore(form, ({ evaluation }) =>
     evaluation.isValid ? BAND_APPEARANCES[evaluation.band.level] : INVALID_APPEARANCE,
   );
-  useAnnouncement(appearance.label);
   return (
     <View style={styles.shrinkable}>
       <StatusBadge {...appearance} />
     </View>
   );
+}
+
+function ResultAnnouncement({ form }: ResultProps): null {
+  const { resultKey, resultLabel, resultUnit } = form.calculator;
+  const message = useStore(form, ({ evaluation }) => {
+    if (!evaluation.isValid) return INVALID_APPEARANCE.label;
+    const result = formatResult(evaluation, { key: resultKey, unit: resultUnit });
+    return `${resultLabel} ${result}. ${BAND_APPEARANCES[evaluation.band.level].label}.`;
+  });
+  useDebouncedAnnouncement(message);
+  return null;
 }
 
 /** Names what the gauge measures, where that is not the primary result. */
