@@ -5,7 +5,7 @@ import { Divider } from './divider';
 import { useScrollProps } from './scroll-content';
 
 /** In screen heights. A small window keeps a keystroke from rendering rows that are far off screen. */
-const RENDER_WINDOW_SIZE = 5;
+const RENDER_WINDOW_SIZE = 3;
 
 /** A virtualized list of search results with dividers. It returns to the top when `data` changes its identity. */
 export function ResultList<Item>({ isWide, ...listProps }: FlatListProps<Item> & { isWide?: boolean }): ReactElement {

@@ -17,6 +17,24 @@ export function PressedMarker({ symbol }: { symbol: DiagramSymbol }): ReactEleme
   return <View style={[getTargetStyle(symbol), styles.pressed]} />;
 }
 
+interface DeviceTargetProps {
+  symbol: DiagramSymbol;
+  label: string;
+  onPress?: (tag: string) => void;
+}
+
+function DeviceTarget({ symbol, label, onPress }: DeviceTargetProps): ReactElement {
+  return (
+    <Pressable
+      role={onPress ? 'button' : 'img'}
+      aria-label={label}
+      onPress={() => onPress?.(symbol.tag)}
+      onAccessibilityTap={() => onPress?.(symbol.tag)}
+      style={getTargetStyle(symbol)}
+    />
+  );
+}
+
 interface DeviceTargetsProps {
   symbols: readonly DiagramSymbol[];
   state: DiagramState;
@@ -33,14 +51,7 @@ export const DeviceTargets = memo(function DeviceTargets({
   onPressDevice,
 }: DeviceTargetsProps): ReactElement[] {
   return [...groupBy(symbols, ({ tag }) => tag)].map(([tag, [symbol]]) => (
-    <Pressable
-      key={tag}
-      role={onPressDevice ? 'button' : 'img'}
-      aria-label={describeDevice(tag, state)}
-      onPress={() => onPressDevice?.(tag)}
-      onAccessibilityTap={() => onPressDevice?.(tag)}
-      style={getTargetStyle(symbol)}
-    />
+    <DeviceTarget key={tag} symbol={symbol} label={describeDevice(tag, state)} onPress={onPressDevice} />
   ));
 });
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -50,6 +50,11 @@ export function StepPanel({
   };
   useAnnouncement(`${progressLabel}. ${title}. ${text}`);
 
+  const scrollRef = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [progressLabel]);
+
   return (
     <View style={[styles.fill, padding]}>
       <View style={styles.header}>
@@ -63,8 +68,7 @@ export function StepPanel({
       </View>
       <View style={styles.columns}>
         <View style={styles.fill}>
-          {/* The key returns the scroll position to the top for each step. */}
-          <ScrollView key={progressLabel} indicatorStyle="white" contentContainerStyle={styles.content}>
+          <ScrollView ref={scrollRef} indicatorStyle="white" contentContainerStyle={styles.content}>
             <View style={styles.text}>
               <Text role="heading" variant={isNarrow || isShort ? 'heading' : 'title'}>
                 {title}
