@@ -41,7 +41,7 @@ function SheetHandle(): ReactElement {
 
 export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps): ReactElement | null {
   const { isCardExpanded, setIsCardExpanded, selectDevice, clearSelection } = selection;
-  const { collapsedHeight, ...frame } = layout;
+  const { collapsedHeight, bottom, ...frame } = layout;
   const safeArea = useSafeAreaInsets();
   const isOpen = selection.device !== undefined;
 
@@ -54,7 +54,7 @@ export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps):
     setDevice(undefined);
   }
 
-  const positionProps = useSheetPosition({ selection, collapsedHeight, animatedIndex, onClose: handleClose });
+  const positionProps = useSheetPosition({ selection, collapsedHeight: collapsedHeight + bottom, animatedIndex });
   useAndroidBack(isOpen, clearSelection);
   useAnnouncement(selection.device && `${getComponent(selection.device.componentId).name} card`);
 
@@ -77,6 +77,7 @@ export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps):
       <HeadingContext value={<CardHeading device={device} onSelectDevice={selectDevice} trailing={buttons} />}>
         <BottomSheet
           {...positionProps}
+          onClose={handleClose}
           animatedIndex={animatedIndex}
 
           enableDynamicSizing={false}
@@ -96,7 +97,7 @@ export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps):
             onLocate={() => selectDevice(device.tag)}
             onOpenComponent={(componentId) => selectDevice(getComponent(componentId).tag)}
             scrollComponent={BottomSheetScrollView as ScrollComponent}
-            bottomInset={Math.max(safeArea.bottom - frame.bottom, 0)}
+            bottomInset={Math.max(safeArea.bottom, bottom)}
           />
         </BottomSheet>
       </HeadingContext>
@@ -105,7 +106,8 @@ export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps):
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', pointerEvents: 'box-none' },
+  // It continues under the tab bar, so no drag ends at the closed position, which the library would not report.
+  frame: { position: 'absolute', bottom: 0, pointerEvents: 'box-none' },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.surface },
   handle: {
     alignSelf: 'center',

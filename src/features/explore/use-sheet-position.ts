@@ -12,7 +12,6 @@ interface SheetPositionOptions {
   selection: Selection;
   collapsedHeight: number;
   animatedIndex: SharedValue<number>;
-  onClose: () => void;
 }
 
 interface SheetPositionProps {
@@ -20,20 +19,18 @@ interface SheetPositionProps {
   index: number;
   snapPoints: (number | string)[];
   onChange: (index: number) => void;
-  onClose: () => void;
 }
 
 /**
  * Returns the props that keep a `BottomSheet` and `selection` in agreement.
  *
- * The library records its index only at the end of an animation, and a drag to either end needs none. It then
+ * The library records its index only at the end of an animation, and a drag all the way up needs none. It then
  * reports neither that change nor the next collapse, and collapses on rotation. So this follows `animatedIndex`.
  */
 export function useSheetPosition({
   selection,
   collapsedHeight,
   animatedIndex,
-  onClose,
 }: SheetPositionOptions): SheetPositionProps {
   const { device, framing, isCardExpanded, setIsCardExpanded } = selection;
   const isFocused = useIsFocused();
@@ -59,15 +56,14 @@ export function useSheetPosition({
   function handleSnapPoint(index: number): void {
     // A change of layout passes through other indices, and a hidden screen has no layout.
     if (!isFocused || index !== animatedIndex.get()) return;
-    if (index === SHEET_INDICES.closed) onClose();
-    else if (shouldRevertCollapse.current) sheet.current?.expand();
+    if (shouldRevertCollapse.current) sheet.current?.expand();
     else setIsCardExpanded(index === SHEET_INDICES.expanded);
   }
   useAnimatedReaction(
     () => animatedIndex.get(),
     (index, previousIndex) => {
-      const hasChanged = previousIndex !== null && index !== previousIndex;
-      if (hasChanged && Number.isInteger(index)) scheduleOnRN(handleSnapPoint, index);
+      const isAtSnapPoint = index === SHEET_INDICES.collapsed || index === SHEET_INDICES.expanded;
+      if (isAtSnapPoint && index !== previousIndex) scheduleOnRN(handleSnapPoint, index);
     },
   );
 
@@ -76,5 +72,5 @@ export function useSheetPosition({
     shouldRevertCollapse.current = false;
   }
 
-  return { ref: sheet, index: openIndex, snapPoints, onChange: recordIndex, onClose };
+  return { ref: sheet, index: openIndex, snapPoints, onChange: recordIndex };
 }
