@@ -15,20 +15,27 @@ const LEADING_BUTTONS = {
 
 export interface ScreenHeaderProps {
   title?: string;
+  /** Replaces `title` with a heading that has scrolled out of view. It is not a second heading to a screen reader. */
+  pinnedTitle?: string;
   leadingButton?: keyof typeof LEADING_BUTTONS;
   /** Shown at the end of the row. */
   action?: ReactNode;
 }
 
 /** A transparent header row. It applies no safe-area inset, so it can also be placed over a scene. */
-export function ScreenHeader({ title, leadingButton = 'back', action }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, pinnedTitle, leadingButton = 'back', action }: ScreenHeaderProps): ReactElement {
   const goBack = useGoBack();
   return (
     <View style={styles.header}>
       <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={goBack} />
       {title !== undefined && (
-        <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-          {title}
+        <Text
+          role={pinnedTitle === undefined ? 'heading' : undefined}
+          variant="heading"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {pinnedTitle ?? title}
         </Text>
       )}
       <View style={styles.action}>{action}</View>

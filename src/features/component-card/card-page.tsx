@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoints } from '@/components/breakpoints';
 import { useRetainedState, useSuspendStack } from '@/components/navigation/suspended-stack';
 import { spacing } from '@/components/theme';
+import { useLayoutSize } from '@/components/use-layout-size';
 import { ComponentPicture } from '@/features/catalog/component-picture';
 import { getComponent } from '@/features/catalog/components';
 import { getCardHref } from '@/features/catalog/get-card-href';
@@ -26,14 +27,17 @@ interface CardPageProps {
   initialTag: string;
   /** Puts the picture and the name in a pane of their own, beside the text. */
   hasPicturePane?: boolean;
+  /** Reports whether the component's name has scrolled out of view. */
+  onNameHiddenChange?: (isNameHidden: boolean) => void;
 }
 
 /** A card outside the 3D view, headed by its thumbnail. */
-export function CardPage({ initialTag, hasPicturePane }: CardPageProps): ReactElement {
+export function CardPage({ initialTag, hasPicturePane, onNameHiddenChange }: CardPageProps): ReactElement {
   const suspendStack = useSuspendStack();
   const { bottom } = useSafeAreaInsets();
   const { isShort } = useBreakpoints();
   const [tag, setTag] = useRetainedState(`tag/${initialTag}`, initialTag);
+  const [headerSize, handleHeaderLayout] = useLayoutSize();
   const device = getDevice(tag);
   const hasSummaryPane = hasPicturePane && !isShort;
 
@@ -42,7 +46,7 @@ export function CardPage({ initialTag, hasPicturePane }: CardPageProps): ReactEl
   }
 
   const header = (
-    <View style={[styles.header, hasPicturePane && styles.growing]}>
+    <View onLayout={handleHeaderLayout} style={[styles.header, hasPicturePane && styles.growing]}>
       {(hasPicturePane || !isShort) && (
         <ComponentPicture componentId={device.componentId} isFlexible={hasPicturePane} />
       )}
@@ -72,6 +76,7 @@ export function CardPage({ initialTag, hasPicturePane }: CardPageProps): ReactEl
           onOpenComponent={(componentId) => router.navigate(getCardHref(componentId))}
           scrollComponent={PageScrollView}
           bottomInset={bottom}
+          onScrollOffset={(offset) => onNameHiddenChange?.(!hasPicturePane && offset > headerSize.height)}
         />
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { NotFoundScreen } from '@/components/not-found-screen';
@@ -12,12 +12,18 @@ import { CardPage } from './card-page';
 export function CardScreen(): ReactElement {
   const { id, deviceTag } = useLocalSearchParams<{ id: string; deviceTag?: string }>();
   const { isWide, isLandscape } = useBreakpoints();
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const component = findComponent(id);
   if (!component) return <NotFoundScreen subject="Component" />;
   const { tag } = getComponentDevices(id).find((device) => device.tag === deviceTag) ?? component;
   return (
-    <StackScreen title="Reference card">
-      <CardPage key={tag} initialTag={tag} hasPicturePane={isWide && isLandscape} />
+    <StackScreen title="Reference card" pinnedTitle={isNameHidden ? component.name : undefined}>
+      <CardPage
+        key={tag}
+        initialTag={tag}
+        hasPicturePane={isWide && isLandscape}
+        onNameHiddenChange={setIsNameHidden}
+      />
     </StackScreen>
   );
 }

@@ -28,6 +28,7 @@ export type ScrollComponent = ComponentType<
 export interface SectionScrollerHost {
   scrollComponent: ScrollComponent;
   bottomInset: number;
+  onScrollOffset?: (offset: number) => void;
 }
 
 interface SectionScrollerProps extends SectionScrollerHost {
@@ -40,6 +41,7 @@ interface SectionScrollerProps extends SectionScrollerHost {
 export function SectionScroller({
   scrollComponent: Scroller,
   bottomInset,
+  onScrollOffset,
   header,
   sections,
   footer,
@@ -56,6 +58,7 @@ export function SectionScroller({
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    onScrollOffset?.(nativeEvent.contentOffset.y);
     const readingOffset = nativeEvent.contentOffset.y + ACTIVE_SECTION_MARGIN;
     setActiveIndex(sections.findLastIndex((_, index) => index === 0 || getSectionOffset(index) <= readingOffset));
   }
