@@ -86,18 +86,20 @@ export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }
           {image !== undefined && <RowThumbnail source={image} />}
           {icon && !(isNarrow && trailing) && <IconTile icon={icon} color={iconColor} isLarge />}
           {leading}
-          <View style={styles.text}>
-            <Text variant="bodyMedium">{title}</Text>
-            {subtitle !== undefined && (
-              <Text variant="caption" color={colors.textSecondary}>
-                {subtitle}
+          <View style={styles.details}>
+            <View style={styles.text}>
+              <Text variant="bodyMedium">{title}</Text>
+              {subtitle !== undefined && (
+                <Text variant="caption" color={colors.textSecondary}>
+                  {subtitle}
+                </Text>
+              )}
+              <Text variant="caption" color={colors.textTertiary}>
+                {formatTimestamp(timestamp)}
               </Text>
-            )}
-            <Text variant="caption" color={colors.textTertiary}>
-              {formatTimestamp(timestamp)}
-            </Text>
+            </View>
+            {trailing}
           </View>
-          {trailing}
           {href !== undefined && !hasDeleteButton && <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />}
         </View>
         {body !== undefined && (
@@ -133,7 +135,16 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.surface },
   content: { flex: 1, gap: spacing.md, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  // At large text sizes, `trailing` wraps below the text.
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexBasis: '62%' },
   deleteButton: { alignSelf: 'center', marginRight: spacing.xs },
   underlay: {
     flex: 1,

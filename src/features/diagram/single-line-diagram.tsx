@@ -2,7 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
-import { colors } from '@/components/theme';
+import { GradientScrim } from '@/components/gradient-scrim';
+import { colors, spacing } from '@/components/theme';
 import { useViewport } from '@/features/scene/camera/use-viewport';
 import { NO_INSETS, type ViewportInsets } from '@/features/scene/camera/viewport';
 
@@ -31,6 +32,7 @@ export function SingleLineDiagram({ insets = NO_INSETS, ...diagramProps }: Singl
           {...diagramProps}
         />
       )}
+      <GradientScrim edge="top" height={spacing.md} />
     </View>
   );
 }

@@ -15,7 +15,7 @@ import { openDeviceCard } from '@/features/station/open-device-card';
 import { getOverlayInsets } from './lesson-metrics';
 
 /** The scrim fades out this far down, as a multiple of the header's bottom edge. */
-const SCRIM_HEIGHT_RATIO = 1.7;
+const SCRIM_HEIGHT_RATIO = 2.1;
 
 /** What one step shows, in each of the two views. */
 export interface StepView {

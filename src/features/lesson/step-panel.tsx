@@ -24,6 +24,8 @@ interface StepPanelProps {
   children: ReactNode;
   /** A second column, which does its own scrolling. For portrait tablets, which have the room. */
   aside?: ReactNode;
+  /** Spans both columns, above `controls`. */
+  footer?: ReactNode;
   /** A row of buttons, which stays in place from step to step. */
   controls: ReactNode;
 }
@@ -37,6 +39,7 @@ export function StepPanel({
   text,
   children,
   aside,
+  footer,
   controls,
 }: StepPanelProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -84,6 +87,7 @@ export function StepPanel({
         </View>
         {aside && <View style={styles.fill}>{aside}</View>}
       </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
       <View style={styles.controls}>{controls}</View>
     </View>
   );
@@ -102,5 +106,6 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', marginTop: spacing.xs },
   content: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xl, paddingHorizontal: spacing.screen },
   text: { gap: spacing.xs },
+  footer: { paddingBottom: spacing.xs, paddingHorizontal: spacing.screen },
   controls: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
 });

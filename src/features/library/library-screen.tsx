@@ -38,7 +38,7 @@ export function LibraryScreen(): ReactElement {
             summary={`${STATION_NAME}, ${HIGH_VOLTAGE_KV}/${MEDIUM_VOLTAGE_KV} kV`}
             href="/library/diagram"
             preview={<DiagramPreview />}
-            style={pictureTileStyle}
+            style={[pictureTileStyle, isShort && styles.shortDiagramTile]}
           />
           <LibraryTile
             title="Equipment schedule"
@@ -73,4 +73,5 @@ const styles = StyleSheet.create({
   landscapePictureTile: { flexBasis: '55%' },
   listTile: { flexBasis: '35%' },
   shortTile: { flexBasis: '20%' },
+  shortDiagramTile: { flexBasis: '24%' },
 });

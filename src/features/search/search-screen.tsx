@@ -26,7 +26,7 @@ export function SearchScreen(): ReactElement {
           <SearchField
             autoFocus
             label="Search"
-            placeholder="Name, tag, number or standard"
+            placeholder="Name, tag or standard"
             value={query}
             onChangeText={setQuery}
           />

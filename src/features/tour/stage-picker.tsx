@@ -9,14 +9,15 @@ import { tourStages } from './tour-stages';
 
 interface StagePickerProps {
   stageIndex: number;
+  hasHeading?: boolean;
   onSelect: (stageIndex: number) => void;
 }
 
 /** Jumps to any stage. */
-export function StagePicker({ stageIndex, onSelect }: StagePickerProps): ReactElement {
+export function StagePicker({ stageIndex, hasHeading, onSelect }: StagePickerProps): ReactElement {
   return (
     <View style={styles.section}>
-      <SectionHeading title="All stages" />
+      {hasHeading && <SectionHeading title="All stages" />}
       <View style={styles.chips}>
         {tourStages.map(({ id, order, shortTitle }, index) => (
           <FilterChip

@@ -83,6 +83,7 @@ export function TourPanel({ stage, stepIndex, goToStep }: TourPanelProps): React
           </ScrollView>
         )
       }
+      footer={hasAside && <StagePicker stageIndex={stepIndex} onSelect={goToStep} />}
       controls={
         <>
           <StepButton label="Back" disabled={stepIndex === 0} onPress={() => goToStep(stepIndex - 1)} />
@@ -92,7 +93,7 @@ export function TourPanel({ stage, stepIndex, goToStep }: TourPanelProps): React
     >
       {stage && <StageReadings readings={stage.readings} />}
       {!hasAside && links}
-      <StagePicker stageIndex={stepIndex} onSelect={goToStep} />
+      {!hasAside && <StagePicker hasHeading stageIndex={stepIndex} onSelect={goToStep} />}
     </StepPanel>
   );
 }

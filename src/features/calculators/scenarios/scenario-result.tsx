@@ -17,7 +17,7 @@ export function ScenarioResult({ calculator, scenario }: { calculator: Calculato
   const evaluation = evaluateCalculator(calculator, scenario.inputs);
   const band = evaluation.isValid && BAND_APPEARANCES[evaluation.band.level];
   return (
-    <View style={styles.result}>
+    <View>
       <Text variant="monoCaption" style={styles.text}>
         {band ? formatResult(evaluation, { key, unit }) : formatQuantity(scenario.result, unit, MIN_RESULT_DIGIT_COUNT)}
       </Text>
@@ -31,6 +31,5 @@ export function ScenarioResult({ calculator, scenario }: { calculator: Calculato
 }
 
 const styles = StyleSheet.create({
-  result: { maxWidth: '30%' },
   text: { textAlign: 'right' },
 });
