@@ -11,6 +11,11 @@ export const cases: ScreenshotCase[] = [
     route: '/components/disconnect-switch',
     runSteps: (page) => page.getByRole('tab', { name: 'Function' }).tap(),
   },
+  {
+    name: 'related',
+    route: '/components/power-transformer',
+    runSteps: (page) => page.getByRole('heading', { name: 'Glossary terms' }).scrollIntoViewIfNeeded(),
+  },
   ...SECTION_NAMES.map((name): ScreenshotCase => ({
     name: name.toLowerCase(),
     route: '/components/station-battery',

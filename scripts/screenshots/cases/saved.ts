@@ -1,4 +1,11 @@
-import { createCollectionItem, createNotes, NOTES_KEY, VERSION_1_ITEMS } from '@test/stored-items';
+import {
+  createCollectionItem,
+  createNotes,
+  NOTES_KEY,
+  OVERLOAD_SCENARIO,
+  SCENARIOS_KEY,
+  VERSION_1_ITEMS,
+} from '@test/stored-items';
 
 import { swipeRow } from '../../../e2e/support/saved';
 import { getCenter, TouchGesture } from '../../../e2e/support/touch';
@@ -6,6 +13,7 @@ import type { ScreenshotCase } from '../screenshot-case';
 
 const ROW = { name: /2026/ };
 const NOTE_BODIES = ['Check the breather.', 'W'.repeat(2000), 'Top oil read 62 °C at peak load. '.repeat(60)];
+const SCENARIO_NAMES = ['W'.repeat(60), 'T1 summer peak with T2 out of service and the bus tie closed'];
 
 export const cases: ScreenshotCase[] = [
   ...['bookmarks', 'notes', 'scenarios', 'quiz-history'].flatMap((segment) => [
@@ -20,6 +28,14 @@ export const cases: ScreenshotCase[] = [
       createNotes(300, (index) => NOTE_BODIES[index % NOTE_BODIES.length]),
     ),
     runSteps: (page) => page.getByRole('button', { name: 'Edit' }).click(),
+  },
+  {
+    name: 'longest-scenarios',
+    route: '/saved?segment=scenarios',
+    storage: createCollectionItem(
+      SCENARIOS_KEY,
+      SCENARIO_NAMES.map((name, index) => ({ ...OVERLOAD_SCENARIO, id: `scenario-${index}`, name })),
+    ),
   },
   {
     name: 'swipe-and-undo',
