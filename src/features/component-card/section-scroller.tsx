@@ -50,6 +50,7 @@ export function SectionScroller({
   const scrollView = useRef<ScrollView>(null);
   const sectionHeights = useRef<number[]>([]);
   const headerHeight = useRef(0);
+  const pendingIndex = useRef<number>(undefined);
   const [activeIndex, setActiveIndex] = useState(0);
   const mountedSections = useDeferredItems(sections, 1);
 
@@ -63,8 +64,16 @@ export function SectionScroller({
     setActiveIndex(sections.findLastIndex((_, index) => index === 0 || getSectionOffset(index) <= readingOffset));
   }
 
+  /** Waits for the deferred sections, without which the offset would fall short. */
   function scrollToSection(index: number): void {
-    scrollView.current?.scrollTo({ y: getSectionOffset(index), animated: !isMotionReduced });
+    const isMeasured = sections.every((_, sectionIndex) => sectionHeights.current[sectionIndex] !== undefined);
+    pendingIndex.current = isMeasured ? undefined : index;
+    if (isMeasured) scrollView.current?.scrollTo({ y: getSectionOffset(index), animated: !isMotionReduced });
+  }
+
+  function handleSectionLayout(index: number, height: number): void {
+    sectionHeights.current[index] = height;
+    if (pendingIndex.current !== undefined) scrollToSection(pendingIndex.current);
   }
 
   return (
@@ -80,7 +89,7 @@ export function SectionScroller({
         {mountedSections.map(({ label, content }, index) => (
           <View
             key={label}
-            onLayout={({ nativeEvent }) => (sectionHeights.current[index] = nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) => handleSectionLayout(index, nativeEvent.layout.height)}
             style={styles.section}
           >
             {content}
