@@ -36,11 +36,6 @@ function Viewer({ initialIndex }: { initialIndex: number }): ReactElement {
 
   useAnnouncement(illustration.title);
 
-  function handleZoomChange(isNowZoomed: boolean): void {
-    setIsZoomed(isNowZoomed);
-    if (!isNowZoomed) setHasPanButtons(false);
-  }
-
   function toggleZoom(): void {
     pictureRef.current?.setZoomed(!isZoomed);
     setHasPanButtons(!isZoomed);
@@ -57,9 +52,11 @@ function Viewer({ initialIndex }: { initialIndex: number }): ReactElement {
               activeIndex={activeIndex}
               isZoomed={isZoomed}
               onIndexChange={setActiveIndex}
-              onZoomChange={handleZoomChange}
+              onZoomChange={setIsZoomed}
             />
-            {hasPanButtons && <PanButtons onPan={(direction) => pictureRef.current?.panPicture(direction)} />}
+            {isZoomed && hasPanButtons && (
+              <PanButtons onPan={(direction) => pictureRef.current?.panPicture(direction)} />
+            )}
           </View>
           {isCaptionVisible && (
             <View style={[styles.caption, isLandscape ? styles.sideCaption : styles.bottomCaption]}>
