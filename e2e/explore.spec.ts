@@ -1,5 +1,5 @@
 import { getCameraPosition } from './support/camera';
-import { openExplore, tapSceneControl, waitForScene } from './support/explore';
+import { openExplore, openExploreAtDevice, tapSceneControl, waitForScene } from './support/explore';
 import { expect, test } from './support/fixtures';
 import { emulateScreen } from './support/screen';
 import { dragFinger, getCenter } from './support/touch';
@@ -43,4 +43,9 @@ test('a card that was dragged open stays open on rotation, and its title drags i
   const titleCenter = await getCenter(page.getByRole('heading', { name: 'Main Power Transformer' }));
   await dragFinger(page, titleCenter, { ...titleCenter, y: titleCenter.y + 180 });
   await expect(page.getByRole('button', { name: 'Expand card' })).toBeVisible();
+});
+
+test('the control room stays in view after the card of a relay closes', async ({ page }) => {
+  await openExploreAtDevice(page, '21-L1');
+  await expect(page.getByRole('button', { name: /^21-L1 Line 1 distance relay/ })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -20,6 +20,7 @@ import { getVisibleGroups } from './picking/pick-groups';
 import { SceneLoading } from './scene-loading';
 import type { SceneRenderState } from './scene-render-state';
 import { SceneSurface } from './scene-surface';
+import { useInteriorView } from './use-interior-view';
 
 /** Memoize `renderState`, `framing` and `labels`: the scene reacts to a change of their identity. */
 export interface SceneProps {
@@ -40,7 +41,7 @@ export interface SceneProps {
 export function InteractiveScene({
   model,
   viewport,
-  renderState,
+  renderState: requestedState,
   framing,
   labels,
   labelInsets,
@@ -53,6 +54,7 @@ export function InteractiveScene({
   const isMotionReduced = useReducedMotion();
   const [pressedLabelId, setPressedLabelId] = useState<string>();
   const camera = useCamera({ manifest, framing, viewport, shouldRefitOnResize });
+  const { renderState, updateDistance } = useInteriorView({ manifest, framing, camera, renderState: requestedState });
   const visibleGroups = useMemo(() => getVisibleGroups(manifest, renderState), [manifest, renderState]);
   const labelArea = getUncoveredRect({ ...viewport, insets: labelInsets ?? viewport.insets });
   const { selectedLabels, labelPositions, updateLabels } = useLabels(
@@ -65,6 +67,14 @@ export function InteractiveScene({
   const cameraGesture = useMemo(
     () => createCameraGesture(camera, visibleGroups.opaqueGroups, isMotionReduced),
     [camera, visibleGroups, isMotionReduced],
+  );
+
+  const handleFrame = useCallback(
+    (isCameraMoving: boolean) => {
+      updateLabels(isCameraMoving);
+      updateDistance();
+    },
+    [updateLabels, updateDistance],
   );
 
   function handleTap(point: ScreenPoint): void {
@@ -90,7 +100,7 @@ export function InteractiveScene({
             model={model}
             renderState={renderState}
             camera={camera}
-            onFrame={updateLabels}
+            onFrame={handleFrame}
             loadingView={<SceneLoading insets={viewport.insets} />}
           >
             {selectedLabels.map((candidate) => (
