@@ -20,6 +20,7 @@ function getDiagramText(page: Page, text: string) {
 function getBitmapStretch(page: Page) {
   return getDiagram(page)
     .locator('svg')
+    .first()
     .evaluate((svg) => svg.getBoundingClientRect().width / Number(svg.getAttribute('width')));
 }
 
