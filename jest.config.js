@@ -15,11 +15,17 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform, options) {
-  const babelTransform = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE_PATTERN];
+  const [transformer, { caller }] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE_PATTERN];
+  // Tests run the React Compiler's output, as the app does.
+  const babelTransform = [transformer, { caller: { ...caller, supportsReactCompiler: true } }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    transform: { '\\.mjs$': babelTransform, '\\.glb$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transform: {
+      [SOURCE_PATTERN]: babelTransform,
+      '\\.mjs$': babelTransform,
+      '\\.glb$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     modulePathIgnorePatterns: ['<rootDir>/artifacts/', '<rootDir>/dist/'],
     ...options,
