@@ -54,3 +54,14 @@ test('the component list is reachable while the 3D view works', async () => {
   await pressButton('All components');
   expect(app.getPathname()).toBe('/components');
 });
+
+test('hiding the selected component clears the selection', async () => {
+  setScreenSize('tabletLandscape');
+  await renderRoute('/?componentId=standby-generator');
+  await pressButton('Hide all');
+
+  // A portrait phone shows its toolbar only while nothing is selected.
+  await pressButton('Close filters');
+  setScreenSize('phone');
+  expect(screen.getByRole('button', { name: 'Reset camera' })).toBeOnTheScreen();
+});

@@ -25,6 +25,8 @@ export function useSelection(): Selection {
   const [device, setDevice] = useState<Device>();
   const [framing, setFraming] = useState(OVERVIEW_FRAMING);
   const [isCardExpanded, setIsCardExpanded] = useState(false);
+  const isDeviceHidden = useViewState((state) => device && state.hiddenComponentIds.includes(device.componentId));
+  if (isDeviceHidden) setDevice(undefined);
 
   function selectDevice(tag: string, tappedPoint?: Vector): void {
     const selectedDevice = getDevice(tag);
