@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+/** A worker that renders routes needs over 1 GB of memory. */
+const MAX_WORKER_COUNT = 4;
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 /** Name prefixes of the packages that ship ES modules, JSX or Flow. */
@@ -39,6 +43,8 @@ const nativeOptions = {
 
 // Tests that render (*.test.tsx) run under both phone presets. Logic tests (*.test.ts) run once.
 module.exports = {
+  // Jest's default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 120_000,
   projects: [
     createProject('ios', { ...nativeOptions, testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'] }),
