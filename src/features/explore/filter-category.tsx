@@ -8,7 +8,7 @@ import { Divider } from '@/components/divider';
 import { Icon } from '@/components/icon';
 import { PressableSurface } from '@/components/pressable-surface';
 import { Text } from '@/components/text';
-import { colors, sizes, spacing } from '@/components/theme';
+import { colors, maxBarFontScale, sizes, spacing } from '@/components/theme';
 import { ToggleSwitch } from '@/components/toggle-switch';
 import type { CatalogComponent, Category } from '@/features/catalog/catalog-schema';
 import { getCategoryComponents } from '@/features/catalog/components';
@@ -50,7 +50,7 @@ export function FilterCategory({ category }: { category: Category }): ReactEleme
           <Text variant="bodyMedium" style={styles.name}>
             {category.name}
           </Text>
-          <Text variant="monoCaption" color={colors.textTertiary}>
+          <Text variant="monoCaption" color={colors.textTertiary} maxFontSizeMultiplier={maxBarFontScale}>
             {`${visibleCount}/${members.length}`}
           </Text>
         </PressableSurface>
