@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,13 +49,14 @@ function StepTime({ timeMs }: { timeMs: number }): ReactElement {
 }
 
 function NextScenarioRow({ scenario }: { scenario: FaultScenario }): ReactElement {
+  const params = useLocalSearchParams();
   const { id, title, location } = faultScenarios[(faultScenarios.indexOf(scenario) + 1) % faultScenarios.length];
   return (
     <ListRow
       title={`Try next: ${title}`}
       subtitle={location}
       image={imagesByScenarioId[id]}
-      onPress={() => router.replace(`/learn/faults/${id}`)}
+      onPress={() => router.replace({ pathname: '/learn/faults/[id]', params: { ...params, id } })}
     />
   );
 }

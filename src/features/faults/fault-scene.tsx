@@ -1,7 +1,7 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import { useBreakpoints } from '@/components/breakpoints';
-import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { SegmentedControl } from '@/components/segmented-control';
 import { DiagramLegend } from '@/features/diagram/diagram-legend';
 import { LessonScene } from '@/features/lesson/lesson-scene';
@@ -19,7 +19,7 @@ const VIEW_SEGMENTS = [
 export function FaultScene({ scenario, stepIndex }: { scenario: FaultScenario; stepIndex: number }): ReactElement {
   const { isAvailable } = useSceneStatus();
   const { isTablet } = useBreakpoints();
-  const [selectedView, setSelectedView] = useRetainedState<'scene' | 'diagram'>('selectedView', 'scene');
+  const selectedView = useLocalSearchParams().view === 'diagram' ? 'diagram' : 'scene';
   const view = useMemo(() => getFaultView(scenario, stepIndex, isTablet), [scenario, stepIndex, isTablet]);
   const { flow } = view.scene.renderState;
   const isDiagramShown = !isAvailable || selectedView === 'diagram';
@@ -34,7 +34,12 @@ export function FaultScene({ scenario, stepIndex }: { scenario: FaultScenario; s
           {flow && <FeederStatus flow={flow} />}
           {isDiagramShown && isTablet && <DiagramLegend hasFaultStates />}
           {isAvailable && (
-            <SegmentedControl label="View" segments={VIEW_SEGMENTS} value={selectedView} onChange={setSelectedView} />
+            <SegmentedControl
+              label="View"
+              segments={VIEW_SEGMENTS}
+              value={selectedView}
+              onChange={(value) => router.setParams({ view: value })}
+            />
           )}
         </>
       }

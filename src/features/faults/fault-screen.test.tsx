@@ -119,6 +119,21 @@ test('the last step leads to the start of the next scenario', async () => {
   expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled();
 });
 
+test('the next scenario keeps the diagram view', async () => {
+  await renderRoute(ROUTE);
+  await userEvent.press(screen.getByRole('tab', { name: 'Diagram' }));
+  await advanceSteps(steps.length - 1);
+  await pressButton(/^Try next/);
+  expect(screen.getByRole('tab', { name: 'Diagram' })).toBeSelected();
+});
+
+test('switching to the diagram keeps the step', async () => {
+  await renderRoute(ROUTE);
+  await advanceSteps(1);
+  await userEvent.press(screen.getByRole('tab', { name: 'Diagram' }));
+  expectStep(2);
+});
+
 test('an unknown scenario shows the not-found screen', async () => {
   await renderRoute('/learn/faults/meteor-strike');
   expect(screen.getByText('Fault scenario not found')).toBeOnTheScreen();
