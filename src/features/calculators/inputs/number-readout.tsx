@@ -27,7 +27,7 @@ export function NumberReadout({ form, input, scrollController }: FieldProps): Re
 
   function startEditing(): void {
     setIsFocused(true);
-    // Removing the digit groups replaces the text, which discards the selection of `selectTextOnFocus`.
+    // `selectTextOnFocus` does not serve: removing the digit groups replaces the text, which discards its selection.
     setShouldSelectAll(true);
     scrollController.focusField(input.key);
   }
@@ -65,10 +65,10 @@ export function NumberReadout({ form, input, scrollController }: FieldProps): Re
           inputMode="decimal"
           enterKeyHint="done"
           autoCorrect={false}
-          selectTextOnFocus
           onFocus={startEditing}
           onChangeText={changeText}
-          onSelectionChange={() => setShouldSelectAll(false)}
+          // The caret event of the focusing tap can arrive in the same batch as `onFocus`, and must not end the selection.
+          onSelectionChange={shouldSelectAll ? () => setShouldSelectAll(false) : undefined}
           onBlur={finishEditing}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
