@@ -2,8 +2,9 @@ import { fitBounds } from '@/features/scene/camera/fit-pose';
 import { createProjection, getNearDistance } from '@/features/scene/camera/projection';
 import type { Viewport } from '@/features/scene/camera/viewport';
 import { isObstructed, type DevicePoint } from '@/features/scene/picking/cast-ray';
+import type { GroupSubset } from '@/features/scene/picking/pick-groups';
 import { createRay } from '@/features/scene/picking/ray';
-import type { PickGroup, SceneDevice, ViewDirection } from '@/features/scene/scene-manifest';
+import type { SceneDevice, ViewDirection } from '@/features/scene/scene-manifest';
 
 /** A portrait phone with the card open. */
 const REFERENCE_VIEWPORT: Viewport = { width: 390, height: 844, insets: { top: 60, right: 0, bottom: 420, left: 0 } };
@@ -17,7 +18,7 @@ const COST_PER_DEGREE = 0.005;
 export function findViewDirection(
   { focusBounds, viewDirection }: SceneDevice,
   samples: readonly DevicePoint[],
-  obstacles: readonly PickGroup[],
+  obstacles: GroupSubset,
 ): ViewDirection {
   function getObstructedFraction(direction: ViewDirection): number {
     const pose = fitBounds([focusBounds], direction, REFERENCE_VIEWPORT);

@@ -5,11 +5,12 @@ import type { CameraPose } from './camera-pose';
 import { createProjection, projectPoint } from './projection';
 import { NO_INSETS } from './viewport';
 
+const NO_GROUPS = { allGroups: [], includesGroup: () => false };
 const VIEWPORT = { width: 390, height: 760, insets: NO_INSETS };
 const POSE: CameraPose = { target: [0, 3, 0], azimuthDeg: 40, elevationDeg: 30, distance: 120 };
 
 function pinchPose(pose: CameraPose, scale: number, focalPoint: { x: number; y: number }) {
-  return zoomPose(pose, scale, findZoomPivot(pose, focalPoint, VIEWPORT, []));
+  return zoomPose(pose, scale, findZoomPivot(pose, focalPoint, VIEWPORT, NO_GROUPS));
 }
 
 test('a pan moves the target with the fingers', () => {
@@ -19,7 +20,7 @@ test('a pan moves the target with the fingers', () => {
 
 test('a pinch keeps the ground between the fingers in its screen position', () => {
   const focalPoint = { x: 300, y: 500 };
-  const pivot = findZoomPivot(POSE, focalPoint, VIEWPORT, []);
+  const pivot = findZoomPivot(POSE, focalPoint, VIEWPORT, NO_GROUPS);
   const projection = createProjection(pinchPose(POSE, 2, focalPoint), VIEWPORT);
   expect(projectPoint(projection, pivot)).toMatchObject({ x: expect.closeTo(300), y: expect.closeTo(500) });
 });

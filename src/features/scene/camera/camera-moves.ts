@@ -2,8 +2,8 @@ import { clamp } from '@/utils/math';
 import { interpolateVectors, type Vector } from '@/utils/vector';
 
 import { castRay } from '../picking/cast-ray';
+import type { GroupSubset } from '../picking/pick-groups';
 import { createRay, getRayPoint } from '../picking/ray';
-import type { PickGroup } from '../scene-manifest';
 import { clampPose, MAX_DISTANCE, MIN_DISTANCE, type CameraPose } from './camera-pose';
 import { createProjection, getNearDistance, unprojectPoint } from './projection';
 import type { ScreenPoint, Viewport } from './viewport';
@@ -51,7 +51,7 @@ export function findZoomPivot(
   pose: CameraPose,
   focalPoint: ScreenPoint,
   viewport: Viewport,
-  groups: readonly PickGroup[],
+  groups: GroupSubset,
 ): Vector {
   const projection = createProjection(pose, viewport);
   const ray = createRay(projection.position, unprojectPoint(projection, focalPoint, 1), getNearDistance(pose));

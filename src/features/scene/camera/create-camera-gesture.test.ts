@@ -6,10 +6,11 @@ import { createCameraGesture } from './create-camera-gesture';
 import { NO_INSETS } from './viewport';
 
 const POSE: CameraPose = { target: [0, 3, 0], azimuthDeg: 40, elevationDeg: 30, distance: 200 };
+const NO_GROUPS = { allGroups: [], includesGroup: () => false };
 
 function createGestureDriver() {
   const camera = new CameraController({ pose: POSE, viewport: { width: 400, height: 800, insets: NO_INSETS } });
-  const [pan, pinch] = createCameraGesture(camera, [], false).toGestureArray();
+  const [pan, pinch] = createCameraGesture(camera, NO_GROUPS, false).toGestureArray();
   const panHandlers = (pan as PanGesture).handlers;
 
   function pressFingers(fingerCount: number) {

@@ -2,7 +2,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { Vector } from '@/utils/vector';
 
-import type { PickGroup } from '../scene-manifest';
+import type { GroupSubset } from '../picking/pick-groups';
 import type { CameraController } from './camera-controller';
 import { findZoomPivot, orbitPose, panPose, zoomPose } from './camera-moves';
 
@@ -18,7 +18,7 @@ interface TouchState {
 /** One finger orbits, with inertia. Two fingers pan, and pinch toward the point between them. */
 export function createCameraGesture(
   camera: CameraController,
-  opaqueGroups: readonly PickGroup[],
+  opaqueGroups: GroupSubset,
   isMotionReduced: boolean,
 ): ComposedGesture {
   // The worklets Babel plugin gives each gesture callback its own copy of a captured variable, even with `runOnJS`.

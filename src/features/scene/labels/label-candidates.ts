@@ -41,8 +41,7 @@ export function createLabelCandidates(
 /** Returns the pinned candidates and those whose devices are drawn. */
 export function getVisibleCandidates(
   candidates: readonly LabelCandidate[],
-  { opaqueGroups, translucentGroups }: VisibleGroups,
+  { isDeviceDrawn }: VisibleGroups,
 ): LabelCandidate[] {
-  const drawnTags = new Set([...opaqueGroups, ...translucentGroups].map((group) => group.tag));
-  return candidates.filter(({ label }) => label.kind === 'pinned' || drawnTags.has(label.tag));
+  return candidates.filter(({ label }) => label.kind === 'pinned' || isDeviceDrawn(label.tag));
 }

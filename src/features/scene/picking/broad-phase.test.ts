@@ -19,7 +19,7 @@ test('the broad phase keeps every group and volume that a ray hits, and drops mo
         (shape === 'box' ? intersectBox(ray, min, max) : intersectCylinder(ray, start, end, radius)) < Infinity,
     );
 
-    const nearGroups = findGroupsNearRay(pickGroups, ray);
+    const nearGroups = findGroupsNearRay({ allGroups: pickGroups, includesGroup: () => true }, ray);
     const nearVolumes = findVolumesNearRay(group, ray);
     expect(hitGroups.filter((hitGroup) => !nearGroups.includes(hitGroup))).toEqual([]);
     expect(hitVolumes.filter((hitVolume) => !nearVolumes.includes(hitVolume))).toEqual([]);

@@ -1,7 +1,7 @@
 import type { Vector } from '@/utils/vector';
 
-import type { PickGroup } from '../scene-manifest';
 import { findGroupsNearRay, findVolumesNearRay, type PickVolume } from './broad-phase';
+import type { GroupSubset } from './pick-groups';
 import { getRayDistance, intersectBox, intersectCylinder, type Ray } from './ray';
 
 export interface RayHit {
@@ -21,7 +21,7 @@ function intersectVolume(ray: Ray, volume: PickVolume, minRadius: number): numbe
 }
 
 /** Returns the nearest hit, passing through cylinders below `minRadius`. A miss has a null `tag`. */
-export function castRay(groups: readonly PickGroup[], ray: Ray, minRadius = 0): RayHit {
+export function castRay(groups: GroupSubset, ray: Ray, minRadius = 0): RayHit {
   let nearestHit: RayHit = { tag: null, distance: Infinity };
   for (const group of findGroupsNearRay(groups, ray)) {
     if (intersectBox(ray, group.bounds.min, group.bounds.max) >= nearestHit.distance) continue;
@@ -35,7 +35,7 @@ export function castRay(groups: readonly PickGroup[], ray: Ray, minRadius = 0): 
 }
 
 /** Whether `ray`, aimed at `point`, first meets something other than the device. */
-export function isObstructed(groups: readonly PickGroup[], ray: Ray, { tag, point }: DevicePoint): boolean {
+export function isObstructed(groups: GroupSubset, ray: Ray, { tag, point }: DevicePoint): boolean {
   const hit = castRay(groups, ray);
   return hit.tag !== tag && hit.distance < getRayDistance(ray, point);
 }

@@ -3,10 +3,10 @@ import { getDistance, type Vector } from '@/utils/vector';
 import type { CameraView } from '../camera/camera-controller';
 import { createProjection, getNearDistance, unprojectPoint, type Projection } from '../camera/projection';
 import type { ScreenPoint } from '../camera/viewport';
-import type { PickGroup, SceneManifest } from '../scene-manifest';
+import type { SceneManifest } from '../scene-manifest';
 import { findGroupsNearRay, findVolumesNearRay } from './broad-phase';
 import { castRay, isObstructed, type DevicePoint } from './cast-ray';
-import type { VisibleGroups } from './pick-groups';
+import type { GroupSubset, VisibleGroups } from './pick-groups';
 import {
   createRay,
   getClosestBoxPoint,
@@ -33,14 +33,14 @@ interface NearMiss extends DevicePoint {
   gapPoints: number;
 }
 
-function findDirectHit(groups: readonly PickGroup[], ray: Ray, minRadius = 0): DevicePoint | undefined {
+function findDirectHit(groups: GroupSubset, ray: Ray, minRadius = 0): DevicePoint | undefined {
   const { tag, distance } = castRay(groups, ray, minRadius);
   return tag === null ? undefined : { tag, point: getRayPoint(ray, distance) };
 }
 
 /** Returns each group's closest approach to `ray` within `radiusPoints`, smallest screen gap first. */
 function findNearMisses(
-  groups: readonly PickGroup[],
+  groups: GroupSubset,
   ray: Ray,
   { position, focalLength }: Projection,
   maxDepth: number,
@@ -79,7 +79,7 @@ function findNearMisses(
  */
 export function pickDevice(
   { devicesByTag }: SceneManifest,
-  { opaqueGroups, translucentGroups }: VisibleGroups,
+  { opaqueGroups, translucentGroups, isDeviceDrawn }: VisibleGroups,
   { pose, viewport }: CameraView,
   tapPoint: ScreenPoint,
 ): DevicePoint | undefined {
@@ -109,7 +109,7 @@ export function pickDevice(
     findDirectHit(translucentGroups, ray);
 
   const parentTag = hit && devicesByTag[hit.tag]?.parentTag;
-  if (!parentTag || !opaqueGroups.some(({ tag }) => tag === parentTag)) return hit;
+  if (!parentTag || !isDeviceDrawn(parentTag)) return hit;
   const { min, max } = devicesByTag[parentTag].focusBounds;
   return getDistance(min, max) < MIN_PARENT_SIZE_POINTS * metersPerPoint ? { ...hit, tag: parentTag } : hit;
 }

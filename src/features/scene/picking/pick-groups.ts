@@ -4,22 +4,36 @@ import { getLayerAppearances } from '../get-layer-appearances';
 import type { PickGroup, SceneManifest } from '../scene-manifest';
 import type { SceneRenderState } from '../scene-render-state';
 
+/** A predicate rather than a list, so that the broad phase indexes `allGroups` once for every render state. */
+export interface GroupSubset {
+  allGroups: readonly PickGroup[];
+  includesGroup: (group: PickGroup) => boolean;
+}
+
 export interface VisibleGroups {
-  opaqueGroups: PickGroup[];
-  translucentGroups: PickGroup[];
+  opaqueGroups: GroupSubset;
+  translucentGroups: GroupSubset;
+  /** Whether any layer of the on-site device `tag` is drawn. */
+  isDeviceDrawn: (tag: string) => boolean;
 }
 
 /** Returns the pick groups that `state` draws. */
 export function getVisibleGroups(manifest: SceneManifest, state: SceneRenderState): VisibleGroups {
+  const { devicesByTag, pickGroups: allGroups } = manifest;
   const appearances = getLayerAppearances(manifest, state);
   const hiddenComponentIds = new Set(state.hiddenComponentIds);
-  const visibleGroups: VisibleGroups = { opaqueGroups: [], translucentGroups: [] };
-  for (const group of manifest.pickGroups) {
-    const appearance = appearances[group.layer];
-    const isHidden = group.tag !== null && hiddenComponentIds.has(getDevice(group.tag).componentId);
-    if (appearance === 'absent' || isHidden) continue;
-    if (appearance === 'opaque' && !group.isOpenMesh) visibleGroups.opaqueGroups.push(group);
-    else visibleGroups.translucentGroups.push(group);
+
+  function isDrawn({ tag, layer }: Pick<PickGroup, 'tag' | 'layer'>): boolean {
+    return appearances[layer] !== 'absent' && (tag === null || !hiddenComponentIds.has(getDevice(tag).componentId));
   }
-  return visibleGroups;
+
+  function isOpaque({ layer, isOpenMesh }: PickGroup): boolean {
+    return appearances[layer] === 'opaque' && !isOpenMesh;
+  }
+
+  return {
+    opaqueGroups: { allGroups, includesGroup: (group) => isOpaque(group) && isDrawn(group) },
+    translucentGroups: { allGroups, includesGroup: (group) => !isOpaque(group) && isDrawn(group) },
+    isDeviceDrawn: (tag) => devicesByTag[tag].layers.some((layer) => isDrawn({ tag, layer })),
+  };
 }
