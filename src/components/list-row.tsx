@@ -1,14 +1,14 @@
 import type { ImageProps } from 'expo-image';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
 import { IconTile } from './icon-tile';
 import { PressableSurface, type PressableSurfaceProps } from './pressable-surface';
 import { RowThumbnail } from './row-thumbnail';
-import { Text } from './text';
 import { colors, radii, sizes, spacing } from './theme';
+import { TitleBlock } from './title-block';
 
 const CHEVRON = <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />;
 
@@ -43,18 +43,16 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactElement {
   return (
-    <PressableSurface aria-selected={isSelected} style={[styles.row, isSelected && styles.selected, style]} {...props}>
+    <PressableSurface
+      // A native button can be selected, but ARIA does not allow `aria-selected` on one.
+      accessibilityState={{ selected: isSelected }}
+      style={[styles.row, isSelected && styles.selected, style]}
+      {...props}
+    >
       {image !== undefined && <RowThumbnail source={image} />}
       {icon && <IconTile icon={icon} color={iconColor} />}
       {leading}
-      <View style={styles.text}>
-        <Text variant="bodyMedium">{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color={colors.textTertiary} numberOfLines={subtitleLineCount}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} subtitleLineCount={subtitleLineCount} style={styles.text} />
       {trailing}
     </PressableSurface>
   );

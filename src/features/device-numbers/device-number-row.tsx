@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
+import { TitleBlock } from '@/components/title-block';
 import { ComponentLink } from '@/features/catalog/component-link';
 import { getDevice } from '@/features/station/devices';
 
@@ -18,11 +18,7 @@ export const DeviceNumberRow = memo(function DeviceNumberRow({
   return (
     <View role="listitem" style={styles.row}>
       <NumberBadge number={number} isInStation={deviceTags !== undefined} />
-      <View style={styles.text}>
-        <Text variant="bodyMedium">{name}</Text>
-        <Text variant="caption" color={colors.textSecondary}>
-          {description}
-        </Text>
+      <TitleBlock title={name} subtitle={description} subtitleColor={colors.textSecondary} style={styles.text}>
         {deviceTags && (
           <View style={styles.links}>
             {deviceTags.map((tag) => (
@@ -30,7 +26,7 @@ export const DeviceNumberRow = memo(function DeviceNumberRow({
             ))}
           </View>
         )}
-      </View>
+      </TitleBlock>
     </View>
   );
 });

@@ -4,8 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PressableCard } from '@/components/card';
 import { GradientScrim } from '@/components/gradient-scrim';
-import { Text } from '@/components/text';
 import { colors, sizes, spacing } from '@/components/theme';
+import { TitleBlock } from '@/components/title-block';
 
 interface LibraryTileProps {
   title: string;
@@ -18,21 +18,12 @@ interface LibraryTileProps {
 
 export function LibraryTile({ title, summary, href, preview, style }: LibraryTileProps): ReactElement {
   return (
-    <PressableCard
-      aria-label={`${title}, ${summary}`}
-      onPress={() => router.navigate(href)}
-      style={[styles.tile, style]}
-    >
+    <PressableCard onPress={() => router.navigate(href)} style={[styles.tile, style]}>
       <View aria-hidden style={styles.preview}>
         <View style={StyleSheet.absoluteFill}>{preview}</View>
         <GradientScrim edge="bottom" height={spacing.lg} color={colors.surface} />
       </View>
-      <View style={styles.text}>
-        <Text variant="heading">{title}</Text>
-        <Text variant="caption" color={colors.textTertiary}>
-          {summary}
-        </Text>
-      </View>
+      <TitleBlock title={title} titleVariant="heading" subtitle={summary} style={styles.text} />
     </PressableCard>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
@@ -8,6 +8,7 @@ import { ScrollContent } from '@/components/scroll-content';
 import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
+import { TitleBlock } from '@/components/title-block';
 import { ComponentLink } from '@/features/catalog/component-link';
 import { getCardHref } from '@/features/catalog/get-card-href';
 
@@ -23,12 +24,7 @@ function PartRow({ label, description, componentId }: Part): ReactElement {
       onPress={() => router.navigate(getCardHref(componentId))}
     />
   ) : (
-    <View accessible style={styles.staticRow}>
-      <Text variant="bodyMedium">{label}</Text>
-      <Text variant="caption" color={colors.textTertiary}>
-        {description}
-      </Text>
-    </View>
+    <TitleBlock accessible title={label} subtitle={description} style={styles.staticRow} />
   );
 }
 
