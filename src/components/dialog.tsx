@@ -37,7 +37,12 @@ function DialogPanel({
   const isSideBySide = useBreakpoints().isShort && children !== undefined;
 
   return (
-    <View onAccessibilityEscape={onCancel} style={[styles.panel, isSideBySide && styles.sideBySidePanel]}>
+    <View
+      // VoiceOver's escape gesture reaches only the native ancestors of the focused view.
+      collapsable={false}
+      onAccessibilityEscape={onCancel}
+      style={[styles.panel, isSideBySide && styles.sideBySidePanel]}
+    >
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoints } from './breakpoints';
 import { PressableSurface } from './pressable-surface';
+import { TabList } from './tab-list';
 import { Text } from './text';
 import { colors, radii, sizes, spacing } from './theme';
 
@@ -23,7 +24,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { isNarrow } = useBreakpoints();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <TabList label={label} style={styles.track}>
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
@@ -42,7 +43,7 @@ export function SegmentedControl<Value extends string>({
           </PressableSurface>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -5,13 +5,14 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBreakpoints } from './breakpoints';
 import { Icon } from './icon';
 import { useSuspendedStackStore } from './navigation/suspended-stack';
 import { PressableSurface } from './pressable-surface';
+import { TabList } from './tab-list';
 import { Text } from './text';
 import { colors, maxBarFontScale, sizes, spacing } from './theme';
 
@@ -44,9 +45,8 @@ export function TabBar({ activeTab }: { activeTab: TabName }): ReactElement {
   }
 
   return (
-    <View
-      role="tablist"
-      aria-label="Main"
+    <TabList
+      label="Main"
       style={[styles.bar, { height, paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
     >
       {TABS.map((tab) => {
@@ -70,7 +70,7 @@ export function TabBar({ activeTab }: { activeTab: TabName }): ReactElement {
           </PressableSurface>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { PressableSurface } from '@/components/pressable-surface';
+import { TabList } from '@/components/tab-list';
 import { Text } from '@/components/text';
 import { colors, maxBarFontScale, sizes, spacing } from '@/components/theme';
 
@@ -18,7 +19,7 @@ interface SectionBarProps {
 export function SectionBar({ labels, activeIndex, onSelect, bottomInset }: SectionBarProps): ReactElement {
   const { isNarrow } = useBreakpoints();
   return (
-    <View role="tablist" aria-label="Card sections" style={[styles.bar, { paddingBottom: bottomInset }]}>
+    <TabList label="Card sections" style={[styles.bar, { paddingBottom: bottomInset }]}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -43,7 +44,7 @@ export function SectionBar({ labels, activeIndex, onSelect, bottomInset }: Secti
           </PressableSurface>
         ))}
       </ScrollView>
-    </View>
+    </TabList>
   );
 }
 
