@@ -122,7 +122,7 @@ export const iconSizes = { sm: 16, button: 18, md: 20, lg: 24, xl: 32 } as const
 
 export const iconStrokeWidth = 1.75;
 
-export const durationsMs = { control: 200, camera: 700, toast: 5000 } as const;
+export const durationsMs = { control: 200, camera: 700, toast: 5000, screenReaderToast: 30_000 } as const;
 
 /** Limit on the system text scale for labels in a bar that can neither wrap nor scroll. */
 export const maxBarFontScale = 1.3;

@@ -8,17 +8,21 @@ import { STATUS_TONES } from '../status-tones';
 import { Text } from '../text';
 import { colors, durationsMs, radii, sizes, spacing } from '../theme';
 import { useAnnouncement } from '../use-announcement';
+import { useIsScreenReaderEnabled } from '../use-is-screen-reader-enabled';
 import { useToast, type Toast } from './toast-store';
 
 /** The timeout starts on mount, so a queued toast keeps its action until it has been shown. */
 export function ToastView({ toast: { id, message, tone, action } }: { toast: Toast }): ReactElement {
   const { dismissToast } = useToast();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  // With a screen reader, the user has to hear the message and then find the action.
+  const durationMs = action && isScreenReaderEnabled ? durationsMs.screenReaderToast : durationsMs.toast;
   useAnnouncement(action ? `${message}. ${action.label} available.` : message);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => dismissToast(id), durationsMs.toast);
+    const timeoutId = setTimeout(() => dismissToast(id), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [dismissToast, id]);
+  }, [dismissToast, id, durationMs]);
 
   function runAction(): void {
     dismissToast(id);

@@ -31,6 +31,16 @@ test('a toast stays for 5 seconds', async () => {
   expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
 });
 
+test('a toast with an action stays for 30 seconds while a screen reader is on', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  await showToasts(createUndoableToast('Note deleted'));
+
+  await advanceTime(29_000);
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  await advanceTime(1000);
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
 test('a toast is announced with its action', async () => {
   await showToasts(createUndoableToast('Note deleted'));
 
