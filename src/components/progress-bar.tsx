@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from './theme';
@@ -14,11 +14,11 @@ interface ProgressBarProps {
   color?: string;
 }
 
-export function ProgressBar({ label, value, max, isSegmented, color = colors.accent }: ProgressBarProps): ReactElement {
-  const filledFractions = isSegmented
-    ? Array.from({ length: max }, (_, index) => (index < value ? 1 : 0))
-    : [value / Math.max(max, 1)];
+const Segment = memo(function Segment({ color }: { color: string }): ReactElement {
+  return <View style={[styles.track, { backgroundColor: color }]} />;
+});
 
+export function ProgressBar({ label, value, max, isSegmented, color = colors.accent }: ProgressBarProps): ReactElement {
   return (
     <View
       accessible
@@ -29,17 +29,19 @@ export function ProgressBar({ label, value, max, isSegmented, color = colors.acc
       aria-valuenow={value}
       style={styles.bar}
     >
-      {filledFractions.map((fraction, index) => (
-        <View key={index} style={styles.track}>
-          <View style={[styles.fill, { width: `${fraction * 100}%`, backgroundColor: color }]} />
+      {isSegmented ? (
+        Array.from({ length: max }, (_, index) => <Segment key={index} color={index < value ? color : colors.border} />)
+      ) : (
+        <View style={styles.track}>
+          <View style={[styles.fill, { width: `${(100 * value) / Math.max(max, 1)}%`, backgroundColor: color }]} />
         </View>
-      ))}
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.xs },
-  track: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.border },
-  fill: { height: sizes.progressTrack, borderRadius: radii.pill },
+  track: { flex: 1, height: sizes.progressTrack, borderRadius: radii.pill, backgroundColor: colors.border },
+  fill: { flex: 1, borderRadius: radii.pill },
 });
