@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { colors, sizes, spacing } from '@/components/theme';
+import { useLayoutSize } from '@/components/use-layout-size';
 import { NumberBadge } from '@/features/device-numbers/number-badge';
 import { galleryCoverImage, getIllustrationImages } from '@/features/gallery/gallery-images';
 import { getIllustration } from '@/features/gallery/illustrations';
@@ -11,22 +12,30 @@ import { DeviceTagChip } from '@/features/schedule/device-tag-chip';
 import { getDevice } from '@/features/station/devices';
 
 // Long enough to fill a tablet's tile. A phone's tile clips the rest.
-const PREVIEW_TAGS = 'T1 F1 CLK-1 RTU-1 BAT-1 21-L1 57-L1 52-L1 DFR-1 REC-1 87B-A GEN-1'.split(' ');
+const PREVIEW_TAGS = 'T1 CLK-1 F1 RTU-1 L1 BAT-1 21-L1 57-L1 52-L1 DFR-1 REC-1 87B-A GEN-1'.split(' ');
 const PREVIEW_NUMBERS =
   '21 52 87T 86 50 51 79 25 63 89 59N 50BF 87B 57 90 49 61 83 85 43 30 51N 86T 71 26 64 62 84 11 16'.split(' ');
 const PREVIEW_ILLUSTRATION_IDS = ['breaker', 'sf6-interrupter', 'yard'];
 
+/** Rows of the schedule, or only their tags where the names do not fit. */
 export function SchedulePreview(): ReactElement {
+  const [{ width }, handleLayout] = useLayoutSize();
+  const hasNames = width >= sizes.minTileWidth * useWindowDimensions().fontScale;
   return (
-    <View style={styles.table}>
-      {PREVIEW_TAGS.map(getDevice).map((device) => (
-        <View key={device.tag} style={styles.row}>
-          <DeviceTagChip device={device} />
-          <Text variant="caption" color={colors.textSecondary} numberOfLines={1} style={styles.name}>
-            {device.name}
-          </Text>
-        </View>
-      ))}
+    <View onLayout={handleLayout} style={[styles.table, !hasNames && styles.tags]}>
+      {width > 0 &&
+        PREVIEW_TAGS.map(getDevice).map((device) =>
+          hasNames ? (
+            <View key={device.tag} style={styles.row}>
+              <DeviceTagChip device={device} />
+              <Text variant="caption" color={colors.textSecondary} numberOfLines={1} style={styles.name}>
+                {device.name}
+              </Text>
+            </View>
+          ) : (
+            <DeviceTagChip key={device.tag} device={device} />
+          ),
+        )}
     </View>
   );
 }
@@ -46,14 +55,15 @@ export function GalleryPreview(): ReactElement {
   return (
     <View style={styles.pictures}>
       {[galleryCoverImage, ...thumbnails].map((source, index) => (
-        <Image key={index} source={source} alt="" style={styles.picture} />
+        <Image key={index} source={source} accessibilityLabel="" style={styles.picture} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+  table: { paddingTop: spacing.sm, marginHorizontal: spacing.lg },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.lg },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
