@@ -64,5 +64,5 @@ export async function captureCase(
     screenshots.push({ name, png: await page.screenshot(), ...SCREEN_SIZES[sizeName] });
   }
   await context.close();
-  return { screenshots, errors };
+  return { screenshots, errors: errors.filter((error) => !screenshotCase.expectedErrorPattern?.test(error)) };
 }

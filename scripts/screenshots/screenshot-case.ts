@@ -16,6 +16,8 @@ export interface ScreenshotCase {
   storage?: Record<string, unknown>;
   /** Brings the loaded route into the state to capture. */
   runSteps?: (page: Page, sizeName: ScreenSizeName) => Promise<void>;
+  /** Matches the errors that the case provokes on purpose. */
+  expectedErrorPattern?: RegExp;
 }
 
 /** Loads the `cases` export of every file in `cases/`. */
