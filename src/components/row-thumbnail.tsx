@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from './theme';
 
 export function RowThumbnail({ source }: Pick<ImageProps, 'source'>): ReactElement {
-  return <Image source={source} alt="" style={styles.thumbnail} />;
+  return <Image source={source} accessibilityLabel="" style={styles.thumbnail} />;
 }
 
 const styles = StyleSheet.create({

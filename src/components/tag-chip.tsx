@@ -11,7 +11,7 @@ interface TagChipProps {
   color?: string;
   /** False dims the text, for the unselected tags of a group. */
   isSelected?: boolean;
-  /** Makes the chip a button inside a full-size touch target. */
+  /** Makes the chip one option of a single choice, inside a full-size touch target. */
   onPress?: () => void;
 }
 
@@ -27,7 +27,7 @@ export function TagChip({ label, color, isSelected, onPress }: TagChipProps): Re
   );
   if (!onPress) return chip;
   return (
-    <PressableSurface aria-selected={isSelected} onPress={onPress} style={styles.touchTarget}>
+    <PressableSurface role="radio" aria-checked={isSelected} onPress={onPress} style={styles.touchTarget}>
       {chip}
     </PressableSurface>
   );

@@ -29,7 +29,11 @@ export function TextField({ label, error, counter, style, ...props }: TextFieldP
           {label}
         </Text>
         {counter && (
-          <Text variant="monoTag" color={counter.count > counter.limit ? colors.danger : colors.textTertiary}>
+          <Text
+            aria-label={`${counter.count} of ${counter.limit} characters`}
+            variant="monoTag"
+            color={counter.count > counter.limit ? colors.danger : colors.textTertiary}
+          >
             {`${counter.count} / ${counter.limit}`}
           </Text>
         )}

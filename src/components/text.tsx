@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { joinQuantities } from '@/utils/join-quantities';
@@ -10,6 +10,7 @@ const GREEK_RUN_PATTERN = /([\u0370-\u03ff]+)/;
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: string;
+  ref?: Ref<NativeText>;
 }
 
 /** IBM Plex Mono has no Greek letters, so φ, Ω and Δ are set in IBM Plex Sans instead of a system font. */

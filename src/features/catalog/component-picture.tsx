@@ -17,7 +17,7 @@ export function ComponentPicture({ componentId, isFlexible }: ComponentPicturePr
   return (
     <Image
       source={getComponentThumbnail(componentId)}
-      alt=""
+      accessibilityLabel=""
       style={[styles.picture, isFlexible ? styles.flexible : styles.fixed]}
     />
   );

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { ColorDot } from '@/components/color-dot';
 import { TagChip } from '@/components/tag-chip';
 import { Text } from '@/components/text';
 import { colors, sizes, spacing } from '@/components/theme';
+import { useScreenReaderFocus } from '@/components/use-screen-reader-focus';
 import { getCategory } from '@/features/catalog/categories';
 import { getComponent } from '@/features/catalog/components';
 import { getCategoryColor } from '@/features/catalog/get-category-color';
@@ -19,22 +20,37 @@ export interface DeviceSelection {
   onSelectDevice: (tag: string) => void;
 }
 
-export function DeviceTags({ device, onSelectDevice }: DeviceSelection): ReactElement[] {
-  return getComponentDevices(device.componentId).map(({ tag }) => (
-    <TagChip
-      key={tag}
-      label={tag}
-      color={tag === device.tag ? colors.selection : undefined}
-      isSelected={tag === device.tag}
-      onPress={() => onSelectDevice(tag)}
-    />
-  ));
+export function DeviceTags({
+  device,
+  onSelectDevice,
+  style,
+}: DeviceSelection & { style?: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Device" style={[styles.tags, style]}>
+      {getComponentDevices(device.componentId).map(({ tag }) => (
+        <TagChip
+          key={tag}
+          label={tag}
+          color={tag === device.tag ? colors.selection : undefined}
+          isSelected={tag === device.tag}
+          onPress={() => onSelectDevice(tag)}
+        />
+      ))}
+    </View>
+  );
 }
 
-export function CardHeading({ trailing, ...selection }: DeviceSelection & { trailing?: ReactNode }): ReactElement {
+interface CardHeadingProps extends DeviceSelection {
+  /** Moves the screen reader's focus to the name of each component that is shown. */
+  shouldTakeFocus?: boolean;
+  trailing?: ReactNode;
+}
+
+export function CardHeading({ shouldTakeFocus, trailing, ...selection }: CardHeadingProps): ReactElement {
   const { isNarrow } = useBreakpoints();
   const { componentId, tag } = selection.device;
   const { name, categoryId } = getComponent(componentId);
+  const nameRef = useScreenReaderFocus(shouldTakeFocus ? componentId : undefined);
   return (
     <View>
       <View style={styles.topRow}>
@@ -51,7 +67,7 @@ export function CardHeading({ trailing, ...selection }: DeviceSelection & { trai
         </View>
         {trailing}
       </View>
-      <Text role="heading" variant="title">
+      <Text ref={nameRef} role="heading" variant="title">
         {name}
       </Text>
     </View>
@@ -59,6 +75,7 @@ export function CardHeading({ trailing, ...selection }: DeviceSelection & { trai
 }
 
 const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, maxWidth: '100%' },
   topRow: { flexDirection: 'row', alignItems: 'flex-start' },
   identity: {
     flex: 1,

@@ -33,11 +33,7 @@ export function FunctionSection(selection: DeviceSelection): ReactElement {
             {rating}
           </Text>
         </View>
-        {deviceCount > 1 && (
-          <View style={styles.tags}>
-            <DeviceTags {...selection} />
-          </View>
-        )}
+        {deviceCount > 1 && <DeviceTags {...selection} style={styles.tags} />}
       </OutlinedCard>
     </>
   );
@@ -45,5 +41,5 @@ export function FunctionSection(selection: DeviceSelection): ReactElement {
 
 const styles = StyleSheet.create({
   nameplate: { gap: spacing.xs },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginBottom: -spacing.sm },
+  tags: { columnGap: spacing.sm, marginBottom: -spacing.sm },
 });

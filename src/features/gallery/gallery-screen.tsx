@@ -31,7 +31,7 @@ function IllustrationTile({ illustration }: { illustration: Illustration }): Rea
       onPress={() => router.navigate(getIllustrationHref(illustration))}
       style={styles.tile}
     >
-      <Image source={getIllustrationImages(illustration).thumbnail} alt="" style={styles.thumbnail} />
+      <Image source={getIllustrationImages(illustration).thumbnail} accessibilityLabel="" style={styles.thumbnail} />
       <Text variant="button">{illustration.title}</Text>
     </PressableSurface>
   );

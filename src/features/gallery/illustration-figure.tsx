@@ -18,7 +18,7 @@ export function IllustrationFigure({ illustrationId }: { illustrationId: string 
       aria-label={getAltText(illustration)}
       onPress={() => router.navigate(getIllustrationHref(illustration))}
     >
-      <Image source={getIllustrationImages(illustration).picture} alt="" style={styles.picture} />
+      <Image source={getIllustrationImages(illustration).picture} accessibilityLabel="" style={styles.picture} />
     </PressableSurface>
   );
 }
