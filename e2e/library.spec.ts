@@ -92,6 +92,20 @@ test('a schedule row fits a 320-point screen and opens the card', async ({ page 
   await expectCard(page, 'Station Service Transformer', 'SST-2');
 });
 
+test('scrolling the search results reaches the last group', async ({ page }) => {
+  await page.goto('/search');
+  await page.getByRole('searchbox').fill('ground');
+  await expect(page.getByRole('heading', { name: 'Components' })).toBeVisible();
+
+  await expect(async () => {
+    await page
+      .getByRole('button')
+      .last()
+      .evaluate((button) => button.scrollIntoView());
+    await expect(page.getByRole('heading', { name: 'Violations' })).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});
+
 test('a search from the Library opens the card, and Back returns to the results', async ({ page }) => {
   await page.goto('/library');
   await page.getByRole('button', { name: 'Search' }).tap();

@@ -15,7 +15,7 @@ import { DeviceTagChip } from '@/features/schedule/device-tag-chip';
 import type { ResultGroup, SearchResult } from './search-all';
 
 /** Limits the rows that one keystroke renders. */
-const COLLAPSED_ROW_COUNT = 4;
+export const COLLAPSED_ROW_COUNT = 4;
 
 function ResultRow({
   title,
@@ -42,7 +42,7 @@ function ResultRow({
       {deviceNumber && <NumberBadge number={deviceNumber.number} isInStation={deviceNumber.deviceTags !== undefined} />}
     </>
   );
-  return <ListRow {...{ title, subtitle, image, icon, iconColor, leading }} onPress={openResult} />;
+  return <ListRow {...{ title, subtitle, image, icon, iconColor, leading }} trailing={null} onPress={openResult} />;
 }
 
 interface ResultSectionProps {
@@ -65,8 +65,8 @@ export function ResultSection({ group: { title, results }, isExpanded, onExpand 
         }
       />
       <ListGroup>
-        {visibleResults.map((result) => (
-          <ResultRow key={String(result.href)} {...result} />
+        {visibleResults.map((result, index) => (
+          <ResultRow key={index} {...result} />
         ))}
         {hiddenCount > 0 && (
           <Button

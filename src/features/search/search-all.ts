@@ -94,3 +94,8 @@ export function searchAll(query: string): ResultGroup[] {
     })),
   ].sort((first, second) => first.rank - second.rank);
 }
+
+/** Any query that is not blank builds the indexes that do not exist yet. */
+export function buildSearchIndexes(): void {
+  searchAll('relay');
+}

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
@@ -9,6 +9,7 @@ import { ScreenFrame } from '@/components/screen-frame';
 import { SearchField } from '@/components/search-field';
 import { sizes, spacing } from '@/components/theme';
 
+import { buildSearchIndexes } from './search-all';
 import { SearchExamples } from './search-examples';
 import { SearchResults } from './search-results';
 
@@ -17,6 +18,8 @@ export function SearchScreen(): ReactElement {
   const goBack = useGoBack();
   const [query, setQuery] = useRetainedState('query', '');
   const deferredQuery = useDeferredValue(query.trim());
+  // This runs while the keyboard opens, so that the first keystroke does not wait for it.
+  useEffect(() => buildSearchIndexes(), []);
 
   return (
     <ScreenFrame>
