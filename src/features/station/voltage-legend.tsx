@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBreakpoints } from '@/components/breakpoints';
 import { ColorDot } from '@/components/color-dot';
 import { FloatingPanel } from '@/components/floating-panel';
 import { Text } from '@/components/text';
@@ -9,10 +10,11 @@ import { colors, maxBarFontScale, spacing } from '@/components/theme';
 import { HIGH_VOLTAGE_KV, MEDIUM_VOLTAGE_KV } from './devices';
 
 export function LegendEntry({ symbol, label }: { symbol: ReactNode; label: string }): ReactElement {
+  const { isNarrow } = useBreakpoints();
   return (
-    <View style={styles.entry}>
+    <View style={[styles.entry, isNarrow && styles.narrowEntry]}>
       {symbol}
-      <Text variant="captionMedium" maxFontSizeMultiplier={maxBarFontScale}>
+      <Text variant={isNarrow ? 'label' : 'captionMedium'} maxFontSizeMultiplier={maxBarFontScale}>
         {label}
       </Text>
     </View>
@@ -21,8 +23,9 @@ export function LegendEntry({ symbol, label }: { symbol: ReactNode; label: strin
 
 /** The key to the voltage colors. `children` are further `LegendEntry` elements. */
 export function VoltageLegend({ children }: { children?: ReactNode }): ReactElement {
+  const { isNarrow } = useBreakpoints();
   return (
-    <FloatingPanel style={styles.legend}>
+    <FloatingPanel style={[styles.legend, isNarrow && styles.narrowLegend]}>
       <LegendEntry symbol={<ColorDot color={colors.highVoltage} />} label={`${HIGH_VOLTAGE_KV} kV`} />
       <LegendEntry symbol={<ColorDot color={colors.mediumVoltage} />} label={`${MEDIUM_VOLTAGE_KV} kV`} />
       {children}
@@ -39,5 +42,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'none',
   },
+  narrowLegend: { columnGap: spacing.sm },
   entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  narrowEntry: { gap: spacing.xs },
 });
