@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { maxBarFontScale } from '@/components/theme';
+import { maxBarFontScale, sizes } from '@/components/theme';
 
 import { findNearestSymbol, MIN_PROTECTION_SCALE, selectDiagramContent } from './diagram-content';
 import { createDiagramState, type DiagramTags } from './diagram-state';
 import { createDiagramLayout, isProtectionSymbol } from './layout/diagram-layout';
-import { getBoundingBox, hasOverlap } from './layout/geometry';
+import { expandBox, getBoundingBox, getBoxCorners, hasOverlap } from './layout/geometry';
 import { MAX_SCALE } from './zoom/view-transform';
 
 describe.each(['portrait', 'landscape'] as const)('the %s diagram', (orientation) => {
@@ -76,6 +76,15 @@ describe.each(['portrait', 'landscape'] as const)('the %s diagram', (orientation
     expect(getLabelLines('T1', 1, { faultedTags: ['T1'] })).toContain('faulted');
   });
 
+  test('labels a breaker that did not open as failed', () => {
+    expect(getLabelLines('52-L2', 1, { faultedTags: ['52-L2'], failedBreakerTags: ['52-L2'] })).toContain('failed');
+  });
+
+  test('labels a minor switch without zoom while it is open', () => {
+    expect(getLabelLines('89-F2B', 1)).toBeUndefined();
+    expect(getLabelLines('89-F2B', 1, { openTags: ['89-F2B'] })).toEqual(['89-F2B', 'open']);
+  });
+
   test('shows a highlighted relay without zoom', () => {
     expect(getLabelLines('87B-A', 1, { highlightedTags: ['87B-A'] })).toEqual(['87B-A']);
   });
@@ -85,6 +94,17 @@ describe.each(['portrait', 'landscape'] as const)('the %s diagram', (orientation
     for (const symbol of content.symbols) expect(findNearestSymbol(content, symbol.position, 22)?.tag).toBe(symbol.tag);
     for (const { symbol, box } of content.labels) {
       expect(findNearestSymbol(content, { x: box.left + 1, y: box.top + 1 }, 22)?.tag).toBe(symbol.tag);
+    }
+  });
+
+  test.each([0.62, 0.97])('gives a symbol without neighbors a 44-point square target at scale %d', (scale) => {
+    const content = selectContent(scale);
+    const margin = sizes.touchTarget / 2 / scale;
+    for (const symbol of content.symbols) {
+      const isolatedContent = { ...content, symbols: [symbol], labels: [] };
+      for (const corner of getBoxCorners(expandBox(getBoundingBox([symbol.position]), margin))) {
+        expect(findNearestSymbol(isolatedContent, corner, margin)).toBe(symbol);
+      }
     }
   });
 

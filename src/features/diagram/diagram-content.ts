@@ -1,4 +1,6 @@
-import type { DiagramState } from './diagram-state';
+import { normallyOpenTags } from '@/features/station/devices';
+
+import { isOutlined, type DiagramState } from './diagram-state';
 import { getLabelTexts } from './label-texts';
 import { isProtectionSymbol, type DiagramLayout, type DiagramSymbol } from './layout/diagram-layout';
 import { expandBox, getBoundingBox, getDistanceToBox, type Box, type Point } from './layout/geometry';
@@ -38,6 +40,22 @@ function getObstacles({ width, height, symbols, conductors, wires }: DiagramLayo
   ];
 }
 
+/** Returns the symbols to label, by priority: outlined ones, abnormally open ones, and those that `scale` shows. */
+function getLabelTiers(symbols: readonly DiagramSymbol[], state: DiagramState, scale: number): DiagramSymbol[][] {
+  const outlinedSymbols: DiagramSymbol[] = [];
+  const openSymbols: DiagramSymbol[] = [];
+  const otherSymbols: DiagramSymbol[] = [];
+  for (const symbol of symbols) {
+    const { tag, minLabelScale } = symbol;
+    if (isOutlined(tag, state)) outlinedSymbols.push(symbol);
+    else if (state.openTags.includes(tag) && !normallyOpenTags.includes(tag)) openSymbols.push(symbol);
+    else if (minLabelScale <= scale) otherSymbols.push(symbol);
+  }
+  return [outlinedSymbols, openSymbols, otherSymbols].map((tier) =>
+    tier.sort((first, second) => first.minLabelScale - second.minLabelScale),
+  );
+}
+
 /** Labels grow far more slowly than symbols, so more of them fit as `scale` grows. */
 export function selectDiagramContent(
   layout: DiagramLayout,
@@ -45,42 +63,36 @@ export function selectDiagramContent(
   scale: number,
   systemFontScale = 1,
 ): DiagramContent {
-  const priorityTags = new Set([...state.faultedTags, ...state.highlightedTags]);
   const fontScale = systemFontScale * Math.max(scale, 1) ** TEXT_GROWTH_EXPONENT;
   const hasProtection = scale >= MIN_PROTECTION_SCALE;
   const visibleLayout = {
     ...layout,
     symbols: layout.symbols
-      .filter((symbol) => hasProtection || !isProtectionSymbol(symbol) || priorityTags.has(symbol.tag))
+      .filter((symbol) => hasProtection || !isProtectionSymbol(symbol) || isOutlined(symbol.tag, state))
       .map((symbol) =>
-        priorityTags.has(symbol.tag) ? { ...symbol, box: expandBox(symbol.box, OUTLINE_MARGIN) } : symbol,
+        isOutlined(symbol.tag, state) ? { ...symbol, box: expandBox(symbol.box, OUTLINE_MARGIN) } : symbol,
       ),
     wires: hasProtection ? layout.wires : [],
   };
 
-  function getMinLabelScale({ tag, minLabelScale }: DiagramSymbol): number {
-    return priorityTags.has(tag) ? -1 : minLabelScale;
-  }
-
-  const requests = visibleLayout.symbols
-    .filter((symbol) => getMinLabelScale(symbol) <= scale)
-    .sort((first, second) => getMinLabelScale(first) - getMinLabelScale(second))
-    .map((symbol) => ({ symbol, texts: getLabelTexts(symbol, state, scale) }));
-  const labels = placeLabels(requests, getObstacles(visibleLayout), fontScale / scale);
+  const requestTiers = getLabelTiers(visibleLayout.symbols, state, scale).map((symbols) =>
+    symbols.map((symbol) => ({ symbol, texts: getLabelTexts(symbol, state, scale) })),
+  );
+  const labels = placeLabels(requestTiers, getObstacles(visibleLayout), fontScale / scale);
   return { ...visibleLayout, labels, scale, fontScale };
 }
 
-/** Returns the symbol whose shape or label is nearest to `point`, if it is within `maxDistance` diagram units. */
+/** Returns the symbol whose shape or label is nearest to `point`, and within `margin` diagram units on both axes. */
 export function findNearestSymbol(
   { symbols, labels }: DiagramContent,
   point: Point,
-  maxDistance: number,
+  margin: number,
 ): DiagramSymbol | undefined {
   let nearestSymbol: DiagramSymbol | undefined;
-  let nearestDistance = maxDistance;
+  let nearestDistance = Infinity;
   for (const { symbol, box } of [...symbols.map((symbol) => ({ symbol, box: symbol.box })), ...labels]) {
     const distance = getDistanceToBox(point, box);
-    if (distance >= nearestDistance) continue;
+    if (distance >= nearestDistance || getDistanceToBox(point, expandBox(box, margin)) > 0) continue;
     nearestSymbol = symbol;
     nearestDistance = distance;
   }

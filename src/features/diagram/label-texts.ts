@@ -1,10 +1,11 @@
 import { getDevice } from '@/features/station/devices';
 
-import { getDeviceStatus, type DiagramState } from './diagram-state';
+import { getDeviceStatus, type DeviceStatus, type DiagramState } from './diagram-state';
 import type { DiagramSymbol } from './layout/diagram-layout';
 import { LABEL_SCALES } from './layout/placement';
 import type { SymbolKind } from './layout/symbol-shapes';
 
+const LABELED_STATUSES: readonly DeviceStatus[] = ['open', 'faulted', 'failed'];
 const MIN_FULL_RATING_SCALE = 4;
 const FULL_RATING_CLAUSE_COUNT = 3;
 
@@ -23,7 +24,7 @@ const SHORT_RATINGS: Partial<Record<SymbolKind, { pattern: RegExp; minScale: num
 /** Returns the lines of each text that the symbol's label may show at `scale`, from the shortest to the longest. */
 export function getLabelTexts({ tag, kind }: DiagramSymbol, state: DiagramState, scale: number): string[][] {
   const status = getDeviceStatus(tag, state);
-  const heading = status === 'open' || status === 'faulted' ? [tag, status] : [tag];
+  const heading = LABELED_STATUSES.includes(status) ? [tag, status] : [tag];
   const texts = heading.length > 1 ? [[tag], heading] : [heading];
 
   const { rating } = getDevice(tag);

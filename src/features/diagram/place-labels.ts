@@ -1,7 +1,7 @@
 import { monoAdvanceRatio, typography } from '@/components/theme';
 
 import type { DiagramSymbol } from './layout/diagram-layout';
-import { expandBox, hasOverlap, type Box, type Point } from './layout/geometry';
+import { expandBox, type Box, type Point } from './layout/geometry';
 
 const SYMBOL_GAP_POINTS = 4;
 const CLEARANCE_POINTS = 1.5;
@@ -45,42 +45,50 @@ function createLabel(symbol: DiagramSymbol, lines: string[], direction: Point, u
   return { symbol, lines, direction, box: { left, top, right: left + width, bottom: top + height } };
 }
 
+/** One layout makes about 15,000 comparisons. Without a JIT, a call of `hasOverlap` for each would dominate its time. */
+function isObstructed({ left, top, right, bottom }: Box, boxes: readonly Box[], ignoredBox?: Box): boolean {
+  for (let index = 0; index < boxes.length; index++) {
+    const box = boxes[index];
+    if (top < box.bottom && box.top < bottom && left < box.right && box.left < right && box !== ignoredBox) return true;
+  }
+  return false;
+}
+
 /**
  * Places at most one label for each tag, clear of `obstacles` and of the other labels, and omits a label that has no
- * room. Earlier requests have priority, and every request tries its shortest text before any tries a longer one.
- * `unitsPerPoint` converts text sizes to diagram units.
+ * room. Earlier requests have priority. Within a tier, every request tries its shortest text before any tries a longer
+ * one. `unitsPerPoint` converts text sizes to diagram units.
  */
 export function placeLabels(
-  requests: readonly LabelRequest[],
+  requestTiers: readonly (readonly LabelRequest[])[],
   obstacles: readonly Box[],
   unitsPerPoint: number,
 ): DiagramLabel[] {
-  const labels: DiagramLabel[] = [];
+  const labelsByTag = new Map<string, DiagramLabel>();
+  const occupiedBoxes = [...obstacles];
 
-  function findFreeLabel(symbol: DiagramSymbol, lines: string[], directions: Point[]): DiagramLabel | undefined {
+  /** Adds or replaces the symbol's label, on the first side in `directions` that has room. */
+  function placeLabel(symbol: DiagramSymbol, lines: string[], directions: Point[]): void {
+    const previousBox = labelsByTag.get(symbol.tag)?.box;
     for (const direction of directions) {
       const label = createLabel(symbol, lines, direction, unitsPerPoint);
-      const clearedBox = expandBox(label.box, CLEARANCE_POINTS * unitsPerPoint);
-      const isObstructed =
-        obstacles.some((obstacle) => hasOverlap(clearedBox, obstacle)) ||
-        labels.some((other) => other.symbol !== symbol && hasOverlap(clearedBox, other.box));
-      if (!isObstructed) return label;
+      if (isObstructed(expandBox(label.box, CLEARANCE_POINTS * unitsPerPoint), occupiedBoxes, previousBox)) continue;
+      if (previousBox) occupiedBoxes.splice(occupiedBoxes.indexOf(previousBox), 1);
+      occupiedBoxes.push(label.box);
+      labelsByTag.set(symbol.tag, label);
+      return;
     }
-    return undefined;
   }
 
-  const longerTexts: string[][][] = [];
-  for (const { symbol, texts } of requests) {
-    if (labels.some((label) => label.symbol.tag === symbol.tag)) continue;
-    const label = findFreeLabel(symbol, texts[0], getCandidateDirections(symbol.labelDirection));
-    if (!label) continue;
-    labels.push(label);
-    longerTexts.push(texts.slice(1));
+  for (const requests of requestTiers) {
+    for (const { symbol, texts } of requests) {
+      if (!labelsByTag.has(symbol.tag)) placeLabel(symbol, texts[0], getCandidateDirections(symbol.labelDirection));
+    }
+    for (const { symbol, texts } of requests) {
+      const label = labelsByTag.get(symbol.tag);
+      if (label?.symbol !== symbol) continue;
+      for (const lines of texts.slice(1)) placeLabel(symbol, lines, [label.direction]);
+    }
   }
-
-  longerTexts.forEach((texts, index) => {
-    const { symbol, direction } = labels[index];
-    for (const lines of texts) labels[index] = findFreeLabel(symbol, lines, [direction]) ?? labels[index];
-  });
-  return labels;
+  return [...labelsByTag.values()];
 }

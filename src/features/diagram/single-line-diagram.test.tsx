@@ -4,6 +4,7 @@ import { layOutDiagram } from '@test/diagram';
 import { advanceTime, renderRoute, renderWithProviders } from '@test/render';
 import { pressButton } from '@test/user-actions';
 
+import { createDiagramLayout } from './layout/diagram-layout';
 import { SingleLineDiagram } from './single-line-diagram';
 
 test('reports the open, faulted and de-energized devices of a cleared bus fault', async () => {
@@ -20,6 +21,15 @@ test('reports the open, faulted and de-energized devices of a cleared bus fault'
   ]) {
     expect(screen.getByLabelText(name)).toBeOnTheScreen();
   }
+});
+
+test('gives a screen reader one button for each device, from the sources to the loads', async () => {
+  await renderWithProviders(<SingleLineDiagram onPressDevice={jest.fn()} />);
+  await layOutDiagram();
+
+  const buttonTags = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel.split(',')[0]);
+
+  expect(buttonTags).toEqual([...new Set(createDiagramLayout('portrait').symbols.map(({ tag }) => tag))]);
 });
 
 test('lets a screen reader open the card of a relay that is not drawn yet', async () => {

@@ -32,11 +32,16 @@ export function SingleLineDiagram({ insets = NO_INSETS, ...diagramProps }: Singl
           {...diagramProps}
         />
       )}
-      <GradientScrim edge="top" height={spacing.md} />
+      <View style={[styles.topCover, { height: insets.top }]} />
+      <View style={styles.topEdge}>
+        <GradientScrim edge="top" height="100%" />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   view: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  topCover: { backgroundColor: colors.background },
+  topEdge: { height: spacing.md, pointerEvents: 'none' },
 });

@@ -41,6 +41,7 @@ export function ZoomableDiagram({
   viewport,
   openTags,
   faultedTags,
+  failedBreakerTags,
   highlightedTags,
   framedTags,
   onPressDevice,
@@ -58,8 +59,8 @@ export function ZoomableDiagram({
   const { scale } = drawnTransform;
   const fontScale = Math.min(useWindowDimensions().fontScale, maxBarFontScale);
   const state = useMemo(
-    () => createDiagramState({ openTags, faultedTags, highlightedTags }),
-    [openTags, faultedTags, highlightedTags],
+    () => createDiagramState({ openTags, faultedTags, failedBreakerTags, highlightedTags }),
+    [openTags, faultedTags, failedBreakerTags, highlightedTags],
   );
   const content = useMemo(
     () => selectDiagramContent(layout, state, scale, fontScale),

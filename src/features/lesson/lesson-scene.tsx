@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientScrim } from '@/components/gradient-scrim';
 import { ScreenHeader } from '@/components/screen-header';
-import { colors, sizes, spacing } from '@/components/theme';
+import { sizes, spacing } from '@/components/theme';
 import { useLayoutSize } from '@/components/use-layout-size';
 import { SingleLineDiagram } from '@/features/diagram/single-line-diagram';
 import type { DiagramProps } from '@/features/diagram/zoomable-diagram';
@@ -20,7 +20,7 @@ const SCRIM_HEIGHT_RATIO = 2.1;
 /** What one step shows, in each of the two views. */
 export interface StepView {
   scene: Pick<SceneProps, 'renderState' | 'framing' | 'labels'>;
-  diagram: Pick<DiagramProps, 'openTags' | 'faultedTags' | 'highlightedTags' | 'framedTags'>;
+  diagram: Omit<DiagramProps, 'onPressDevice' | 'ref'>;
 }
 
 interface LessonSceneProps {
@@ -56,7 +56,7 @@ export function LessonScene({ title, view, isDiagramShown, controls }: LessonSce
         />
       )}
       {isDiagramShown ? (
-        <View style={[styles.headerBackground, { height: insets.top }]} />
+        <GradientScrim edge="bottom" height={insets.bottom} />
       ) : (
         <GradientScrim edge="top" height={SCRIM_HEIGHT_RATIO * insets.top} />
       )}
@@ -73,7 +73,6 @@ export function LessonScene({ title, view, isDiagramShown, controls }: LessonSce
 const styles = StyleSheet.create({
   scene: { flex: 1 },
   overlay: { position: 'absolute', justifyContent: 'space-between', pointerEvents: 'box-none' },
-  headerBackground: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.background },
   header: { pointerEvents: 'box-none' },
   controls: {
     flexDirection: 'row',

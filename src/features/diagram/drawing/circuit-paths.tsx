@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { Fragment, memo, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
 
 import { opacities } from '@/components/theme';
 import { groupBy } from '@/utils/group-by';
@@ -8,6 +8,7 @@ import type { DiagramState } from '../diagram-state';
 import type { Conductor } from '../layout/diagram-layout';
 import type { Point } from '../layout/geometry';
 import type { Wire } from '../layout/placement';
+import { drawCircle } from '../layout/symbol-shapes';
 import { getVoltageColor, STATUS_COLORS } from './diagram-colors';
 
 const JUNCTION_RADIUS = 1.9;
@@ -17,6 +18,10 @@ const CONTROL_DASHES = [1.6, 1.2];
 
 function drawPolyline(points: readonly Point[]): string {
   return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+}
+
+function drawJunction({ start, hasJunction }: Conductor): string {
+  return hasJunction ? drawCircle(start.x, start.y, JUNCTION_RADIUS) : '';
 }
 
 function getConductorColor({ connection }: Conductor, { faultedTags, flow }: DiagramState): string {
@@ -33,19 +38,15 @@ interface ConductorPathsProps {
 /** The primary circuit, as one path for each color. */
 export const ConductorPaths = memo(function ConductorPaths({ conductors, state }: ConductorPathsProps): ReactElement[] {
   return [...groupBy(conductors, (conductor) => getConductorColor(conductor, state))].map(([color, group]) => (
-    <G key={color}>
+    <Fragment key={color}>
       <Path
         d={group.map(({ start, end }) => drawPolyline([start, end])).join('')}
         fill="none"
         stroke={color}
         strokeDasharray={color === STATUS_COLORS['de-energized'] ? DE_ENERGIZED_DASHES : undefined}
       />
-      {group
-        .filter(({ hasJunction }) => hasJunction)
-        .map(({ connection, start }) => (
-          <Circle key={connection.id} cx={start.x} cy={start.y} r={JUNCTION_RADIUS} fill={color} />
-        ))}
-    </G>
+      {group.some(({ hasJunction }) => hasJunction) && <Path d={group.map(drawJunction).join('')} fill={color} />}
+    </Fragment>
   ));
 });
 

@@ -5,6 +5,7 @@ import type { DeviceStatus } from '../diagram-state';
 
 export const STATUS_COLORS = {
   faulted: colors.fault,
+  failed: colors.fault,
   open: colors.deviceOpen,
   'de-energized': colors.textTertiary,
   secondary: hues.violet,

@@ -4,7 +4,7 @@ import { G, Rect } from 'react-native-svg';
 import { colors, opacities } from '@/components/theme';
 
 import { OUTLINE_MARGIN, type DiagramContent } from '../diagram-content';
-import { getDeviceStatus, type DiagramState } from '../diagram-state';
+import { getDeviceStatus, isOutlined, type DiagramState } from '../diagram-state';
 import { isProtectionSymbol, type DiagramSymbol } from '../layout/diagram-layout';
 import { getBoxSize } from '../layout/geometry';
 import { ConductorPaths, WirePaths } from './circuit-paths';
@@ -41,21 +41,8 @@ export const DiagramDrawing = memo(function DiagramDrawing({ content, state }: D
   // Lines thicken more slowly than symbols grow, so that detail separates with zoom.
   const strokeWidth = PRIMARY_STROKE_WIDTH / Math.sqrt(scale);
 
-  function renderSymbol(symbol: DiagramSymbol): ReactElement {
-    const { id, tag } = symbol;
-    return (
-      <SymbolPaths
-        key={id}
-        symbol={symbol}
-        status={getDeviceStatus(tag, state)}
-        isOpen={state.openTags.includes(tag)}
-      />
-    );
-  }
-
-  function renderOutline(symbol: DiagramSymbol): ReactElement | null {
+  function renderOutline(symbol: DiagramSymbol): ReactElement {
     const isFaulted = state.faultedTags.includes(symbol.tag);
-    if (!isFaulted && !state.highlightedTags.includes(symbol.tag)) return null;
     return <SymbolOutline key={symbol.id} symbol={symbol} color={isFaulted ? colors.fault : colors.selection} />;
   }
 
@@ -63,12 +50,14 @@ export const DiagramDrawing = memo(function DiagramDrawing({ content, state }: D
     <G>
       <G transform={`scale(${scale})`} strokeWidth={strokeWidth} strokeLinejoin="round">
         <G strokeWidth={strokeWidth * SECONDARY_STROKE_RATIO}>
-          {symbols.map(renderOutline)}
+          {symbols.filter(({ tag }) => isOutlined(tag, state)).map(renderOutline)}
           <WirePaths wires={wires} />
-          {symbols.filter(isProtectionSymbol).map(renderSymbol)}
+          <SymbolPaths symbols={symbols.filter(isProtectionSymbol)} state={state} />
         </G>
         <ConductorPaths conductors={conductors} state={state} />
-        <G strokeLinecap="round">{symbols.filter((symbol) => !isProtectionSymbol(symbol)).map(renderSymbol)}</G>
+        <G strokeLinecap="round">
+          <SymbolPaths symbols={symbols.filter((symbol) => !isProtectionSymbol(symbol))} state={state} />
+        </G>
       </G>
       {symbols
         .filter(({ captionLines }) => captionLines)

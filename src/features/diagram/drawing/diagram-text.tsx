@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 
 import { colors, typography } from '@/components/theme';
@@ -17,7 +17,12 @@ const BASELINE_OFFSET_RATIO = 0.35;
 /** Indexed by the x component of a label's direction, plus 1. */
 const TEXT_ANCHORS = ['end', 'middle', 'start'] as const;
 
+const COLORED_TAG_STATUSES: readonly DeviceStatus[] = ['faulted', 'failed', 'secondary'];
+
 const { fontFamily, fontSize, lineHeight } = typography.monoDiagram;
+
+/** A change of state leaves most lines as they are. */
+const TextLine = memo(SvgText);
 
 interface TextProps {
   status: DeviceStatus;
@@ -31,7 +36,7 @@ export function SymbolCaption({ symbol, status, scale }: TextProps & { symbol: P
   const { captionHeight = 0, fillPath } = symbolShapes[kind];
   const outlineColor = status === 'secondary' ? colors.textPrimary : getDeviceColor(tag, status);
   return captionLines.map((line, index) => (
-    <SvgText
+    <TextLine
       key={line}
       x={position.x * scale}
       y={(position.y + (index - (captionLines.length - 1) / 2 + BASELINE_OFFSET_RATIO) * captionHeight) * scale}
@@ -41,14 +46,14 @@ export function SymbolCaption({ symbol, status, scale }: TextProps & { symbol: P
       fill={fillPath && status !== 'open' ? colors.background : outlineColor}
     >
       {line}
-    </SvgText>
+    </TextLine>
   ));
 }
 
 function getLineColor(line: string, { tag, kind, minLabelScale }: Placement, status: DeviceStatus): string {
   if (line === status) return getDeviceColor(tag, status);
   if (line !== tag) return colors.textTertiary;
-  if (kind === 'bus' || status === 'faulted' || status === 'secondary') return getDeviceColor(tag, status);
+  if (kind === 'bus' || COLORED_TAG_STATUSES.includes(status)) return getDeviceColor(tag, status);
   return minLabelScale <= LABEL_SCALES.breaker ? colors.textPrimary : colors.textSecondary;
 }
 
@@ -61,7 +66,7 @@ export function LabelText({
   const { symbol, lines, box, direction } = label;
   const anchorX = [box.right, symbol.position.x, box.left][direction.x + 1];
   return lines.map((line, index) => (
-    <SvgText
+    <TextLine
       key={line}
       x={anchorX * scale}
       y={box.top * scale + ((index + 0.5) * lineHeight + BASELINE_OFFSET_RATIO * fontSize) * fontScale}
@@ -71,6 +76,6 @@ export function LabelText({
       fill={getLineColor(line, symbol, status)}
     >
       {line}
-    </SvgText>
+    </TextLine>
   ));
 }

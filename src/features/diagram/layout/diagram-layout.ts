@@ -2,7 +2,7 @@ import { connections, type Connection } from '@/features/station/connections';
 import { createLookup } from '@/utils/create-lookup';
 import { clamp } from '@/utils/math';
 
-import { getBoundingBox, getBoxCorners, getDistanceToBox, movePoint, type Box, type Point } from './geometry';
+import { getBoundingBox, getBoxCorners, getDistanceToBox, type Box, type Point } from './geometry';
 import { DIAGRAM_HEIGHT, DIAGRAM_WIDTH } from './grid';
 import { createHighVoltageBus, createHighVoltageTie, createLineBay, createTransformerBay } from './high-voltage-bays';
 import {
@@ -15,12 +15,16 @@ import {
   createRecloserBranch,
 } from './medium-voltage-bays';
 import { mergeSchematics, reflectSchematic, type Placement, type Schematic, type Wire } from './placement';
-import { symbolShapes } from './symbol-shapes';
+import { symbolShapes, type ShapePaths } from './symbol-shapes';
+import { transformPath, transformPoint } from './transform-path';
 
+/** A placement with its shape in diagram coordinates. */
 export interface DiagramSymbol extends Placement {
   /** Unique within a layout, unlike `tag`. */
   id: number;
   box: Box;
+  paths: ShapePaths;
+  openPaths?: ShapePaths;
 }
 
 export interface Conductor {
@@ -67,9 +71,27 @@ function createStationSchematic(): Schematic {
   ]);
 }
 
-function getSymbolBox({ kind, position, xAxis, yAxis }: Placement): Box {
-  const corners = getBoxCorners(symbolShapes[kind].box);
-  return getBoundingBox(corners.map(({ x, y }) => movePoint(movePoint(position, xAxis, x), yAxis, y)));
+function transformPaths(
+  { strokePath, fillPath, maskPath, secondaryPath }: ShapePaths,
+  placement: Placement,
+): ShapePaths {
+  return {
+    strokePath: transformPath(strokePath, placement),
+    fillPath: fillPath && transformPath(fillPath, placement),
+    maskPath: maskPath && transformPath(maskPath, placement),
+    secondaryPath: secondaryPath && transformPath(secondaryPath, placement),
+  };
+}
+
+function createSymbol(placement: Placement, id: number): DiagramSymbol {
+  const shape = symbolShapes[placement.kind];
+  return {
+    ...placement,
+    id,
+    box: getBoundingBox(getBoxCorners(shape.box).map((corner) => transformPoint(corner, placement))),
+    paths: transformPaths(shape, placement),
+    openPaths: shape.openPaths && transformPaths(shape.openPaths, placement),
+  };
 }
 
 /** Returns the point on the axis of `symbol` that is nearest to `point`. */
@@ -94,7 +116,7 @@ export function createDiagramLayout(orientation: Orientation): DiagramLayout {
   const orientPoint = ({ x, y }: Point): Point => (orientation === 'portrait' ? { x, y } : { x: y, y: x });
   const { placements, wires } = reflectSchematic(createStationSchematic(), orientPoint);
   const { x: width, y: height } = orientPoint({ x: DIAGRAM_WIDTH, y: DIAGRAM_HEIGHT });
-  const symbols = placements.map((placement, id) => ({ ...placement, id, box: getSymbolBox(placement) }));
+  const symbols = placements.map(createSymbol);
   const { get: getFirstSymbol } = createLookup([...symbols].reverse(), ({ tag }) => tag, 'diagram symbol');
   const conductors = connections.map((connection) => {
     const from = getFirstSymbol(connection.fromTag);

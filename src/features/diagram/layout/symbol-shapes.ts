@@ -1,9 +1,7 @@
 import type { Box } from './geometry';
 
-/** SVG path data around a symbol's origin. The conductor enters at `box.top` and runs along the y axis. */
-export interface SymbolShape {
-  name: string;
-  box: Box;
+/** SVG path data, in the subset that `transformPath` accepts. */
+export interface ShapePaths {
   strokePath: string;
   /** Filled in the symbol's color. */
   fillPath?: string;
@@ -11,8 +9,14 @@ export interface SymbolShape {
   maskPath?: string;
   /** Stroked in the color of the secondary voltage. */
   secondaryPath?: string;
+}
+
+/** A symbol around its own origin. The conductor enters at `box.top` and runs along the y axis. */
+export interface SymbolShape extends ShapePaths {
+  name: string;
+  box: Box;
   /** Replaces the paths while the device is open. */
-  openPaths?: Pick<SymbolShape, 'strokePath' | 'fillPath'>;
+  openPaths?: ShapePaths;
   /** Height of the text inside the symbol, in diagram units. */
   captionHeight?: number;
 }
@@ -21,7 +25,7 @@ function createBox(halfWidth: number, top: number, bottom = -top): Box {
   return { left: -halfWidth, top, right: halfWidth, bottom };
 }
 
-function drawCircle(x: number, y: number, radius: number): string {
+export function drawCircle(x: number, y: number, radius: number): string {
   const arc = `a${radius} ${radius} 0 1 0`;
   return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
 }
@@ -41,10 +45,10 @@ function drawArrowhead(y: number): string {
 
 const BREAKER_PATH = 'M-5 -7h10q2 0 2 2v10q0 2 -2 2h-10q-2 0 -2 -2v-10q0 -2 2 -2z';
 const BUS_PATH = 'M-57 -1.2h134a1 1.2 0 0 1 0 2.4h-134a1 1.2 0 0 1 0 -2.4z';
-const FUSED_DISCONNECT_PATH = 'M-3 -18h6M0 -18V1M-2.2 -15h4.4v9h-4.4z';
+const FUSED_DISCONNECT_PATH = 'M-3 -18h6M0 -18v19M-2.2 -15h4.4v9h-4.4z';
 const FUSE_HINGE_PATH = drawCircle(0, -3, 1.5);
 const SWITCH_HINGE_PATH = drawCircle(0, 6, 1.9);
-const CLOSED_SWITCH_PATH = 'M-3.5 -6h7M0 -6V6';
+const CLOSED_SWITCH_PATH = 'M-3.5 -6h7M0 -6v12';
 const OPEN_SWITCH_PATH = 'M-3.5 -6h7M0 6L6 -3';
 
 const BREAKER_SHAPE = {
@@ -98,7 +102,7 @@ const shapes = {
     name: 'Coupling capacitor voltage transformer',
     box: { left: -5, top: -7, right: 16, bottom: 16 },
     strokePath:
-      'M-4 -7h8M-4 -4h8M0 -4V4M-4 4h8M-4 7h8M0 0h6' + drawCircle(9, 0, 3) + drawCircle(13, 0, 3) + drawGround(0, 7),
+      'M-4 -7h8M-4 -4h8M0 -4v8M-4 4h8M-4 7h8M0 0h6' + drawCircle(9, 0, 3) + drawCircle(13, 0, 3) + drawGround(0, 7),
   },
   currentTransformer: { name: 'Current transformer', box: createBox(3, -3), strokePath: drawCircle(0, 0, 3) },
   relay: {
@@ -116,7 +120,7 @@ const shapes = {
   lineTrap: {
     name: 'Line trap',
     box: { left: -11, top: -8, right: 4, bottom: 8 },
-    strokePath: `${drawCoil(-7.5, 3, 5)}h-7.5v-6m-3 0h6m0 -3h-6m3 0v-6H0`,
+    strokePath: `${drawCoil(-7.5, 3, 5)}h-7.5v-6m-3 0h6m0 -3h-6m3 0v-6h7.5`,
     maskPath: 'M-2 -7.5h4v15h-4z',
   },
   capacitor: { name: 'Capacitor bank', box: createBox(8, -2.5), strokePath: 'M-8 -2.5h16M-8 2.5h16' },
@@ -130,15 +134,15 @@ const shapes = {
   cable: {
     name: 'Cable between two terminations',
     box: createBox(4, -16),
-    strokePath: 'M-4 -16h8l-4 7zM0 -9V9M-4 16h8l-4 -7z',
+    strokePath: 'M-4 -16h8l-4 7zM0 -9v18M-4 16h8l-4 -7z',
   },
   feeder: { name: 'Feeder to load', box: createBox(4, -4), strokePath: drawArrowhead(0), fillPath: drawArrowhead(0) },
   farEndSwitch: {
     name: 'Far-end switch and its load',
     box: createBox(6, -6, 30),
-    strokePath: `${CLOSED_SWITCH_PATH}V22${drawArrowhead(26)}`,
+    strokePath: `${CLOSED_SWITCH_PATH}v16${drawArrowhead(26)}`,
     fillPath: SWITCH_HINGE_PATH + drawArrowhead(26),
-    openPaths: { strokePath: `${OPEN_SWITCH_PATH}M0 6V22${drawArrowhead(26)}`, fillPath: SWITCH_HINGE_PATH },
+    openPaths: { strokePath: `${OPEN_SWITCH_PATH}M0 6v16${drawArrowhead(26)}`, fillPath: SWITCH_HINGE_PATH },
   },
   // The origin is off center, where the label has room.
   bus: { name: 'Bus', box: { left: -58, top: -1.2, right: 78, bottom: 1.2 }, strokePath: BUS_PATH, fillPath: BUS_PATH },

@@ -37,6 +37,13 @@ describe('getFramingTransform', () => {
     }
   });
 
+  test('keeps both halves of the station in view when it frames one device', () => {
+    const { x, scale } = getFramingTransform(layout, frame, ['52-F4']);
+
+    expect(x).toBeCloseTo(frame.x);
+    expect(scale * layout.width).toBeCloseTo(frame.width);
+  });
+
   test('ignores a device that has no symbol', () => {
     expect(getFramingTransform(layout, frame, ['FENCE-1'])).toEqual(fitted);
   });

@@ -4,6 +4,7 @@ import { clamp } from '@/utils/math';
 
 import type { DiagramLayout } from '../layout/diagram-layout';
 import { expandBox, getBoundingBox, getBoxCorners, getBoxSize, type Point } from '../layout/geometry';
+import { DIAGRAM_WIDTH } from '../layout/grid';
 
 export const MAX_SCALE = 6;
 
@@ -14,7 +15,7 @@ export const TILE_OVERSCAN = 160;
 const MAX_TILE_STRETCH = 1.25;
 
 const MAX_FRAMING_SCALE = 1.4;
-const FRAMING_MARGIN = 56;
+const FRAMING_MARGIN = 32;
 
 /** Maps a diagram point to the view point (`x`, `y`) + `scale` × point. */
 export interface ViewTransform {
@@ -84,7 +85,9 @@ export function getFramingTransform(
   if (corners.length === 0) return clampOffset({ x: 0, y: 0, scale: fittedScale }, limits);
 
   const box = expandBox(getBoundingBox(corners), FRAMING_MARGIN);
-  const scale = Math.max(Math.min(getFittedScale(getBoxSize(box), frame), MAX_FRAMING_SCALE), fittedScale);
+  // Both halves of a portrait diagram stay in view. Most framings then share one scale, and differ only by a pan.
+  const maxScale = Math.min(frame.width / DIAGRAM_WIDTH, MAX_FRAMING_SCALE);
+  const scale = Math.max(Math.min(getFittedScale(getBoxSize(box), frame), maxScale), fittedScale);
   const x = frame.x + (frame.width - (box.left + box.right) * scale) / 2;
   const y = frame.y + (frame.height - (box.top + box.bottom) * scale) / 2;
   return clampOffset({ x, y, scale }, limits);
