@@ -40,6 +40,14 @@ test('a device that an earlier step returned to normal has no label', () => {
   expect(getLabelTexts('feeder-fault', 14)).toEqual(['REC-1 reclosing on']);
 });
 
+test('an earlier trip keeps its label in a crowded step only on a tablet', () => {
+  const tripLabel = expect.objectContaining({ tag: '52-T1', text: 'open' });
+  const scenario = getFaultScenario('bus-fault');
+
+  expect(getFaultLabels(scenario, 5, true)).toContainEqual(tripLabel);
+  expect(getFaultLabels(scenario, 5, false)).not.toContainEqual(tripLabel);
+});
+
 test('the label of an off-site breaker points at its line', () => {
   expect(getFaultLabels(getFaultScenario('line-fault'), 3)).toContainEqual(
     expect.objectContaining({ tag: 'L1', tagText: 'REMOTE-L1', text: 'open (far end)' }),

@@ -6,6 +6,8 @@ import { EVENT_DEFINITIONS, getEventKey, getStepEvents, type FaultEvent } from '
 import type { FaultScenario } from './fault-schema';
 import { getStandingEvents, getSwitchingState } from './fault-state';
 
+const MAX_PHONE_LABEL_COUNT = 5;
+
 function createEventLabel(event: FaultEvent): SceneLabel {
   const { tag, type } = event;
   const { text, tone } = EVENT_DEFINITIONS[type];
@@ -28,18 +30,26 @@ function isStandingEventLabeled({ type, tag }: FaultEvent, framedTags: readonly 
   return type !== 'block-reclosing';
 }
 
-/** Labels, in order of priority: what the step changes, what it highlights, and what earlier steps left abnormal. */
-export function getFaultLabels(scenario: FaultScenario, stepIndex: number): SceneLabel[] {
+/**
+ * Labels, in order of priority: what the step changes, what it highlights, and what earlier steps left abnormal. Where
+ * they would crowd a phone, a breaker that tripped earlier and is not framed shows its state by color alone.
+ */
+export function getFaultLabels(scenario: FaultScenario, stepIndex: number, isTablet = false): SceneLabel[] {
   const step = scenario.steps[stepIndex];
+  const framedTags = step.cameraPreset.tags;
   const { openTags } = getSwitchingState(scenario, stepIndex);
   const stepEvents = getStepEvents(step);
   const standingEvents = getStandingEvents(scenario, stepIndex).filter((event) =>
-    isStandingEventLabeled(event, step.cameraPreset.tags),
+    isStandingEventLabeled(event, framedTags),
   );
   const eventTags = [...stepEvents, ...standingEvents].map(({ tag }) => tag);
-  return [
+  const stepLabels = [
     ...stepEvents.map(createEventLabel),
     ...step.highlightedTags.filter((tag) => !eventTags.includes(tag)).map((tag) => createNameLabel(tag, openTags)),
-    ...standingEvents.map(createEventLabel),
   ];
+  const isCrowded = !isTablet && stepLabels.length + standingEvents.length > MAX_PHONE_LABEL_COUNT;
+  const labeledEvents = standingEvents.filter(
+    ({ type, tag }) => !isCrowded || type !== 'trip' || framedTags.includes(tag),
+  );
+  return [...stepLabels, ...labeledEvents.map(createEventLabel)];
 }

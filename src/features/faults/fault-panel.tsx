@@ -8,6 +8,7 @@ import { Text } from '@/components/text';
 import { colors, maxBarFontScale, spacing } from '@/components/theme';
 import { StepPanel } from '@/features/lesson/step-panel';
 import type { StepState } from '@/features/lesson/step-store';
+import { joinTags } from '@/features/station/join-tags';
 
 import { EventChips } from './event-chips';
 import { EventPane, EventSection } from './event-sequence';
@@ -78,7 +79,7 @@ export function FaultPanel({ scenario, playback }: { scenario: FaultScenario; pl
       progressLabel={`${position} · ${STAGE_NAMES[step.stage]}`}
       readout={<StepTime timeMs={step.timeMs} />}
       title={step.title}
-      text={step.text}
+      text={joinTags(step.text)}
       aside={isTablet && !isLandscape && <EventPane steps={elapsedSteps} />}
       controls={<PlaybackControls playback={playback} isLastStep={isLastStep} />}
     >

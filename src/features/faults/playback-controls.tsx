@@ -14,18 +14,18 @@ const PAUSE_BUTTON = { label: 'Pause', icon: Pause, isIconFilled: true };
 const REPLAY_BUTTON = { label: 'Replay', icon: RotateCcw };
 
 export function PlaybackControls({ playback, isLastStep }: { playback: StepState; isLastStep: boolean }): ReactElement {
-  const { stepIndex, isPlaying, goToStep, playNextStep, pausePlayback } = playback;
+  const { stepIndex, isPlaying, goToPreviousStep, goToNextStep, playNextStep, pausePlayback } = playback;
   const startButton = isLastStep ? REPLAY_BUTTON : PLAY_BUTTON;
   return (
     <>
-      <StepButton label="Back" disabled={stepIndex === 0} onPress={() => goToStep(stepIndex - 1)} />
+      <StepButton label="Back" disabled={stepIndex === 0} onPress={goToPreviousStep} />
       <Button
         {...(isPlaying ? PAUSE_BUTTON : startButton)}
         variant="primary"
         onPress={isPlaying ? pausePlayback : playNextStep}
         style={styles.playButton}
       />
-      <StepButton label="Next" disabled={isLastStep} onPress={() => goToStep(stepIndex + 1)} />
+      <StepButton label="Next" disabled={isLastStep} onPress={goToNextStep} />
     </>
   );
 }

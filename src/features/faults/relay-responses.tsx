@@ -7,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { PressableSurface } from '@/components/pressable-surface';
 import { Text } from '@/components/text';
 import { colors, radii, sizes, spacing } from '@/components/theme';
+import { joinTags } from '@/features/station/join-tags';
 import { openDeviceCard } from '@/features/station/open-device-card';
 
 import type { RelayResponse } from './fault-schema';
@@ -40,7 +41,7 @@ function RelayRow({ tag, status, reason }: RelayResponse): ReactElement {
           </Text>
         </View>
         <Text variant={isTablet ? 'body' : 'caption'} color={colors.textSecondary}>
-          {reason}
+          {joinTags(reason)}
         </Text>
       </View>
       <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />
@@ -52,8 +53,9 @@ function RelayRow({ tag, status, reason }: RelayResponse): ReactElement {
 export function RelayResponses({ relays }: { relays: readonly RelayResponse[] }): ReactElement {
   return (
     <View style={styles.list}>
-      {relays.map((relay) => (
-        <RelayRow key={relay.tag} {...relay} />
+      {relays.map((relay, index) => (
+        // Index keys let the next step reuse the rows' native views.
+        <RelayRow key={index} {...relay} />
       ))}
     </View>
   );

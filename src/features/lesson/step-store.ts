@@ -8,6 +8,8 @@ export interface StepState {
   isPlaying: boolean;
   /** Clamps `stepIndex` to the lesson, and pauses playback. */
   goToStep: (stepIndex: number) => void;
+  goToPreviousStep: () => void;
+  goToNextStep: () => void;
   /** Advances one step, or restarts from the last. Playback continues unless that reaches the last step. */
   playNextStep: () => void;
   pausePlayback: () => void;
@@ -19,6 +21,8 @@ function createStepStore(stepCount: number): StoreApi<StepState> {
     stepIndex: 0,
     isPlaying: false,
     goToStep: (stepIndex) => set({ stepIndex: clamp(stepIndex, 0, lastIndex), isPlaying: false }),
+    goToPreviousStep: () => get().goToStep(get().stepIndex - 1),
+    goToNextStep: () => get().goToStep(get().stepIndex + 1),
     playNextStep: () => {
       const stepIndex = (get().stepIndex + 1) % stepCount;
       set({ stepIndex, isPlaying: stepIndex < lastIndex });
