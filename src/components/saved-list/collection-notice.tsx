@@ -8,6 +8,7 @@ import { createSaveFailure } from '@/utils/storage/save-result';
 
 import { Button } from '../button';
 import { Callout } from '../callout';
+import { useToast } from '../toast/toast-store';
 
 /** Explains why stored records are missing from a list. Renders nothing when all of them were read. */
 export function CollectionNotice<Item extends StoredRecord>({
@@ -15,8 +16,14 @@ export function CollectionNotice<Item extends StoredRecord>({
 }: {
   collection: PersistedCollection<Item>;
 }): ReactElement | null {
-  const { status, invalidRecords } = useStore(collection);
+  const { status, invalidRecords, hasCorruptionNotice } = useStore(collection);
   const { pluralName } = collection.definition;
+  const { showToast } = useToast();
+
+  async function dismissNotice(): Promise<void> {
+    const result = await collection.dismissCorruptionNotice();
+    if (!result.ok) showToast({ message: result.message, tone: 'danger' });
+  }
 
   if (status === 'unread') {
     return (
@@ -28,12 +35,23 @@ export function CollectionNotice<Item extends StoredRecord>({
   if (status === 'newerVersion') {
     return <Callout tone="warning" title="Update needed" message={createSaveFailure(status, pluralName).message} />;
   }
-  if (status === 'corrupt' || invalidRecords.length > 0) {
+  if (hasCorruptionNotice) {
     return (
       <Callout
         tone="warning"
-        title={`Some ${pluralName} can't be read`}
-        message={`They stay on this device, and new ${pluralName} save as usual.`}
+        title={`Your earlier ${pluralName} can't be opened`}
+        message={`Their data on this device was damaged, so this list has started over. The damaged data has not been erased, and new ${pluralName} save as usual.`}
+      >
+        <Button label="Got it" onPress={dismissNotice} />
+      </Callout>
+    );
+  }
+  if (invalidRecords.length > 0) {
+    return (
+      <Callout
+        tone="warning"
+        title={`${invalidRecords.length} of your ${pluralName} can't be opened`}
+        message={`The damaged data stays on this device. Your other ${pluralName} are not affected.`}
       />
     );
   }

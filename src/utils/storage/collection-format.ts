@@ -23,6 +23,8 @@ export interface CollectionContents<Item> {
   records: readonly Item[];
   /** Stored entries that fail `recordSchema` or repeat an id. They are never shown, and are written back unchanged. */
   invalidRecords: readonly unknown[];
+  /** Set from the read of a corrupt value until the user dismisses the notice of it, also across launches. */
+  hasCorruptionNotice?: true;
 }
 
 export type ParsedCollection<Item> = CollectionContents<Item> &
@@ -31,7 +33,11 @@ export type ParsedCollection<Item> = CollectionContents<Item> &
 export const EMPTY_CONTENTS: CollectionContents<never> = { records: [], invalidRecords: [] };
 
 const envelopeSchema = z.union([
-  z.object({ version: z.literal(FORMAT_VERSION), records: z.array(z.unknown()) }),
+  z.object({
+    version: z.literal(FORMAT_VERSION),
+    records: z.array(z.unknown()),
+    hasCorruptionNotice: z.literal(true).optional().catch(undefined),
+  }),
   z.object({ version: z.number().gt(FORMAT_VERSION), records: z.array(z.unknown()).catch([]) }),
 ]);
 
@@ -42,15 +48,21 @@ export function parseCollection<Item extends StoredRecord>(
 ): ParsedCollection<Item> {
   if (text === null) return { status: 'ready', ...EMPTY_CONTENTS };
   const envelope = parseEnvelope(text);
-  if (!envelope) return { status: 'corrupt', corruptText: text, ...EMPTY_CONTENTS };
+  if (!envelope) return { status: 'corrupt', corruptText: text, hasCorruptionNotice: true, ...EMPTY_CONTENTS };
+  const { version, records, ...flags } = envelope;
   return {
-    status: envelope.version > FORMAT_VERSION ? 'newerVersion' : 'ready',
-    ...partitionRecords(envelope.records, definition),
+    status: version > FORMAT_VERSION ? 'newerVersion' : 'ready',
+    ...partitionRecords(records, definition),
+    ...flags,
   };
 }
 
-export function serializeCollection({ records, invalidRecords }: CollectionContents<unknown>): string {
-  return JSON.stringify({ version: FORMAT_VERSION, records: [...records, ...invalidRecords] });
+export function serializeCollection({
+  records,
+  invalidRecords,
+  hasCorruptionNotice,
+}: CollectionContents<unknown>): string {
+  return JSON.stringify({ version: FORMAT_VERSION, records: [...records, ...invalidRecords], hasCorruptionNotice });
 }
 
 /** Logs the paths of invalid fields, never their content. */

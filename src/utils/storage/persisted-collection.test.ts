@@ -148,6 +148,23 @@ describe('stored data that this release cannot use', () => {
     expect(storage.items.get(ENTRIES_KEY)).toBe('corrupt');
   });
 
+  test('the notice of a corruption outlasts a save and a relaunch', async () => {
+    const storage = new InMemoryStorage({ [ENTRIES_KEY]: 'corrupt' });
+
+    await (await openEntries(storage)).saveRecord(createEntry(1));
+
+    expect((await openEntries(storage)).getState().hasCorruptionNotice).toBe(true);
+  });
+
+  test('dismissing the notice of a corruption is permanent and keeps the copy', async () => {
+    const storage = new InMemoryStorage({ [ENTRIES_KEY]: 'corrupt' });
+
+    await (await openEntries(storage)).dismissCorruptionNotice();
+
+    expect((await openEntries(storage)).getState().hasCorruptionNotice).toBeUndefined();
+    expect(getRecoveryCopies(storage)).toEqual(['corrupt']);
+  });
+
   test('a second corruption keeps the first copy', async () => {
     const storage = new InMemoryStorage();
 

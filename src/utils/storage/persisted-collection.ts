@@ -42,6 +42,8 @@ export interface PersistedCollection<Item extends StoredRecord> extends Omit<
   checkCapacity: (record: Item) => Promise<SaveResult>;
   /** Reads the stored value again if the status is `unread`. */
   retryRead: () => Promise<void>;
+  /** Clears `hasCorruptionNotice`. The recovery copy stays. */
+  dismissCorruptionNotice: () => Promise<SaveResult>;
 }
 
 /** Resolves once the stored value has been read, or the read has failed. */
@@ -72,7 +74,7 @@ export async function createPersistedCollection<Item extends StoredRecord>(
   }
 
   function serializeRecords(records: readonly Item[]): string {
-    return serializeCollection({ records, invalidRecords: store.getState().invalidRecords });
+    return serializeCollection({ ...store.getState(), records });
   }
 
   /** A value that is already above the limit may still shrink. */
@@ -81,11 +83,14 @@ export async function createPersistedCollection<Item extends StoredRecord>(
     return byteCount > MAX_COLLECTION_BYTES && byteCount > countUtf8Bytes(serializeRecords(store.getState().records));
   }
 
-  async function writeRecords(records: readonly Item[], text = serializeRecords(records)): Promise<SaveResult> {
+  /** `text` is the serialized result of `changes`, for a caller that has already computed it. */
+  async function writeChanges(changes: Partial<CollectionContents<Item>>, text?: string): Promise<SaveResult> {
     const state = store.getState();
+    const { records, invalidRecords, hasCorruptionNotice } = state;
+    const contents = { records, invalidRecords, hasCorruptionNotice, ...changes };
     if (state.status === 'corrupt') await storage.setItem(recoveryKey, state.corruptText);
-    await storage.setItem(storageKey, text);
-    setState({ status: 'ready', records, invalidRecords: state.invalidRecords }, true);
+    await storage.setItem(storageKey, text ?? serializeCollection(contents));
+    setState({ status: 'ready', ...contents }, true);
     return { ok: true };
   }
 
@@ -93,7 +98,7 @@ export async function createPersistedCollection<Item extends StoredRecord>(
     if (!isValidRecord(record, definition)) return createSaveFailure('error', pluralName);
     const nextRecords = upsertRecord(records, record, definition);
     const text = serializeRecords(nextRecords);
-    return exceedsCapacity(text) ? createSaveFailure('full', pluralName) : writeRecords(nextRecords, text);
+    return exceedsCapacity(text) ? createSaveFailure('full', pluralName) : writeChanges({ records: nextRecords }, text);
   }
 
   const collection: PersistedCollection<Item> = {
@@ -106,8 +111,10 @@ export async function createPersistedCollection<Item extends StoredRecord>(
         if (!record) throw new Error(`No record has id "${id}"`);
         return writeRecord(records, update(record));
       }),
-    deleteRecord: (id) => enqueueOperation((records) => writeRecords(records.filter((record) => record.id !== id))),
-    restoreRecord: (record) => enqueueOperation((records) => writeRecords(upsertRecord(records, record, definition))),
+    deleteRecord: (id) =>
+      enqueueOperation((records) => writeChanges({ records: records.filter((record) => record.id !== id) })),
+    restoreRecord: (record) =>
+      enqueueOperation((records) => writeChanges({ records: upsertRecord(records, record, definition) })),
     checkCapacity: (record) =>
       enqueueOperation(async (records) => {
         const text = serializeRecords(upsertRecord(records, record, definition));
@@ -116,6 +123,7 @@ export async function createPersistedCollection<Item extends StoredRecord>(
     retryRead: async () => {
       await enqueueOperation(async () => ({ ok: true }));
     },
+    dismissCorruptionNotice: () => enqueueOperation(() => writeChanges({ hasCorruptionNotice: undefined })),
   };
 
   await collection.retryRead();
