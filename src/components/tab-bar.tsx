@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBreakpoints } from './breakpoints';
 import { Icon } from './icon';
-import { useSuspendedStackStore } from './navigation/suspended-stack';
+import { useDiscardSuspendedStacks } from './navigation/suspended-stack';
 import { PressableSurface } from './pressable-surface';
 import { TabList } from './tab-list';
 import { Text } from './text';
@@ -37,10 +37,10 @@ export function TabBar({ activeTab }: { activeTab: TabName }): ReactElement {
   const { left, right, bottom } = useSafeAreaInsets();
   const { isShort } = useBreakpoints();
   const height = useTabBarHeight();
-  const suspendedStackStore = useSuspendedStackStore();
+  const discardSuspendedStacks = useDiscardSuspendedStacks();
 
   function selectTab({ name, href }: (typeof TABS)[number]): void {
-    if (name !== activeTab) suspendedStackStore.setState({ resumeStack: undefined });
+    if (name !== activeTab) discardSuspendedStacks();
     router.navigate(href);
   }
 

@@ -1,25 +1,37 @@
 import { useNavigationContainerRef, useRoute, type Href } from 'expo-router';
-import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import type { NavigationState } from 'expo-router/react-navigation';
+import { useEffect, useState, useSyncExternalStore, type Dispatch, type SetStateAction } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
 import { createStoreContext } from '@/utils/create-store-context';
 
 import { useOpenTab } from '../use-open-tab';
 
-interface SuspendedStack {
+interface RetainedValues {
   /** The `useRetainedState` values of the mounted screens, by route key and name. Mutated in place. */
   mountedValues: Map<string, unknown>;
-  /** A copy of `mountedValues` from the last suspension. */
+  /** The values of the suspended screens, as they were at their suspension. */
   suspendedValues: ReadonlyMap<string, unknown>;
-  /** Reopens the suspended screens. Undefined while there are none. */
-  resumeStack?: () => void;
+}
+
+/**
+ * An entry in the `history` of the root navigation state. Each suspension adds one, so the router counts it as a step
+ * forward although it closes screens, and a browser's Back button undoes it too.
+ */
+interface HistoryEntry {
+  suspendedState?: NavigationState;
 }
 
 export const [useSuspendedStackStore, provideSuspendedStackStore] =
-  createStoreContext<StoreApi<SuspendedStack>>('suspended stack');
+  createStoreContext<StoreApi<RetainedValues>>('suspended stack');
 
-export function createSuspendedStackStore(): StoreApi<SuspendedStack> {
-  return createStore<SuspendedStack>(() => ({ mountedValues: new Map(), suspendedValues: new Map() }));
+export function createSuspendedStackStore(): StoreApi<RetainedValues> {
+  return createStore<RetainedValues>(() => ({ mountedValues: new Map(), suspendedValues: new Map() }));
+}
+
+/** The first entry stands for the launch. */
+function getHistory(rootState: NavigationState | undefined): HistoryEntry[] {
+  return (rootState?.history as HistoryEntry[] | undefined) ?? [{}];
 }
 
 /** Like `useOpenTab`, but records the stacked screens that it closes, for `useResumeStack`. */
@@ -29,18 +41,32 @@ export function useSuspendStack(): (tabHref: Href) => void {
   const openTab = useOpenTab();
 
   return function suspendStack(tabHref) {
-    const navigationState = container.getRootState();
-    function resumeStack(): void {
-      store.setState({ resumeStack: undefined });
-      container.resetRoot(navigationState);
-    }
-    store.setState(({ mountedValues }) => ({ suspendedValues: new Map(mountedValues), resumeStack }));
+    const suspendedState = container.getRootState();
+    store.setState(({ mountedValues, suspendedValues }) => ({
+      suspendedValues: new Map(suspendedState.history ? [...suspendedValues, ...mountedValues] : mountedValues),
+    }));
+    container.resetRoot({ ...suspendedState, history: [...getHistory(suspendedState), { suspendedState }] });
     openTab(tabHref);
   };
 }
 
-export function useResumeStack(): SuspendedStack['resumeStack'] {
-  return useStore(useSuspendedStackStore(), (state) => state.resumeStack);
+/** Returns a function that undoes the last suspension, or undefined if there is none. */
+export function useResumeStack(): (() => void) | undefined {
+  const container = useNavigationContainerRef();
+  const suspendedState = useSyncExternalStore(
+    (onChange) => container.addListener('state', onChange),
+    () => getHistory(container.current?.getRootState()).at(-1)?.suspendedState,
+  );
+  return suspendedState && (() => container.resetRoot(suspendedState));
+}
+
+/** Returns a function that makes every suspension final. */
+export function useDiscardSuspendedStacks(): () => void {
+  const container = useNavigationContainerRef();
+  return function discardSuspendedStacks() {
+    const { history, ...rootState } = container.getRootState();
+    if (history) container.resetRoot(rootState);
+  };
 }
 
 /** A `useState` whose value survives the suspension of its screen. `name` must be unique within the screen. */

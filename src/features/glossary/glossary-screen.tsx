@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useBreakpoints } from '@/components/breakpoints';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
+import { RetainedScrollContent } from '@/components/navigation/retained-scroll-content';
 import { useRetainedState } from '@/components/navigation/suspended-stack';
 import { NoMatches } from '@/components/no-matches';
-import { ScrollContent } from '@/components/scroll-content';
 import { SearchField } from '@/components/search-field';
 import { SplitLayout } from '@/components/split-layout';
 import { StackScreen } from '@/components/stack-screen';
@@ -71,9 +71,9 @@ export function GlossaryScreen(): ReactElement {
               !isWide && noMatches
             ) : (
               // The key returns the list to its top when the query changes.
-              <ScrollContent key={query} keyboardDismissMode="on-drag">
+              <RetainedScrollContent key={query} name={`terms/${query}`} keyboardDismissMode="on-drag">
                 {query.trim() === '' ? [...termsByLetter].map(renderLetterSection) : renderTerms(matchingTerms)}
-              </ScrollContent>
+              </RetainedScrollContent>
             )}
           </>
         }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useBreakpoints } from '@/components/breakpoints';
-import { ScrollContent } from '@/components/scroll-content';
+import { RetainedScrollContent } from '@/components/navigation/retained-scroll-content';
 import { SplitLayout } from '@/components/split-layout';
 import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
@@ -27,12 +27,12 @@ export function ViolationListScreen(): ReactElement {
     >
       <SplitLayout
         list={
-          <ScrollContent>
+          <RetainedScrollContent name="violations">
             <Text color={colors.textSecondary}>What inspectors find, and the fix.</Text>
             {violations.map((violation) => (
               <ViolationRow key={violation.id} violation={violation} {...getRowProps(violation)} />
             ))}
-          </ScrollContent>
+          </RetainedScrollContent>
         }
         detail={selectedViolation && <ViolationDetail key={selectedViolation.id} violation={selectedViolation} />}
       />
