@@ -4,6 +4,7 @@ import type { InMemoryStorage } from './in-memory-storage';
 export const SCENARIOS_KEY = 'switchyard.scenarios';
 export const BOOKMARKS_KEY = 'switchyard.bookmarks';
 export const NOTES_KEY = 'switchyard.notes';
+export const NOTE_DRAFTS_KEY = 'switchyard.note-drafts';
 
 /** The storage of a device that has used format version 1. Every later release must open it. */
 export const VERSION_1_ITEMS: Record<string, string> = Object.fromEntries(

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { PressableCard } from '@/components/card';
 import { GradientScrim } from '@/components/gradient-scrim';
@@ -10,8 +11,11 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { colors, radii, sizes, spacing } from '@/components/theme';
 import { tourCoverImage } from '@/features/tour/tour-images';
+import { useTourProgressStore } from '@/features/tour/tour-progress-store';
+import { tourStages } from '@/features/tour/tour-stages';
 
 export function TourTile(): ReactElement {
+  const { stageIndex } = useStore(useTourProgressStore());
   return (
     <PressableCard onPress={() => router.navigate('/learn/tour')} style={styles.tile}>
       <Image source={tourCoverImage} alt="" style={StyleSheet.absoluteFill} />
@@ -20,7 +24,9 @@ export function TourTile(): ReactElement {
         <View style={styles.text}>
           <Text variant="title">Guided Tour</Text>
           <Text variant="caption" color={colors.textSecondary}>
-            Follow the power from tower to feeder
+            {stageIndex > 0
+              ? `Resume at stage ${stageIndex + 1} of ${tourStages.length}`
+              : 'Follow the power from tower to feeder'}
           </Text>
         </View>
         <View style={styles.playMark}>

@@ -5,7 +5,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 
-import { useNoteDraftActions } from './note-draft-store';
+import { createNoteDraft, useNoteDraftStore } from './note-draft-store';
+import { useNoteStore } from './note-store';
 
 interface AddNoteButtonProps {
   componentId: string;
@@ -14,9 +15,19 @@ interface AddNoteButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Opens the editor on a new note, or on the component's draft of one. */
 export function AddNoteButton({ componentId, isIconOnly, style }: AddNoteButtonProps): ReactElement {
-  const { openEditor } = useNoteDraftActions();
-  const buttonProps = { icon: NotebookPen, onPress: (): void => openEditor(componentId), style };
+  const noteStore = useNoteStore();
+  const draftStore = useNoteDraftStore();
+
+  function openNewNote(): void {
+    const { drafts, actions } = draftStore.getState();
+    const savedIds = new Set(noteStore.getState().records.map(({ id }) => id));
+    const newNoteDraft = drafts.find((draft) => draft.componentId === componentId && !savedIds.has(draft.id));
+    actions.openEditor(newNoteDraft ?? createNoteDraft(componentId));
+  }
+
+  const buttonProps = { icon: NotebookPen, onPress: openNewNote, style };
   return isIconOnly ? (
     <IconButton label="Add note" {...buttonProps} />
   ) : (

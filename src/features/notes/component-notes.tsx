@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -11,21 +12,35 @@ import { useUndoableDeletion } from '@/components/saved-list/use-undoable-deleti
 import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
-import { formatTimestamp } from '@/utils/format-timestamp';
 import { useRecords } from '@/utils/storage/use-records';
 
+import { formatNoteDate } from './format-note-date';
 import { NOTE_DELETE_CONFIRMATION, NOTE_DELETED_MESSAGE } from './note-deletion';
-import { useNoteDraftActions } from './note-draft-store';
+import { NoteDraftList } from './note-draft-list';
+import { createNoteDraft, useNoteDraftActions } from './note-draft-store';
 import { useNoteStore, type Note } from './note-store';
 
 /** The card's scroll view is not virtualized, so notes are mounted a page at a time. */
 const FIRST_PAGE_SIZE = 3;
 const PAGE_SIZE = 20;
 
-/** The section of a component card that lists the component's notes, newest first. Renders nothing without notes. */
-export function ComponentNotes({ componentId }: { componentId: string }): ReactElement | null {
+/** The part of a component card that lists the component's drafts and notes. Renders nothing without either. */
+export function ComponentNotes({ componentId }: { componentId: string }): ReactElement {
+  return (
+    <>
+      <NoteDraftList componentId={componentId} />
+      <SavedNotes componentId={componentId} />
+    </>
+  );
+}
+
+/** Newest first, except that the note named by the route's `noteId` parameter leads. */
+function SavedNotes({ componentId }: { componentId: string }): ReactElement | null {
   const store = useNoteStore();
-  const notes = useRecords(store).filter((note) => note.componentId === componentId);
+  const { noteId } = useLocalSearchParams<{ noteId?: string }>();
+  const notes = useRecords(store)
+    .filter((note) => note.componentId === componentId)
+    .sort((a, b) => Number(b.id === noteId) - Number(a.id === noteId));
   const deleteWithUndo = useUndoableDeletion(store);
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   const [noteToConfirm, setNoteToConfirm] = useState<Note>();
@@ -56,19 +71,18 @@ export function ComponentNotes({ componentId }: { componentId: string }): ReactE
 
 function NoteCard({ note, onDelete }: { note: Note; onDelete: () => void }): ReactElement {
   const { openEditor } = useNoteDraftActions();
-  const date = formatTimestamp(note.updatedAt);
   return (
     <Card style={styles.card}>
       <Text selectable>{note.body}</Text>
       <View style={styles.footer}>
         <Text variant="caption" color={colors.textTertiary} style={styles.date}>
-          {note.updatedAt === note.createdAt ? date : `Edited ${date}`}
+          {formatNoteDate(note)}
         </Text>
         <IconButton
           icon={Pencil}
           label="Edit note"
           variant="compact"
-          onPress={() => openEditor(note.componentId, note)}
+          onPress={() => openEditor(createNoteDraft(note.componentId, note))}
         />
         <IconButton icon={Trash} label="Delete note" variant="compact" onPress={onDelete} />
       </View>

@@ -1,61 +1,76 @@
+import { z } from 'zod/v3';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { createId } from '@/utils/create-id';
 import { createStoreContext } from '@/utils/create-store-context';
+import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
+import { createPersistedCollection } from '@/utils/storage/persisted-collection';
+import type { SaveResult } from '@/utils/storage/save-result';
 
 import type { Note } from './note-store';
 
-export interface NoteDraft {
-  /** Assigned before the first save, so that a repeated save cannot create a second note. */
-  noteId: string;
-  componentId: string;
-  body: string;
-  /** The note being edited. Undefined for a new note. */
-  savedNote?: Note;
-}
+const noteDraftSchema = z.object({
+  /** The note's id. A new note gets it before its first save, so that a repeated save cannot create a second note. */
+  id: z.string().min(1),
+  componentId: z.string().min(1),
+  body: z.string(),
+  createdAt: z.string().datetime(),
+});
+
+export type NoteDraft = z.infer<typeof noteDraftSchema>;
 
 interface NoteDraftActions {
-  /** Opens the editor on `savedNote`, or on a new note. An earlier draft of either is resumed. */
-  openEditor: (componentId: string, savedNote?: Note) => void;
-  /** Closes the editor and keeps its draft. */
+  /** Opens the editor on `draft`, or on the earlier draft with the same `id`. */
+  openEditor: (draft: NoteDraft) => void;
   closeEditor: () => void;
-  setDraftBody: (noteId: string, body: string) => void;
-  /** Also closes the editor if it shows this draft. */
-  removeDraft: (noteId: string) => void;
+  /** Changes the state at once, so that the draft stays in memory when the write fails. */
+  saveDraft: (draft: NoteDraft) => Promise<SaveResult>;
+  deleteDraft: (id: string) => void;
 }
 
-/** Drafts live outside the editor and the card, so that they outlast both. They are kept in memory only. */
+/** Drafts live outside the editor and the card, so that they outlast both. */
 export type NoteDraftStore = StoreApi<{
+  /** The drafts whose text differs from their saved note, or from a blank one. */
   drafts: readonly NoteDraft[];
-  openNoteId: string | null;
+  /** The draft as it was when the editor opened. Undefined while the editor is closed. */
+  openedDraft?: NoteDraft;
   actions: NoteDraftActions;
 }>;
 
-export function createNoteDraftStore(): NoteDraftStore {
-  return createStore((set) => ({
-    drafts: [],
-    openNoteId: null,
-    actions: {
-      openEditor: (componentId, savedNote) =>
-        set(({ drafts }) => {
-          const draft = drafts.find(
-            (other) => other.componentId === componentId && other.savedNote?.id === savedNote?.id,
-          );
-          if (draft) return { openNoteId: draft.noteId };
-          const noteId = savedNote?.id ?? createId();
-          return {
-            openNoteId: noteId,
-            drafts: [...drafts, { noteId, componentId, body: savedNote?.body ?? '', savedNote }],
-          };
-        }),
-      closeEditor: () => set({ openNoteId: null }),
-      setDraftBody: (noteId, body) =>
-        set(({ drafts }) => ({
-          drafts: drafts.map((draft) => (draft.noteId === noteId ? { ...draft, body } : draft)),
-        })),
-      removeDraft: (noteId) => set(({ drafts }) => ({ drafts: drafts.filter((draft) => draft.noteId !== noteId) })),
-    },
-  }));
+/** Returns an unchanged draft of `savedNote`, or a blank draft of a new note. */
+export function createNoteDraft(componentId: string, savedNote?: Note): NoteDraft {
+  const { id = createId(), body = '' } = savedNote ?? {};
+  return { id, componentId, body, createdAt: new Date().toISOString() };
+}
+
+export async function createNoteDraftStore(storage: KeyValueStorage): Promise<NoteDraftStore> {
+  const collection = await createPersistedCollection(storage, {
+    storageKey: 'switchyard.note-drafts',
+    pluralName: 'drafts',
+    recordSchema: noteDraftSchema,
+    getTimestamp: (draft) => draft.createdAt,
+  });
+
+  return createStore((set, get) => {
+    const findDraft = (id: string): NoteDraft | undefined => get().drafts.find((draft) => draft.id === id);
+    const omitDraft = (id: string): NoteDraft[] => get().drafts.filter((draft) => draft.id !== id);
+    return {
+      drafts: collection.getState().records,
+      actions: {
+        openEditor: (draft) => set({ openedDraft: findDraft(draft.id) ?? draft }),
+        closeEditor: () => set({ openedDraft: undefined }),
+        saveDraft: (draft) => {
+          set({ drafts: [draft, ...omitDraft(draft.id)] });
+          return collection.saveRecord(draft);
+        },
+        deleteDraft: (id) => {
+          if (!findDraft(id)) return;
+          set({ drafts: omitDraft(id) });
+          void collection.deleteRecord(id);
+        },
+      },
+    };
+  });
 }
 
 export const [useNoteDraftStore, provideNoteDraftStore] = createStoreContext<NoteDraftStore>('note drafts');

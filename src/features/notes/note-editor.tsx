@@ -11,41 +11,51 @@ import { colors, sizes, spacing } from '@/components/theme';
 import { useToast } from '@/components/toast/toast-store';
 import { getComponent } from '@/features/catalog/components';
 import { countTrimmedCharacters } from '@/utils/count-trimmed-characters';
+import { useRecords } from '@/utils/storage/use-records';
 
 import { useNoteDraftActions, useNoteDraftStore, type NoteDraft } from './note-draft-store';
 import { getNoteBodyError, MAX_NOTE_LENGTH, useNoteStore, type Note } from './note-store';
 
 /** Shows the editor of the open draft. It is mounted once, above the routes, so that no layout change can close it. */
 export function NoteEditorHost(): ReactElement | null {
-  const draft = useStore(useNoteDraftStore(), ({ drafts, openNoteId }) =>
-    drafts.find(({ noteId }) => noteId === openNoteId),
-  );
-  return draft ? <NoteEditor key={draft.noteId} draft={draft} /> : null;
+  const draft = useStore(useNoteDraftStore(), (state) => state.openedDraft);
+  return draft ? <NoteEditor key={draft.id} initialDraft={draft} /> : null;
 }
 
-function NoteEditor({ draft }: { draft: NoteDraft }): ReactElement {
-  const { noteId, componentId, body, savedNote } = draft;
+function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }): ReactElement {
+  const { id, componentId } = initialDraft;
   const store = useNoteStore();
-  const { closeEditor, setDraftBody, removeDraft } = useNoteDraftActions();
+  const savedNote = useRecords(store).find((note) => note.id === id);
+  const { closeEditor, saveDraft, deleteDraft } = useNoteDraftActions();
   const { showToast } = useToast();
   const { isNarrow, isShort } = useBreakpoints();
 
   const savedBody = savedNote?.body ?? '';
-  const hasChanges = body.trim() !== savedBody.trim();
-  const length = countTrimmedCharacters(body);
-  const [isResumed, setIsResumed] = useState(hasChanges);
+  const isChanged = (text: string): boolean => text.trim() !== savedBody.trim();
+  const [body, setBody] = useState(initialDraft.body);
+  const [isResumed, setIsResumed] = useState(isChanged(body));
   const [saveError, setSaveError] = useState<string>();
+  const length = countTrimmedCharacters(body);
 
   function changeBody(nextBody: string): void {
-    setDraftBody(noteId, nextBody);
+    setBody(nextBody);
     setSaveError(undefined);
     setIsResumed(false);
+    if (isChanged(nextBody)) void saveDraft({ ...initialDraft, body: nextBody });
+    else deleteDraft(id);
   }
 
-  function dismissEditor(): void {
-    if (!hasChanges) return removeDraft(noteId);
+  function closeWithoutDraft(): void {
+    deleteDraft(id);
     closeEditor();
-    showToast({ message: 'Draft kept until you close the app' });
+  }
+
+  async function dismissEditor(): Promise<void> {
+    if (!isChanged(body)) return closeWithoutDraft();
+    closeEditor();
+    const result = await saveDraft({ ...initialDraft, body });
+    if (result.ok) showToast({ message: 'Kept as a draft' });
+    else showToast({ message: "Couldn't store the draft. It stays until you close the app.", tone: 'danger' });
   }
 
   function showSaveError(message: string): void {
@@ -57,11 +67,11 @@ function NoteEditor({ draft }: { draft: NoteDraft }): ReactElement {
   async function saveNote(): Promise<void> {
     const bodyError = getNoteBodyError(body);
     if (bodyError) return showSaveError(bodyError);
-    if (!hasChanges) return removeDraft(noteId);
+    if (!isChanged(body)) return closeWithoutDraft();
 
-    const result = await store.saveRecord(createNote(draft));
+    const result = await store.saveRecord(createNote({ ...initialDraft, body }, savedNote));
     if (!result.ok) return showSaveError(result.message);
-    removeDraft(noteId);
+    closeWithoutDraft();
     showToast({ message: 'Note saved', tone: 'success' });
   }
 
@@ -96,9 +106,9 @@ function NoteEditor({ draft }: { draft: NoteDraft }): ReactElement {
   );
 }
 
-function createNote({ noteId, componentId, body, savedNote }: NoteDraft): Note {
+function createNote({ id, componentId, body }: NoteDraft, savedNote: Note | undefined): Note {
   const timestamp = new Date().toISOString();
-  return { id: noteId, componentId, createdAt: timestamp, ...savedNote, body: body.trim(), updatedAt: timestamp };
+  return { id, componentId, createdAt: timestamp, ...savedNote, body: body.trim(), updatedAt: timestamp };
 }
 
 const styles = StyleSheet.create({

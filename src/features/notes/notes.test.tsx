@@ -2,20 +2,30 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { InMemoryStorage } from '@test/in-memory-storage';
 import { advanceTime, renderWithProviders, setScreenSize } from '@test/render';
-import { createCollectionItem, createNotes, getStoredRecords, NOTES_KEY } from '@test/stored-items';
+import { createCollectionItem, createNotes, getStoredRecords, NOTE_DRAFTS_KEY, NOTES_KEY } from '@test/stored-items';
 import { pressButton } from '@test/user-actions';
 
 import { AddNoteButton } from './add-note-button';
 import { ComponentNotes } from './component-notes';
 
-function renderCard(notes = []) {
+function launchCard(storage) {
   return renderWithProviders(
     <>
       <AddNoteButton componentId="power-transformer" />
       <ComponentNotes componentId="power-transformer" />
     </>,
-    new InMemoryStorage(createCollectionItem(NOTES_KEY, notes)),
+    storage,
   );
+}
+
+function renderCard(notes = []) {
+  return launchCard(new InMemoryStorage(createCollectionItem(NOTES_KEY, notes)));
+}
+
+async function relaunchCard(storage) {
+  await advanceTime(0);
+  screen.unmount();
+  await launchCard(storage);
 }
 
 function queryInput() {
@@ -132,6 +142,64 @@ describe('the editor', () => {
     expect(getStoredRecords(storage, NOTES_KEY)).toEqual([
       { ...note, body: 'Corrected', updatedAt: expect.not.stringMatching(note.updatedAt) },
     ]);
+  });
+});
+
+describe('a draft', () => {
+  test('is offered on the card after the app was killed with the editor open', async () => {
+    const { storage } = await renderCard();
+    await writeNote('Half a thought');
+
+    await relaunchCard(storage);
+    await pressButton(/^Unsaved draft/);
+
+    expect(queryInput()).toHaveDisplayValue('Half a thought');
+  });
+
+  test('of an edit replaces its note when it is saved after a relaunch', async () => {
+    const { storage } = await renderCard(createNotes(1));
+    await pressButton('Edit note');
+    await userEvent.paste(queryInput(), 'Corrected');
+
+    await relaunchCard(storage);
+    await pressButton('Edit note');
+    await pressButton('Save');
+
+    expect(getStoredRecords(storage, NOTES_KEY)).toMatchObject([{ id: 'note-0', body: 'Corrected' }]);
+  });
+
+  test('of an edit is not resumed as a new note', async () => {
+    await renderCard(createNotes(1));
+    await pressButton('Edit note');
+    await userEvent.paste(queryInput(), 'Corrected');
+    await pressButton('Cancel');
+
+    await pressButton('Add note');
+
+    expect(queryInput()).toHaveDisplayValue('');
+  });
+
+  test.each(['Save', 'Discard'])('is removed from storage by %s', async (buttonName) => {
+    const { storage } = await renderCard();
+    await writeNote('Half a thought');
+    await pressButton('Cancel');
+    await pressButton('Add note');
+
+    await pressButton(buttonName);
+
+    expect(getStoredRecords(storage, NOTE_DRAFTS_KEY)).toEqual([]);
+  });
+
+  test('that cannot be stored is reported and stays in memory', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { storage } = await renderCard();
+    storage.shouldFailWrites = true;
+    await writeNote('Half a thought');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't store the draft/);
+    expect(screen.getByRole('button', { name: /Half a thought/ })).toBeOnTheScreen();
   });
 });
 

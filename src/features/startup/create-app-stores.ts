@@ -7,6 +7,7 @@ import { createNoteDraftStore, provideNoteDraftStore } from '@/features/notes/no
 import { createNoteStore, provideNoteStore } from '@/features/notes/note-store';
 import { createSceneStatusStore, provideSceneStatusStore } from '@/features/scene/scene-status-store';
 import { createQuizAttemptStore, provideQuizAttemptStore } from '@/features/quiz/quiz-attempt-store';
+import { createTourProgressStore, provideTourProgressStore } from '@/features/tour/tour-progress-store';
 import type { StoreProvider } from '@/utils/create-store-context';
 import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 
@@ -16,7 +17,6 @@ import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
  */
 export function createAppStores(storage: KeyValueStorage): Promise<StoreProvider[]> {
   return Promise.all([
-    // Stores that depend on each other are created above this list.
     provideToastStore(createToastStore()),
     provideSuspendedStackStore(createSuspendedStackStore()),
     provideSceneStatusStore(createSceneStatusStore(storage)),
@@ -25,6 +25,7 @@ export function createAppStores(storage: KeyValueStorage): Promise<StoreProvider
     provideScenarioStore(createScenarioStore(storage)),
     provideQuizAttemptStore(createQuizAttemptStore(storage)),
     provideNoteStore(createNoteStore(storage)),
-    provideNoteDraftStore(createNoteDraftStore()),
+    provideNoteDraftStore(createNoteDraftStore(storage)),
+    provideTourProgressStore(createTourProgressStore(storage)),
   ]);
 }

@@ -34,7 +34,7 @@ function EndingLinks({ onRestart }: { onRestart: () => void }): ReactElement {
         subtitle="Watch the protection clear a fault"
         icon={Zap}
         iconColor={hues.pink}
-        onPress={() => router.navigate('/learn/faults')}
+        onPress={() => router.replace('/learn/faults')}
       />
       <ListRow title="Start the tour again" icon={RotateCcw} iconColor={hues.blue} onPress={onRestart} />
     </View>
@@ -67,7 +67,7 @@ export function TourPanel({ stage, stepIndex, goToStep }: TourPanelProps): React
   );
   const primaryButton = stage
     ? { label: 'Next', trailingIcon: ChevronRight, onPress: () => goToStep(stepIndex + 1) }
-    : { label: 'Take the quiz', icon: ListChecks, onPress: () => router.navigate('/learn/quiz') };
+    : { label: 'Take the quiz', icon: ListChecks, onPress: () => router.replace('/learn/quiz') };
 
   return (
     <StepPanel

@@ -13,15 +13,14 @@ async function selectStage(name: RegExp) {
   await userEvent.press(screen.getByRole('radio', { name }));
 }
 
-test('Next visits every stage in order and stores nothing', async () => {
-  const { storage } = await renderRoute(ROUTE);
+test('Next visits every stage in order', async () => {
+  await renderRoute(ROUTE);
   expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled();
   for (const { caption } of tourStages) {
     expect(screen.getByText(caption)).toBeOnTheScreen();
     await pressButton('Next');
   }
   expect(screen.getByText('Tour complete')).toBeOnTheScreen();
-  expect(storage.items.size).toBe(0);
 });
 
 test.each([
@@ -33,6 +32,34 @@ test.each([
   await pressButton('Next');
   await pressButton(buttonName);
   expect(app.getPathname()).toBe(expectedPathname);
+});
+
+test('Back from the quiz skips the completed tour', async () => {
+  const app = await renderRoute('/learn');
+  await pressButton(/^Guided Tour/);
+  await selectStage(/Grounding/);
+  await pressButton('Next');
+  await pressButton('Take the quiz');
+  await pressButton('Go back');
+  expect(app.getPathname()).toBe('/learn');
+});
+
+test('an unfinished tour resumes at its stage after a relaunch', async () => {
+  const { storage, unmount } = await renderRoute(ROUTE);
+  await selectStage(/Transformer/);
+  unmount();
+  await renderRoute('/learn', storage);
+  await pressButton(/Resume at stage 5 of 11/);
+  expect(screen.getByText('Stage 5 of 11')).toBeOnTheScreen();
+});
+
+test('a completed tour starts again at its first stage', async () => {
+  const { storage, unmount } = await renderRoute(ROUTE);
+  await selectStage(/Grounding/);
+  await pressButton('Next');
+  unmount();
+  await renderRoute(ROUTE, storage);
+  expect(screen.getByText('Stage 1 of 11')).toBeOnTheScreen();
 });
 
 test('a card opens from its stage and returns to it', async () => {
