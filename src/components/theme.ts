@@ -79,6 +79,7 @@ export const sizes = {
   listRow: 56,
   thumbnail: 56,
   scoreRing: 104,
+  largeScoreRing: 208,
   minTileWidth: 128,
   coverTile: 200,
   header: 52,
@@ -118,7 +119,7 @@ export const sizes = {
   maxContentWidth: 1240,
 } as const;
 
-export const iconSizes = { sm: 16, button: 18, md: 20, lg: 24, xl: 32 } as const;
+export const iconSizes = { sm: 16, button: 18, md: 20, lg: 24, xl: 32, xxl: 64 } as const;
 
 export const iconStrokeWidth = 1.75;
 

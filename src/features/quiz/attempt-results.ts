@@ -15,7 +15,7 @@ export interface TopicScore {
   questionCount: number;
 }
 
-function getAnsweredQuestions(attempt: QuizAttempt): AnsweredQuestion[] {
+export function getAnsweredQuestions(attempt: QuizAttempt): AnsweredQuestion[] {
   return attempt.answers.map((answer, index) => ({
     ...answer,
     question: getAttemptQuestion(attempt, index),

@@ -106,6 +106,15 @@ describe('the results', () => {
     expect(screen.getByRole('heading', { name: '1 of 1 correct' })).toBeOnTheScreen();
   });
 
+  test('explain the correct answers on request', async () => {
+    await renderAttempt({ questions: quizQuestions.slice(0, 2), missedIndexes: [1] });
+    expect(screen.queryByText(firstQuestion.explanation)).not.toBeOnTheScreen();
+
+    await pressButton('Show what you got right (1)');
+
+    expect(screen.getByText(firstQuestion.explanation)).toBeOnTheScreen();
+  });
+
   test('offer no retry for a perfect score', async () => {
     await renderAttempt({ missedIndexes: [] });
 

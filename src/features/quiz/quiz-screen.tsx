@@ -69,7 +69,7 @@ export function QuizScreen(): ReactElement {
   const attempts = useRecords(useQuizAttemptStore());
   const resumableAttempt = findResumableAttempt(attempts);
   const lastAttempt = findLastFullAttempt(attempts);
-  const startAttempt = useStartAttempt();
+  const startAttempt = useStartAttempt(router.replace);
 
   function startFullAttempt(): Promise<void> {
     return startAttempt('full', quizQuestions);

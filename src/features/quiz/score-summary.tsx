@@ -1,3 +1,4 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +11,8 @@ import { Text } from '@/components/text';
 import { colors, maxBarFontScale, sizes, spacing } from '@/components/theme';
 
 import {
+  describeAttempt,
   findWeakestTopic,
-  formatScore,
   formatScorePercent,
   getTopicScores,
   isPerfectScore,
@@ -21,8 +22,10 @@ import type { QuizAttempt } from './quiz-attempt-record';
 import { QUIZ_TOPICS } from './quiz-topics';
 import { ScoreRing } from './score-ring';
 
-function getStudyAdvice(topicScores: readonly TopicScore[]): string {
-  const weakestTopic = findWeakestTopic(topicScores);
+function getScoreComment(attempt: QuizAttempt): string {
+  if (attempt.finishedAt === null) return `${attempt.score} correct so far`;
+  if (isPerfectScore(attempt)) return 'Perfect score';
+  const weakestTopic = findWeakestTopic(getTopicScores(attempt));
   return weakestTopic
     ? `${QUIZ_TOPICS[weakestTopic].name} needs the most work.`
     : 'Read why, then retry what you missed.';
@@ -41,29 +44,42 @@ function TopicScoreBar({ topic, score, questionCount }: TopicScore): ReactElemen
   );
 }
 
-export function ScoreSummary({ attempt }: { attempt: QuizAttempt }): ReactElement {
+interface ScoreSummaryProps {
+  attempt: QuizAttempt;
+  /** Puts a larger ring above the score instead of beside it. */
+  isLarge?: boolean;
+}
+
+function RingLabel({ attempt, isLarge }: ScoreSummaryProps): ReactElement {
+  const iconSize = isLarge ? 'xxl' : 'xl';
+  if (attempt.finishedAt === null) return <Icon icon={ListChecks} size={iconSize} color={colors.textSecondary} />;
+  if (isPerfectScore(attempt)) return <Icon icon={Trophy} size={iconSize} color={colors.success} />;
+  return (
+    <Text variant={isLarge ? 'monoDisplay' : 'monoTitle'} maxFontSizeMultiplier={maxBarFontScale}>
+      {formatScorePercent(attempt)}
+    </Text>
+  );
+}
+
+export function ScoreSummary({ attempt, isLarge }: ScoreSummaryProps): ReactElement {
   const topicScores = getTopicScores(attempt);
   const isPerfect = isPerfectScore(attempt);
   return (
     <Card style={styles.card}>
-      <View style={styles.score}>
-        <ScoreRing attempt={attempt} diameter={sizes.scoreRing}>
-          {isPerfect ? (
-            <Icon icon={Trophy} size="xl" color={colors.success} />
-          ) : (
-            <Text variant="monoTitle" maxFontSizeMultiplier={maxBarFontScale}>
-              {formatScorePercent(attempt)}
-            </Text>
-          )}
+      <View style={isLarge ? styles.largeScore : styles.score}>
+        <ScoreRing attempt={attempt} diameter={isLarge ? sizes.largeScoreRing : sizes.scoreRing}>
+          <RingLabel attempt={attempt} isLarge={isLarge} />
         </ScoreRing>
-        <View style={styles.scoreText}>
-          <Text role="heading" variant="title">{`${formatScore(attempt)} correct`}</Text>
-          <Text color={isPerfect ? colors.success : colors.textSecondary}>
-            {isPerfect ? 'Perfect score' : getStudyAdvice(topicScores)}
+        <View style={[styles.scoreText, !isLarge && styles.fill]}>
+          <Text role="heading" variant="title" style={isLarge && styles.centeredText}>
+            {describeAttempt(attempt).title}
+          </Text>
+          <Text color={isPerfect ? colors.success : colors.textSecondary} style={isLarge && styles.centeredText}>
+            {getScoreComment(attempt)}
           </Text>
         </View>
       </View>
-      <Divider />
+      {topicScores.length > 0 && <Divider />}
       {topicScores.map((topicScore) => (
         <TopicScoreBar key={topicScore.topic} {...topicScore} />
       ))}
@@ -74,7 +90,9 @@ export function ScoreSummary({ attempt }: { attempt: QuizAttempt }): ReactElemen
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, paddingBottom: spacing.screen },
   score: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  scoreText: { flex: 1, gap: spacing.xs },
+  largeScore: { alignItems: 'center', gap: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  scoreText: { gap: spacing.xs },
+  centeredText: { textAlign: 'center' },
   topic: { gap: spacing.sm },
   topicLabels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useFocusEffect, type Href } from 'expo-router';
+import { useCallback, useRef } from 'react';
 
 import { useToast } from '@/components/toast/toast-store';
 import { useOpenTab } from '@/components/use-open-tab';
@@ -10,12 +10,20 @@ import { saveNewAttempt, useQuizAttemptStore } from './quiz-attempt-store';
 import type { QuizMode } from './quiz-attempt-record';
 import type { QuizQuestion } from './quiz-schema';
 
-/** Returns a function that saves a new attempt and replaces the current screen with it. A double tap starts one. */
-export function useStartAttempt(): (mode: QuizMode, questions: readonly QuizQuestion[]) => Promise<void> {
+/** Returns a function that saves a new attempt and passes its route to `openRoute`. A double tap starts one. */
+export function useStartAttempt(
+  openRoute: (href: Href) => void,
+): (mode: QuizMode, questions: readonly QuizQuestion[]) => Promise<void> {
   const store = useQuizAttemptStore();
   const { showToast } = useToast();
   const openTab = useOpenTab();
   const isStartingRef = useRef(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      isStartingRef.current = false;
+    }, []),
+  );
 
   return async function startAttempt(mode, questions) {
     if (isStartingRef.current) return;
@@ -23,7 +31,7 @@ export function useStartAttempt(): (mode: QuizMode, questions: readonly QuizQues
     const attempt = createAttempt(mode, questions);
     const result = await saveNewAttempt(store, attempt);
     if (result.ok) {
-      router.replace(getAttemptHref(attempt));
+      openRoute(getAttemptHref(attempt));
     } else {
       isStartingRef.current = false;
       const historyAction = { label: 'Open', onPress: () => openTab('/saved?segment=quiz-history') };

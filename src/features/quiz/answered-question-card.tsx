@@ -25,7 +25,7 @@ function ReviewedOption({ text, verdict }: { text: string; verdict: Verdict }): 
   );
 }
 
-export function MissedQuestionCard({ question, questionNumber, chosen }: AnsweredQuestion): ReactElement {
+export function AnsweredQuestionCard({ question, questionNumber, chosen, correct }: AnsweredQuestion): ReactElement {
   const topic = QUIZ_TOPICS[question.topic];
   return (
     <Card style={styles.card}>
@@ -34,7 +34,7 @@ export function MissedQuestionCard({ question, questionNumber, chosen }: Answere
         <Text variant="bodyMedium">{question.prompt}</Text>
       </View>
       <View style={styles.group}>
-        <ReviewedOption text={question.options[chosen]} verdict="incorrect" />
+        {!correct && <ReviewedOption text={question.options[chosen]} verdict="incorrect" />}
         <ReviewedOption text={question.options[question.correctIndex]} verdict="correct" />
       </View>
       <Text color={colors.textSecondary}>{question.explanation}</Text>
