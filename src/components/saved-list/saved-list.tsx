@@ -1,4 +1,5 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { Fragment, memo, useCallback, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { StoredRecord } from '@/utils/storage/collection-format';
@@ -8,6 +9,7 @@ import { useRecords } from '@/utils/storage/use-records';
 import { useBreakpoints } from '../breakpoints';
 import { Button } from '../button';
 import { useScrollProps } from '../scroll-content';
+import { SplitLayout } from '../split-layout';
 import { Text } from '../text';
 import { colors, spacing } from '../theme';
 import { CollectionNotice } from './collection-notice';
@@ -29,15 +31,21 @@ interface SavedListProps<Item extends StoredRecord> {
   deletedMessage: string;
   /** Makes deletion ask first. */
   confirmation?: DeleteConfirmation;
+  /** Shown above the records, and above `emptyState`. */
+  header?: ReactElement;
   emptyState: ReactElement;
 }
 
-/** A virtualized list of a collection's records, newest first, in two columns on wide layouts. */
+/**
+ * A virtualized list of a collection's records, newest first. A tablet shows the selected record beside the list, and
+ * a phone opens it as a screen. Rotation does not remount the list, so it keeps its scroll offset.
+ */
 export function SavedList<Item extends StoredRecord>({
   collection,
   getRowContent,
   deletedMessage,
   confirmation,
+  header,
   emptyState,
 }: SavedListProps<Item>): ReactElement {
   const records = useRecords(collection);
@@ -45,10 +53,21 @@ export function SavedList<Item extends StoredRecord>({
   const [isEditing, setIsEditing] = useState(false);
   const [recordToConfirm, setRecordToConfirm] = useState<Item>();
   const scrollProps = useScrollProps({ isWide: true });
-  const { isWide } = useBreakpoints();
-  const columnCount = isWide ? 2 : 1;
+  const [pressedId, setPressedId] = useState<string>();
+  const { isTablet, isWide } = useBreakpoints();
+  const hasDetail = isTablet && isWide;
+  const selectedRecord = hasDetail ? (records.find(({ id }) => id === pressedId) ?? records.at(0)) : undefined;
 
   if (isEditing && records.length === 0) setIsEditing(false);
+
+  const openRecord = useCallback(
+    (record: Item) => {
+      const { href } = getRowContent(record);
+      if (hasDetail) setPressedId(record.id);
+      else if (href !== undefined) router.navigate(href);
+    },
+    [getRowContent, hasDetail],
+  );
 
   const deleteRecord = useCallback(
     (record: Item) => deleteWithUndo(record, `${deletedMessage}: ${getRowContent(record).title}`),
@@ -60,9 +79,10 @@ export function SavedList<Item extends StoredRecord>({
     [confirmation, deleteRecord],
   );
 
-  const header = (
+  const listHeader = (
     <>
       <CollectionNotice collection={collection} />
+      {header}
       {records.length > 0 && (
         <View style={styles.toolbar}>
           <Text variant="caption" color={colors.textTertiary} style={styles.summary}>
@@ -80,29 +100,38 @@ export function SavedList<Item extends StoredRecord>({
     </>
   );
 
+  const list = (
+    <FlatList
+      {...scrollProps}
+      data={records}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <MemoizedSavedRow
+            record={item}
+            getContent={getRowContent}
+            isSelected={selectedRecord && item === selectedRecord}
+            hasDeleteButton={isEditing}
+            onOpen={openRecord}
+            onDelete={requestDeletion}
+          />
+        </View>
+      )}
+      windowSize={RENDER_WINDOW_SIZE}
+      ListHeaderComponent={listHeader}
+      ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
+    />
+  );
+
   return (
     <>
-      <FlatList
-        {...scrollProps}
-        // A mounted FlatList cannot change numColumns.
-        key={columnCount}
-        numColumns={columnCount}
-        columnWrapperStyle={isWide ? styles.columns : undefined}
-        data={records}
-        renderItem={({ item }) => (
-          <View style={[styles.cell, isWide && styles.halfCell]}>
-            <MemoizedSavedRow
-              record={item}
-              getContent={getRowContent}
-              hasDeleteButton={isEditing}
-              onDelete={requestDeletion}
-            />
-          </View>
-        )}
-        windowSize={RENDER_WINDOW_SIZE}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
-      />
+      {selectedRecord ? (
+        <SplitLayout
+          list={list}
+          detail={<Fragment key={selectedRecord.id}>{getRowContent(selectedRecord).detail}</Fragment>}
+        />
+      ) : (
+        list
+      )}
       {confirmation && (
         <DeleteDialog
           {...confirmation}
@@ -119,9 +148,7 @@ const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1 },
   editButton: { marginRight: -spacing.md },
-  columns: { marginHorizontal: -spacing.xs },
   cell: { paddingBottom: spacing.sm },
-  halfCell: { width: '50%', paddingHorizontal: spacing.xs },
   // The empty state brings its own padding.
   emptyState: { flexGrow: 1, marginHorizontal: -spacing.screen, marginBottom: -spacing.screen },
 });

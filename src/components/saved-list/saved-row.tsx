@@ -1,5 +1,5 @@
 import type { ImageProps } from 'expo-image';
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactElement, type ReactNode } from 'react';
@@ -26,6 +26,8 @@ export interface SavedRowContent {
   subtitle?: string;
   /** The user's own text. It is shortened to an excerpt when `href` leads to the whole. */
   body?: string;
+  /** Fills the spare width of a row on a landscape phone, if the row has no `body`. */
+  description?: string;
   image?: ImageProps['source'];
   /** For a row without an `image`. The narrowest phones omit it to make room for `trailing`. */
   icon?: IconComponent;
@@ -38,25 +40,40 @@ export interface SavedRowContent {
   timestamp: string;
   /** The record's source. Omitted when this release lacks the content that the record refers to. */
   href?: Href;
+  /** What a tablet shows beside the list instead of opening `href`. */
+  detail: ReactNode;
 }
 
 interface SavedRowProps<Item> {
   record: Item;
   getContent: (record: Item) => SavedRowContent;
+  /** Marks the row whose detail is shown beside the list. Undefined where there is no detail pane. */
+  isSelected?: boolean;
   hasDeleteButton: boolean;
+  onOpen: (record: Item) => void;
   /** A swiped row slides back if it is still mounted when this resolves. */
   onDelete: (record: Item) => Promise<void>;
 }
 
 /** A dated row that opens its source on a press, and is deleted by a swipe, an accessibility action or a button. */
-export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }: SavedRowProps<Item>): ReactElement {
-  const { title, subtitle, body, image, icon, iconColor, leading, trailing, timestamp, href } = getContent(record);
-  const { isNarrow } = useBreakpoints();
+export function SavedRow<Item>({
+  record,
+  getContent,
+  isSelected,
+  hasDeleteButton,
+  onOpen,
+  onDelete,
+}: SavedRowProps<Item>): ReactElement {
+  const { title, subtitle, body, description, image, icon, iconColor, leading, trailing, timestamp, href } =
+    getContent(record);
+  const { isNarrow, isWide, isTablet } = useBreakpoints();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipedRef = useRef(false);
+  const hasDescription = isWide && !isTablet && description !== undefined && body === undefined;
+  const hasChevron = href !== undefined && isSelected === undefined && !hasDeleteButton;
 
   function openSource(): void {
-    if (href !== undefined && !isSwipedRef.current) router.navigate(href);
+    if (!isSwipedRef.current) onOpen(record);
   }
 
   async function completeSwipe(): Promise<void> {
@@ -74,9 +91,10 @@ export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }
       onSwipeableClose={() => (isSwipedRef.current = false)}
       onSwipeableWillOpen={completeSwipe}
       containerStyle={styles.swipeable}
-      childrenContainerStyle={styles.card}
+      childrenContainerStyle={[styles.card, isSelected && styles.selectedCard]}
     >
       <PressableSurface
+        accessibilityState={{ selected: isSelected }}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onDelete(record)}
         onPress={openSource}
@@ -100,7 +118,17 @@ export function SavedRow<Item>({ record, getContent, hasDeleteButton, onDelete }
             </View>
             {trailing}
           </View>
-          {href !== undefined && !hasDeleteButton && <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />}
+          {hasDescription && (
+            <Text
+              variant="caption"
+              color={colors.textSecondary}
+              numberOfLines={EXCERPT_LINE_COUNT}
+              style={styles.description}
+            >
+              {description}
+            </Text>
+          )}
+          {hasChevron && <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />}
         </View>
         {body !== undefined && (
           <Text color={colors.textSecondary} numberOfLines={href === undefined ? undefined : EXCERPT_LINE_COUNT}>
@@ -131,8 +159,15 @@ function renderDeleteUnderlay(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  swipeable: { flexGrow: 1, borderRadius: radii.card },
-  card: { flexGrow: 1, flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.surface },
+  swipeable: { borderRadius: radii.card },
+  card: {
+    flexDirection: 'row',
+    borderRadius: radii.card,
+    borderWidth: sizes.border,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  selectedCard: { borderColor: colors.borderStrong, backgroundColor: colors.surfaceRaised },
   content: { flex: 1, gap: spacing.md, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   // At large text sizes, `trailing` wraps below the text.
@@ -145,6 +180,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   text: { flexGrow: 1, flexBasis: '62%' },
+  description: { flex: 1 },
   deleteButton: { alignSelf: 'center', marginRight: spacing.xs },
   underlay: {
     flex: 1,

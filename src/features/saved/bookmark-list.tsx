@@ -5,6 +5,7 @@ import { SavedList } from '@/components/saved-list/saved-list';
 import type { SavedRowContent } from '@/components/saved-list/saved-row';
 import { useBookmarkStore, type Bookmark } from '@/features/bookmarks/bookmark-store';
 
+import { BookmarkDetail } from './bookmark-detail';
 import { NothingSaved } from './nothing-saved';
 import { getComponentSource, getTermSource, getViolationSource, type RowSource } from './row-sources';
 
@@ -15,7 +16,11 @@ const SOURCE_RESOLVERS: Record<Bookmark['targetType'], (targetId: string) => Row
 };
 
 function getBookmarkRowContent({ targetType, targetId, createdAt }: Bookmark): SavedRowContent {
-  return { ...SOURCE_RESOLVERS[targetType](targetId), timestamp: createdAt };
+  return {
+    ...SOURCE_RESOLVERS[targetType](targetId),
+    timestamp: createdAt,
+    detail: <BookmarkDetail targetType={targetType} targetId={targetId} />,
+  };
 }
 
 export function BookmarkList(): ReactElement {

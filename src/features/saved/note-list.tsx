@@ -3,14 +3,21 @@ import type { ReactElement } from 'react';
 
 import { SavedList } from '@/components/saved-list/saved-list';
 import type { SavedRowContent } from '@/components/saved-list/saved-row';
+import { getCardHref } from '@/features/catalog/get-card-href';
 import { NOTE_DELETE_CONFIRMATION, NOTE_DELETED_MESSAGE } from '@/features/notes/note-deletion';
+import { NoteDetail } from '@/features/notes/note-detail';
+import { NoteDraftList } from '@/features/notes/note-draft-list';
 import { useNoteStore, type Note } from '@/features/notes/note-store';
 
 import { NothingSaved } from './nothing-saved';
 import { getComponentSource } from './row-sources';
+import { UnknownContent } from './unknown-content';
 
-function getNoteRowContent({ componentId, body, createdAt }: Note): SavedRowContent {
-  return { ...getComponentSource(componentId), body, timestamp: createdAt };
+function getNoteRowContent(note: Note): SavedRowContent {
+  const { id, componentId, body, createdAt } = note;
+  const content = { ...getComponentSource(componentId), body, timestamp: createdAt };
+  if (content.href === undefined) return { ...content, detail: <UnknownContent /> };
+  return { ...content, href: `${getCardHref(componentId)}?noteId=${id}`, detail: <NoteDetail note={note} /> };
 }
 
 export function NoteList(): ReactElement {
@@ -20,6 +27,7 @@ export function NoteList(): ReactElement {
       getRowContent={getNoteRowContent}
       deletedMessage={NOTE_DELETED_MESSAGE}
       confirmation={NOTE_DELETE_CONFIRMATION}
+      header={<NoteDraftList />}
       emptyState={
         <NothingSaved
           icon={NotebookPen}

@@ -7,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { SavedList } from '@/components/saved-list/saved-list';
 import type { SavedRowContent } from '@/components/saved-list/saved-row';
 import { colors, sizes } from '@/components/theme';
+import { AttemptDetail } from '@/features/quiz/attempt-detail';
 import { describeAttempt } from '@/features/quiz/attempt-results';
 import { getAttemptHref } from '@/features/quiz/get-attempt-href';
 import { hasKnownQuestions } from '@/features/quiz/quiz-attempt';
@@ -15,6 +16,7 @@ import type { QuizAttempt } from '@/features/quiz/quiz-attempt-record';
 import { ScoreRing } from '@/features/quiz/score-ring';
 
 import { NothingSaved } from './nothing-saved';
+import { UnknownContent } from './unknown-content';
 
 function getAttemptRowContent(attempt: QuizAttempt): SavedRowContent {
   return {
@@ -25,7 +27,9 @@ function getAttemptRowContent(attempt: QuizAttempt): SavedRowContent {
       </ScoreRing>
     ),
     timestamp: attempt.finishedAt ?? attempt.startedAt,
-    href: hasKnownQuestions(attempt) ? getAttemptHref(attempt) : undefined,
+    ...(hasKnownQuestions(attempt)
+      ? { href: getAttemptHref(attempt), detail: <AttemptDetail attempt={attempt} /> }
+      : { detail: <UnknownContent /> }),
   };
 }
 

@@ -8,11 +8,11 @@ import { getCategory } from '@/features/catalog/categories';
 import { findComponent } from '@/features/catalog/components';
 import { getCardHref } from '@/features/catalog/get-card-href';
 import { getComponentThumbnail } from '@/features/catalog/thumbnails';
-import { findTerm, getTermHref } from '@/features/glossary/glossary-terms';
+import { findTerm, getTermHref, getTermSummary } from '@/features/glossary/glossary-terms';
 import { findViolation, getViolationHref } from '@/features/violations/violations';
 
 /** The part of a row that describes the content which a record refers to. */
-export type RowSource = Omit<SavedRowContent, 'timestamp'>;
+export type RowSource = Omit<SavedRowContent, 'timestamp' | 'detail'>;
 
 /** Describes content that this release lacks. The record stays listed, so that it can be read and deleted. */
 export function getUnknownSource(contentId: string): RowSource {
@@ -26,6 +26,7 @@ export function getComponentSource(componentId: string): RowSource {
     title: component.name,
     subtitle: getCategory(component.categoryId).name,
     image: getComponentThumbnail(component.id),
+    description: `${component.classification} · ${component.voltageLevel}`,
     href: getCardHref(component.id),
   };
 }
@@ -38,6 +39,7 @@ export function getTermSource(termId: string): RowSource {
     subtitle: 'Glossary',
     icon: BookA,
     iconColor: hues.blue,
+    description: getTermSummary(term),
     href: getTermHref(term),
   };
 }
@@ -50,6 +52,7 @@ export function getViolationSource(violationId: string): RowSource {
     subtitle: 'Violation',
     icon: ShieldAlert,
     iconColor: hues.green,
+    description: violation.remedy,
     href: getViolationHref(violation),
   };
 }

@@ -5,6 +5,7 @@ import { advanceTime, renderRoute, setScreenSize } from '@test/render';
 import { createCollectionItem, createNotes, NOTES_KEY, VERSION_1_ITEMS } from '@test/stored-items';
 import { pressButton } from '@test/user-actions';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/double-tap-guard';
 import { getComponent } from '@/features/catalog/components';
 
 const [BATTERY, BREAKER, TRANSFORMER] = ['station-battery', 'hv-circuit-breaker', 'power-transformer'].map(
@@ -88,6 +89,51 @@ test('2,000 notes are listed newest first, and only the first rows are mounted',
   expect(bodies.length).toBeLessThan(50);
 });
 
+test('a rotation does not remount the list, which would reset its scroll offset', async () => {
+  await renderSaved('bookmarks');
+  const row = screen.getByRole('button', { name: BREAKER });
+
+  setScreenSize('phoneLandscape');
+
+  expect(row).toBeOnTheScreen();
+});
+
+test('the row of an old note opens a card that shows that note', async () => {
+  await renderSaved('notes', createCollectionItem(NOTES_KEY, createNotes(5)));
+
+  await pressButton('Note 0');
+
+  expect(screen.getAllByText(/^Note \d$/)[0]).toHaveTextContent('Note 0');
+});
+
+describe('on a tablet', () => {
+  beforeEach(() => setScreenSize('tablet'));
+
+  test.each([
+    ['bookmarks', /Back-feed/, 'At Cedar Ridge'],
+    ['notes', /Acetylene in the oil/, 'Edit note'],
+    ['scenarios', /T1 summer peak/, 'Opened from “T1 summer peak”'],
+    ['quiz-history', /1 of 3 correct/, 'What you missed'],
+  ])('in %s, the row of %s opens beside the list', async (segment, name, expectedText) => {
+    const app = await renderSaved(segment);
+
+    await pressButton(name);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(app.getPathname()).toBe('/saved');
+  });
+
+  test('closing an attempt that was resumed from the history returns to Saved', async () => {
+    const app = await renderSaved('quiz-history');
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+
+    await pressButton('Resume at 2 of 2');
+    await pressButton('Close');
+
+    expect(app.getPathname()).toBe('/saved');
+  });
+});
+
 describe('deleting', () => {
   test('several quick deletions can each be undone, in any order', async () => {
     const { storage } = await renderSaved('bookmarks');
@@ -161,13 +207,22 @@ describe('stored data that cannot be used', () => {
   });
 
   test.each([
-    ["Some notes can't be read", createCollectionItem(NOTES_KEY, [{ id: 'no other field' }, ...createNotes(1)])],
+    ["1 of your notes can't be opened", createCollectionItem(NOTES_KEY, [{ id: 'no other field' }, ...createNotes(1)])],
     ['Update needed', createCollectionItem(NOTES_KEY, createNotes(1), 2)],
   ])('the valid records are listed below "%s"', async (name, items) => {
     await renderSaved('notes', items);
 
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
     expect(screen.getByText('Note 0')).toBeOnTheScreen();
+  });
+
+  test('a corrupt value is explained until the user acknowledges it', async () => {
+    await renderSaved('notes', { [NOTES_KEY]: '{"version":1,"rec' });
+    const notice = screen.getByRole('heading', { name: "Your earlier notes can't be opened" });
+
+    await pressButton('Got it');
+
+    expect(notice).not.toBeOnTheScreen();
   });
 
   test('a note on an unknown component stays readable', async () => {

@@ -12,11 +12,13 @@ import { useScenarioStore, type Scenario } from '@/features/calculators/scenario
 
 import { NothingSaved } from './nothing-saved';
 import { getUnknownSource } from './row-sources';
+import { ScenarioDetail } from './scenario-detail';
+import { UnknownContent } from './unknown-content';
 
 function getScenarioRowContent(scenario: Scenario): SavedRowContent {
   const { id, calculatorId, name: title, createdAt: timestamp } = scenario;
   const calculator = findCalculator(calculatorId);
-  if (!calculator) return { ...getUnknownSource(calculatorId), title, timestamp };
+  if (!calculator) return { ...getUnknownSource(calculatorId), title, timestamp, detail: <UnknownContent /> };
   return {
     title,
     subtitle: calculator.title,
@@ -24,6 +26,7 @@ function getScenarioRowContent(scenario: Scenario): SavedRowContent {
     trailing: <ScenarioResult calculator={calculator} scenario={scenario} />,
     timestamp,
     href: getCalculatorHref(calculatorId, id),
+    detail: <ScenarioDetail calculator={calculator} scenario={scenario} />,
   };
 }
 
