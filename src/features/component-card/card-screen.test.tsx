@@ -1,10 +1,9 @@
 import { renderRoute } from '@test/render';
 
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { components } from '@/features/catalog/components';
 import { DISCLAIMER } from '@/features/catalog/disclaimer';
-import { pressButton } from '@test/user-actions';
 
 test('the list has every component', async () => {
   await renderRoute('/components');
@@ -33,7 +32,7 @@ test('the route selects a device', async () => {
 
 test('a tag shows the rating of its device', async () => {
   await renderRoute('/components/surge-arrester');
-  await pressButton('SA-T2X');
+  await userEvent.press(screen.getByRole('radio', { name: 'SA-T2X' }));
   expect(screen.getByText('24.4 kV MCOV, station class')).toBeOnTheScreen();
 });
 
