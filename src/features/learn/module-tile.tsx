@@ -8,6 +8,7 @@ import type { IconComponent } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
+import { TitleBlock } from '@/components/title-block';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
@@ -32,17 +33,13 @@ export function ModuleTile({ title, countLabel, summary, icon, color, href }: Le
       style={[styles.tile, isLandscape && styles.horizontalTile, isFullWidth && styles.fullWidthTile]}
     >
       <IconTile icon={icon} color={color} />
-      <View style={styles.text}>
-        <Text variant="heading">{title}</Text>
-        <Text variant="caption" color={colors.textTertiary}>
-          {countLabel}
-        </Text>
+      <TitleBlock title={title} titleVariant="heading" subtitle={countLabel} style={styles.text}>
         {isTablet && (
           <Text color={colors.textSecondary} style={styles.summary}>
             {summary}
           </Text>
         )}
-      </View>
+      </TitleBlock>
     </PressableCard>
   );
 }

@@ -18,7 +18,7 @@ export function TourTile(): ReactElement {
   const { stageIndex } = useStore(useTourProgressStore());
   return (
     <PressableCard onPress={() => router.navigate('/learn/tour')} style={styles.tile}>
-      <Image source={tourCoverImage} alt="" style={StyleSheet.absoluteFill} />
+      <Image source={tourCoverImage} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       <View style={styles.caption}>
         <GradientScrim edge="bottom" height="250%" color={colors.surface} />
         <View style={styles.text}>

@@ -11,7 +11,7 @@ import { ScrollContent } from '@/components/scroll-content';
 import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
 import { sizes, spacing } from '@/components/theme';
-import { useAnnouncement } from '@/components/use-announcement';
+import { useScreenReaderFocus } from '@/components/use-screen-reader-focus';
 import { ComponentPicture } from '@/features/catalog/component-picture';
 
 import { AnswerFeedback } from './answer-feedback';
@@ -45,7 +45,7 @@ export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: Quest
   const questionCount = attempt.questions.length;
   const topic = QUIZ_TOPICS[question.topic];
   const title = `Question ${questionIndex + 1} of ${questionCount}`;
-  useAnnouncement(`${title}. ${question.prompt}`);
+  const promptRef = useScreenReaderFocus(question.id);
 
   function scrollToFeedback({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
@@ -63,7 +63,7 @@ export function QuestionView({ attempt, questionIndex, onAnswer, onNext }: Quest
         <Text variant="captionMedium" color={topic.color}>
           {topic.name}
         </Text>
-        <Text role="heading" variant={isShort || isNarrow ? 'heading' : 'prompt'}>
+        <Text ref={promptRef} role="heading" variant={isShort || isNarrow ? 'heading' : 'prompt'}>
           {question.prompt}
         </Text>
       </View>

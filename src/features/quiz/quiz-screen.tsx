@@ -13,6 +13,7 @@ import { SectionHeading } from '@/components/section-heading';
 import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
+import { TitleBlock } from '@/components/title-block';
 import { ComponentPicture } from '@/features/catalog/component-picture';
 import { groupBy } from '@/utils/group-by';
 import { useRecords } from '@/utils/storage/use-records';
@@ -36,12 +37,7 @@ function TopicRow({ topic, questionCount }: { topic: QuizTopic; questionCount: n
   return (
     <View accessible aria-label={`${name}, ${questionCount} questions. ${summary}`} style={styles.topicRow}>
       <IconTile icon={icon} color={color} />
-      <View style={styles.fill}>
-        <Text variant="bodyMedium">{name}</Text>
-        <Text variant="caption" color={colors.textTertiary}>
-          {summary}
-        </Text>
-      </View>
+      <TitleBlock title={name} subtitle={summary} style={styles.fill} />
       <Text variant="monoCaption" color={colors.textSecondary}>
         {questionCount}
       </Text>

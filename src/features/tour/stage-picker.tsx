@@ -18,7 +18,7 @@ export function StagePicker({ stageIndex, hasHeading, onSelect }: StagePickerPro
   return (
     <View style={styles.section}>
       {hasHeading && <SectionHeading title="All stages" />}
-      <View style={styles.chips}>
+      <View role="radiogroup" aria-label="Stage" style={styles.chips}>
         {tourStages.map(({ id, order, shortTitle }, index) => (
           <FilterChip
             key={id}

@@ -25,7 +25,7 @@ export function ViolationRow({
   return (
     <PressableCard
       aria-label={`${title}. Correct practice: ${remedy}`}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >
