@@ -15,7 +15,10 @@ const electrolyte: Material = { color: '#4C7C9A', gloss: 0.9, finish: 'paint' };
 const positivePlate: Material = { color: '#33292B', gloss: 0.9, finish: 'paint' };
 
 const CELL = { width: 0.135, height: 0.38, depth: 0.24, coverHeight: 0.025, pitch: 0.155 };
-const POST = { offset: 0.042, height: 0.034 };
+const POST = { offset: 0.042, height: 0.034, radius: 0.018 };
+const VENT_CAP = { center: [0, -0.075], radius: 0.019, depth: 0.03 } as const;
+const PLATE_HEIGHT = 0.22;
+const LEVEL_MARK_YS = [0.135, 0.172];
 const CELLS_PER_STEP = 15;
 const STEPS = [
   { y: 0.28, z: 0.17 },
@@ -24,6 +27,8 @@ const STEPS = [
 const END_CELL_X = ((CELLS_PER_STEP - 1) * CELL.pitch) / 2;
 const RACK_LENGTH = CELLS_PER_STEP * CELL.pitch + 0.06;
 const RAIL_SIZE = 0.04;
+const RAIL_SPACING = 0.18;
+const SPILL_TRAY = { length: RACK_LENGTH + 0.1, width: 0.8, linerThickness: 0.03, curbHeight: 0.09, curbWidth: 0.025 };
 const CABLE_RADIUS = 0.011;
 
 /** The two racks stand this far apart along Z, with an aisle between them. */
@@ -38,12 +43,12 @@ function getEndPost(stepIndex: number, side: number, rackZ = 0): Vector {
 /** Draws what shows through the clear jar: the electrolyte between its level marks, and the plate edges. */
 function addJarContents(front: FaceBuilder): void {
   const liquid = front.addDecal({ center: [0, -0.028], size: [CELL.width - 0.012, 0.31], material: electrolyte });
-  const plates = liquid.addDecal({ center: [0, -0.02], size: [0.105, 0.22], material: materials.darkPaint });
+  const plates = liquid.addDecal({ center: [0, -0.02], size: [0.105, PLATE_HEIGHT], material: materials.darkPaint });
   if (!front.isDetailed) return;
   for (const center of getGridPoints({ columnCount: 3, pitch: [0.032, 0] })) {
-    plates.addDecal({ center, size: [0.014, 0.22], material: positivePlate });
+    plates.addDecal({ center, size: [0.014, PLATE_HEIGHT], material: positivePlate });
   }
-  for (const y of [0.135, 0.172]) liquid.addDecal({ center: [0, y], size: [0.1, 0.005], material: materials.red });
+  for (const y of LEVEL_MARK_YS) liquid.addDecal({ center: [0, y], size: [0.1, 0.005], material: materials.red });
 }
 
 /** Adds a vented cell that stands on the origin. */
@@ -58,7 +63,7 @@ function addCell(builder: ShapeBuilder): void {
     return;
   }
   const cover = top.addBlock({ size: [width + 0.006, depth + 0.006, coverHeight], material });
-  cover.addDisc({ center: [0, -0.075], radius: 0.019, depth: 0.03, sideCount: 6, material: interiorMaterials.orange });
+  cover.addDisc({ ...VENT_CAP, sideCount: 6, material: interiorMaterials.orange });
 }
 
 /** Adds a row of cells in series. `positiveSide` is the X side of each cell's positive post. */
@@ -72,7 +77,7 @@ function addCellRow(builder: ShapeBuilder, positiveSide: number): void {
       const material = side === positiveSide ? materials.red : materials.blue;
       covers.addDisc({
         center: [x + side * POST.offset, 0],
-        radius: 0.018,
+        radius: POST.radius,
         depth: POST.height,
         sideCount: 4,
         material,
@@ -90,7 +95,7 @@ function addCellRow(builder: ShapeBuilder, positiveSide: number): void {
 function addStepFrame(builder: ShapeBuilder, { y, z }: { y: number; z: number }): void {
   const material = interiorMaterials.cabinet;
   for (const side of SIDES) {
-    const railZ = z + side * 0.09;
+    const railZ = z + (side * RAIL_SPACING) / 2;
     builder.addBox({ center: [0, y - RAIL_SIZE / 2, railZ], size: [RACK_LENGTH, RAIL_SIZE, RAIL_SIZE], material });
     for (const x of getSpacedValues(-END_CELL_X, END_CELL_X, 3)) {
       builder.addBeam({ from: [x, 0, railZ], to: [x, y - RAIL_SIZE, railZ], width: RAIL_SIZE, material });
@@ -99,8 +104,8 @@ function addStepFrame(builder: ShapeBuilder, { y, z }: { y: number; z: number })
 }
 
 function addSpillTray(builder: ShapeBuilder): void {
-  const [length, width, curbHeight, curbWidth] = [RACK_LENGTH + 0.1, 0.8, 0.09, 0.025];
-  const floor = new FaceBuilder(builder.withTransform([0, 0, 0], FACING_UP));
+  const { length, width, linerThickness, curbHeight, curbWidth } = SPILL_TRAY;
+  const floor = new FaceBuilder(builder.withRotation(FACING_UP));
   const material = materials.yellow;
   for (const side of SIDES) {
     floor.addBlock({
@@ -110,7 +115,7 @@ function addSpillTray(builder: ShapeBuilder): void {
     });
     floor.addBlock({ center: [(side * (length + curbWidth)) / 2, 0], size: [curbWidth, width, curbHeight], material });
   }
-  floor.addBlock({ size: [length, width, 0.03], material: interiorMaterials.charcoal });
+  floor.addBlock({ size: [length, width, linerThickness], material: interiorMaterials.charcoal });
 }
 
 /** Half of the battery: 30 cells on a two-step rack. */
@@ -136,7 +141,7 @@ export const batteryCables: Prototype = {
   addShapes(builder) {
     const cables = builder.withPart({ layer: 'interior' });
     const wallX = -RACK_LENGTH / 2 - 0.14;
-    const terminalBoxY = 1.3;
+    const [interRackY, terminalBoxY] = [0.9, 1.3];
     const createWallRoute = ([x, y, z]: Vector, wallY: number): Vector[] => [
       [x, y, z],
       [wallX, y + 0.04, z],
@@ -145,8 +150,8 @@ export const batteryCables: Prototype = {
     ];
     const routes = [
       { post: getEndPost(0, -1, RACK_SPACING / 2), wallY: terminalBoxY, material: materials.red },
-      { post: getEndPost(1, -1, RACK_SPACING / 2), wallY: 0.9, material: materials.black },
-      { post: getEndPost(0, -1, -RACK_SPACING / 2), wallY: 0.9, material: materials.black },
+      { post: getEndPost(1, -1, RACK_SPACING / 2), wallY: interRackY, material: materials.black },
+      { post: getEndPost(0, -1, -RACK_SPACING / 2), wallY: interRackY, material: materials.black },
       { post: getEndPost(1, -1, -RACK_SPACING / 2), wallY: terminalBoxY, material: materials.black },
     ];
     for (const { post, wallY, material } of routes) {

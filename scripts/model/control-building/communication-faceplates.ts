@@ -1,7 +1,15 @@
+import type { Vector } from '@/utils/vector';
+
 import { createBezierPath } from '../geometry/curves';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
-import { getGridPoints, type FaceBuilder, type FacePoint } from '../parts/face-builder';
+import {
+  getGridPoints,
+  type FaceBlock,
+  type FaceBuilder,
+  type FacePoint,
+  type FaceRectangle,
+} from '../parts/face-builder';
 import {
   addControlSwitch,
   addIndicatingLamp,
@@ -13,6 +21,10 @@ import {
   type Faceplate,
 } from './faceplate-parts';
 import { interiorMaterials } from './interior-materials';
+
+const IO_CARDS = { count: 8, inputCount: 5, pitch: 0.054 };
+const PORT_CENTERS = getGridPoints({ center: [0.05, -0.004], columnCount: 10, pitch: [0.034, 0] });
+const LINK_LED_Y = 0.018;
 
 function addRtuProcessor(face: FaceBuilder, readout: string): void {
   const front = addRackChassis(face, 3 * RACK_UNIT, interiorMaterials.relayBlue);
@@ -33,33 +45,32 @@ function addRtuProcessor(face: FaceBuilder, readout: string): void {
   addIndicatingLamp(front, [0.18, 0], materials.amberLamp);
 }
 
-/** Adds plug-in input and output cards, each with point LEDs above its connector. */
+/** Adds a plug-in card with its point LEDs, connector and harness. */
+function addIoCard(slot: FaceBuilder, cardIndex: number): void {
+  const card = slot.addBlock({ size: [0.049, 0.2, 0.012], material: materials.darkPaint });
+  if (!slot.isDetailed) return;
+  const typeLabel: FaceRectangle = { center: [0, 0.088], size: [0.04, 0.012] };
+  const ledCenters = getGridPoints({ center: [0, 0.042], columnCount: 2, rowCount: 4, pitch: [0.018, 0.016] });
+  const connector: FaceBlock = { center: [0, -0.046], size: [0.022, 0.085, 0.016] };
+  const harness: Vector[] = [
+    [0, -0.08, 0.01],
+    [0, -0.13, 0.03],
+    [0, -0.16, -0.02],
+  ];
+  card.addDecal({ ...typeLabel, material: cardIndex < IO_CARDS.inputCount ? materials.blue : materials.red });
+  ledCenters.forEach((center, index) => {
+    // An arbitrary pattern that differs from card to card.
+    const isLit = (index + cardIndex ** 2) % 3 !== 0;
+    card.addDecal({ center, size: [0.009, 0.007], material: isLit ? materials.greenLamp : materials.black });
+  });
+  card.addBlock({ ...connector, material: materials.green });
+  card.builder.addRibbon({ points: createBezierPath(harness, 3), radius: 0.005, material: interiorMaterials.charcoal });
+}
+
 function addCardCage(face: FaceBuilder): void {
   const cage = addRackChassis(face, 5 * RACK_UNIT, materials.black);
-  getGridPoints({ columnCount: 8, pitch: [0.054, 0] }).forEach((cardCenter, cardIndex) => {
-    const card = cage.addBlock({ center: cardCenter, size: [0.049, 0.2, 0.012], material: materials.darkPaint });
-    if (!face.isDetailed) return;
-    card.addDecal({
-      center: [0, 0.088],
-      size: [0.04, 0.012],
-      material: cardIndex < 5 ? materials.blue : materials.red,
-    });
-    getGridPoints({ center: [0, 0.042], columnCount: 2, rowCount: 4, pitch: [0.018, 0.016] }).forEach(
-      (center, index) => {
-        const isLit = (index + cardIndex ** 2) % 3 !== 0;
-        card.addDecal({ center, size: [0.009, 0.007], material: isLit ? materials.greenLamp : materials.black });
-      },
-    );
-    card.addBlock({ center: [0, -0.046], size: [0.022, 0.085, 0.016], material: materials.green });
-    const harness = createBezierPath(
-      [
-        [0, -0.08, 0.01],
-        [0, -0.13, 0.03],
-        [0, -0.16, -0.02],
-      ],
-      3,
-    );
-    card.builder.addRibbon({ points: harness, radius: 0.005, material: interiorMaterials.charcoal });
+  getGridPoints({ columnCount: IO_CARDS.count, pitch: [IO_CARDS.pitch, 0] }).forEach((center, cardIndex) => {
+    addIoCard(cage.withOrigin(center), cardIndex);
   });
 }
 
@@ -67,13 +78,10 @@ function addTerminalStrip(face: FaceBuilder): void {
   const rail = face.addBlock({ size: [0.46, 0.06, 0.03], material: interiorMaterials.charcoal });
   if (!face.isDetailed) return;
   getGridPoints({ columnCount: 20, pitch: [0.022, 0] }).forEach((center, index) => {
-    rail
-      .addDecal({
-        center,
-        size: [0.019, 0.054],
-        material: index % 5 === 4 ? interiorMaterials.orange : interiorMaterials.ivory,
-      })
-      .addDecal({ size: [0.008, 0.026], material: materials.fastener });
+    const isGroupEnd = index % 5 === 4;
+    const material = isGroupEnd ? interiorMaterials.orange : interiorMaterials.ivory;
+    const terminalBlock = rail.addDecal({ center, size: [0.019, 0.054], material });
+    terminalBlock.addDecal({ size: [0.008, 0.026], material: materials.fastener });
   });
 }
 
@@ -86,8 +94,6 @@ export const remoteTerminalUnit: Faceplate = {
   },
 };
 
-const PORT_CENTERS = getGridPoints({ center: [0.05, -0.004], columnCount: 10, pitch: [0.034, 0] });
-
 function addNetworkUnit(
   face: FaceBuilder,
   options: { label: string; material: Material; portCount: number; isPowered: boolean },
@@ -99,7 +105,9 @@ function addNetworkUnit(
     front
       .addDecal({ center: [x, y], size: [0.026, 0.022], material: materials.aluminum })
       .addDecal({ size: [0.019, 0.015], material: materials.black });
-    if (options.isPowered) front.addDecal({ center: [x, 0.018], size: [0.01, 0.005], material: materials.greenLamp });
+    if (options.isPowered) {
+      front.addDecal({ center: [x, LINK_LED_Y], size: [0.01, 0.005], material: materials.greenLamp });
+    }
   }
 }
 
@@ -150,8 +158,12 @@ export const satelliteClock: Faceplate = {
     if (!face.isDetailed) return;
     addTargetLeds(front, { center: [-0.183, 0], labels: ['LOCK', 'IRIG', 'PTP'], litCount: 3 });
     front.addText({ text: 'UTC', center: [0.183, 0.02], height: 0.015, material: materials.white });
-    front
-      .addDisc({ center: [0.183, -0.016], radius: 0.01, depth: 0.014, material: materials.brass })
-      .addCone({ radius: 0.005, material: materials.white });
+    const timeCodeJack = front.addDisc({
+      center: [0.183, -0.016],
+      radius: 0.01,
+      depth: 0.014,
+      material: materials.brass,
+    });
+    timeCodeJack.addCone({ radius: 0.005, material: materials.white });
   },
 };

@@ -2,6 +2,7 @@ import { STATION_NAME } from '@/features/station/devices';
 
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
+import { addButtonRow } from '../parts/button-row';
 import { getGridPoints, type FaceBuilder, type FaceSize } from '../parts/face-builder';
 import { addNameplate } from '../parts/labels';
 import type { Prototype } from '../placement';
@@ -14,6 +15,9 @@ import { addCabinetVent, addPanelCabinet } from './panel-cabinet';
 export const CONTROL_PANEL_WIDTH = 1.5;
 
 const MIMIC_SIZE: FaceSize = [1.38, 1.26];
+const MIMIC_Y = 1.14;
+const ANNUNCIATOR_Y = 1.98;
+const VOLTMETERS = { y: 2.01, xsByLabel: { 'BUS A': -0.6, 'BUS 1': -0.41, 'BUS 2': 0.41, 'BUS B': 0.6 } };
 const ALARM_LEGENDS = ['L1', 'L2', 'T1', 'T2', 'SF6', '86', 'AC', 'DC'];
 
 /** Adds a dark annunciator: no alarm is standing. */
@@ -26,9 +30,7 @@ function addAnnunciator(face: FaceBuilder): void {
   });
   if (!face.isDetailed) return;
   const buttonMaterials = [materials.yellow, materials.white, materials.blue];
-  getGridPoints({ center: [0, -0.088], columnCount: 3, pitch: [0.07, 0] }).forEach((center, index) => {
-    bezel.addCone({ center, radius: 0.015, sideCount: 8, material: buttonMaterials[index] });
-  });
+  addButtonRow(bezel, { center: [0, -0.088], pitch: 0.07, radius: 0.015, buttonMaterials });
 }
 
 /** Adds a control switch with its flag, below a green lamp for open and a red lamp for closed. */
@@ -44,6 +46,19 @@ function addBreakerControl(mimic: FaceBuilder, { tag, center, isOpen }: MimicBre
   addNameplate(control, { text: tag, center: [0, 0.105], textHeight: 0.024 });
 }
 
+function addMimicBoard(face: FaceBuilder): void {
+  const [width, height] = MIMIC_SIZE;
+  const board = face.addBlock({ size: [width + 0.02, height + 0.08, 0.01], material: interiorMaterials.charcoal });
+  addMimicBus(board, {
+    size: MIMIC_SIZE,
+    lineWidth: 0.016,
+    highVoltageMaterial: materials.yellow,
+    mediumVoltageMaterial: materials.blue,
+  });
+  if (!face.isDetailed) return;
+  for (const breaker of getMimicBreakers(MIMIC_SIZE)) addBreakerControl(board, breaker);
+}
+
 export const controlPanel: Prototype = {
   name: 'control-panel',
   triangleBudget: { coarse: 300, detailed: 3600 },
@@ -55,24 +70,11 @@ export const controlPanel: Prototype = {
   },
   addShapes(builder) {
     const door = addPanelCabinet(builder, { width: CONTROL_PANEL_WIDTH, title: STATION_NAME.toUpperCase() });
-    const instrumentY = 1.98;
-    addAnnunciator(door.withOrigin([0, instrumentY]));
-    for (const [label, x] of Object.entries({ 'BUS A': -0.6, 'BUS 1': -0.41, 'BUS 2': 0.41, 'BUS B': 0.6 })) {
-      addSwitchboardMeter(door, { center: [x, instrumentY + 0.03], label, reading: 0.72 });
+    addAnnunciator(door.withOrigin([0, ANNUNCIATOR_Y]));
+    for (const [label, x] of Object.entries(VOLTMETERS.xsByLabel)) {
+      addSwitchboardMeter(door, { center: [x, VOLTMETERS.y], label, reading: 0.72 });
     }
-    const mimic = door.addBlock({
-      center: [0, 1.14],
-      size: [MIMIC_SIZE[0] + 0.02, MIMIC_SIZE[1] + 0.08, 0.01],
-      material: interiorMaterials.charcoal,
-    });
+    addMimicBoard(door.withOrigin([0, MIMIC_Y]));
     for (const side of SIDES) addCabinetVent(door, side * 0.36);
-    addMimicBus(mimic, {
-      size: MIMIC_SIZE,
-      lineWidth: 0.016,
-      highVoltageMaterial: materials.yellow,
-      mediumVoltageMaterial: materials.blue,
-    });
-    if (!builder.isDetailed) return;
-    for (const breaker of getMimicBreakers(MIMIC_SIZE)) addBreakerControl(mimic, breaker);
   },
 };

@@ -1,8 +1,15 @@
+import type { Rod } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
 import { addDialGauge } from '../parts/dial-gauge';
-import { getGridPoints, type FaceBuilder, type FacePoint, type FaceSize } from '../parts/face-builder';
+import {
+  getGridPoints,
+  type FaceBuilder,
+  type FacePoint,
+  type FaceRectangle,
+  type FaceSize,
+} from '../parts/face-builder';
 import { addNameplate } from '../parts/labels';
 import { interiorMaterials } from './interior-materials';
 
@@ -53,6 +60,17 @@ export function addScreen(
     .addDecal({ size, material });
 }
 
+export function addTitleBar(
+  screen: FaceBuilder,
+  options: { screenSize: FaceSize; height: number; text: string; textHeight: number },
+): void {
+  const { screenSize, height, text, textHeight } = options;
+  const bar: FaceRectangle = { center: [0, (screenSize[1] - height) / 2], size: [screenSize[0], height] };
+  screen
+    .addDecal({ ...bar, material: interiorMaterials.screenHeader })
+    .addText({ text, height: textHeight, material: interiorMaterials.blueBacklight });
+}
+
 export function addTextDisplay(
   face: FaceBuilder,
   options: { center: FacePoint; size: FaceSize; text: string; textHeight: number; style: keyof typeof displayStyles },
@@ -93,31 +111,31 @@ export function addSerialPort(face: FaceBuilder, center: FacePoint): void {
     .addDecal({ size: [0.02, 0.008], material: materials.black });
 }
 
+function addKnifePole(pole: FaceBuilder, handleMaterial: Material): void {
+  const blade: FaceRectangle = { center: [0, -0.008], size: [0.005, 0.038] };
+  const handle: Rod = { from: [0, 0.028, 0.004], to: [0, -0.002, 0.004], radius: 0.007 };
+  pole.addDecal({ ...blade, material: materials.brass });
+  pole.builder.addCylinder({ ...handle, sideCount: 3, isOpenEnded: true, material: handleMaterial });
+}
+
 /** Adds a ten-pole knife switch: red handles isolate trip and voltage circuits, and black ones short the CTs. */
 export function addTestSwitch(face: FaceBuilder, center: FacePoint): void {
   const redPoleCount = 4;
+  const coverStudX = 0.086;
   const base = face.addBlock({ center, size: [0.19, 0.066, 0.014], material: interiorMaterials.charcoal });
   if (!face.isDetailed) return;
-  getGridPoints({ columnCount: 10, pitch: [0.0155, 0] }).forEach(([x], index) => {
-    base.addDecal({ center: [x, -0.008], size: [0.005, 0.038], material: materials.brass });
-    base.builder.addCylinder({
-      from: [x, 0.028, 0.004],
-      to: [x, -0.002, 0.004],
-      radius: 0.007,
-      sideCount: 3,
-      isOpenEnded: true,
-      material: index < redPoleCount ? materials.red : materials.black,
-    });
+  getGridPoints({ columnCount: 10, pitch: [0.0155, 0] }).forEach((origin, index) => {
+    addKnifePole(base.withOrigin(origin), index < redPoleCount ? materials.red : materials.black);
   });
-  for (const side of SIDES) base.addCone({ center: [side * 0.086, 0], radius: 0.006, material: materials.aluminum });
+  for (const x of [-coverStudX, coverStudX])
+    base.addCone({ center: [x, 0], radius: 0.006, material: materials.aluminum });
 }
 
 /** Adds a pistol-grip rotary switch on a square escutcheon, and returns the escutcheon. */
 export function addControlSwitch(face: FaceBuilder, center: FacePoint): FaceBuilder {
   const escutcheon = face.addBlock({ center, size: [0.066, 0.072, 0.008], material: materials.white });
-  escutcheon
-    .addDisc({ radius: 0.015, depth: 0.022, sideCount: 6, material: materials.black })
-    .addBlock({ center: [0, -0.02], size: [0.018, 0.066, 0.018], material: materials.black });
+  const hub = escutcheon.addDisc({ radius: 0.015, depth: 0.022, sideCount: 6, material: materials.black });
+  hub.addBlock({ center: [0, -0.02], size: [0.018, 0.066, 0.018], material: materials.black });
   return escutcheon;
 }
 

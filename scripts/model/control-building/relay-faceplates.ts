@@ -2,7 +2,7 @@ import { SphereGeometry } from 'three';
 
 import { materials } from '../materials';
 import type { Material } from '../model-types';
-import { getGridPoints, type FaceBuilder, type FacePoint } from '../parts/face-builder';
+import { getGridPoints, type FaceBuilder, type FacePoint, type FaceRectangle } from '../parts/face-builder';
 import {
   addArrowKeys,
   addIndicatingLamp,
@@ -27,6 +27,12 @@ function addPushbuttons(face: FaceBuilder, centers: readonly FacePoint[]): void 
   });
 }
 
+function addNumericKeypad(face: FaceBuilder, center: FacePoint): void {
+  for (const keyCenter of getGridPoints({ center, columnCount: 4, rowCount: 3, pitch: [0.027, 0.023] })) {
+    face.addDecal({ center: keyCenter, size: [0.021, 0.017], material: interiorMaterials.panel });
+  }
+}
+
 export const distanceRelay: Faceplate = {
   height: 4 * RACK_UNIT,
   testSwitchCount: 2,
@@ -46,7 +52,8 @@ export const distanceRelay: Faceplate = {
     addTargetLeds(front, { center: [0.042, 0.018], labels: ['EN', 'TRIP', 'Z1', 'Z2', 'Z3'], litCount: 1 });
     addTargetLeds(front, { center: [0.108, 0.018], labels: ['A', 'B', 'C', 'G', '79'] });
     addPushbuttons(front, getGridPoints({ center: [0.194, 0.018], rowCount: 4, pitch: [0, 0.028] }));
-    front.addDecal({ center: [0.08, -0.062], size: [0.26, 0.003], material: materials.white });
+    const trimStripe: FaceRectangle = { center: [0.08, -0.062], size: [0.26, 0.003] };
+    front.addDecal({ ...trimStripe, material: materials.white });
   },
 };
 
@@ -72,9 +79,7 @@ export const transformerDifferentialRelay: Faceplate = {
     addSerialPort(front, [-0.19, -0.058]);
     addPushbuttons(front, getGridPoints({ center: [-0.062, -0.058], columnCount: 2, pitch: [0.06, 0] }));
     addArrowKeys(front, [0.055, -0.04], interiorMaterials.panel);
-    for (const center of getGridPoints({ center: [0.16, -0.04], columnCount: 4, rowCount: 3, pitch: [0.027, 0.023] })) {
-      front.addDecal({ center, size: [0.021, 0.017], material: interiorMaterials.panel });
-    }
+    addNumericKeypad(front, [0.16, -0.04]);
   },
 };
 
@@ -152,11 +157,24 @@ export const breakerFailureRelay: Faceplate = {
     if (!face.isDetailed) return;
     addTargetLeds(front, { center: [-0.175, 0], labels: ['EN', 'BFI', 'TRIP'], litCount: 1 });
     front.addText({ text: 'BKR FAIL', center: [-0.01, -0.023], height: 0.012, material: materials.white });
-    front.addDisc({ center: [-0.118, 0], radius: 0.009, depth: 0.006, sideCount: 6, material: materials.white });
+    const resetButtonCenter: FacePoint = [-0.118, 0];
+    front.addDisc({ center: resetButtonCenter, radius: 0.009, depth: 0.006, sideCount: 6, material: materials.white });
     addArrowKeys(front, [0.115, 0], materials.white);
     addSerialPort(front, [0.185, 0]);
   },
 };
+
+function addTargetWindow(face: FaceBuilder, center: FacePoint): void {
+  face
+    .addBlock({ center, size: [0.05, 0.022, 0.004], material: materials.fastener })
+    .addDecal({ size: [0.042, 0.015], material: materials.black });
+}
+
+function addOvalHandle(face: FaceBuilder, center: FacePoint): void {
+  const hub = face.addDisc({ center, radius: 0.026, depth: 0.012, sideCount: 12, material: materials.fastener });
+  const hemisphere = new SphereGeometry(0.046, 12, 3, 0, 2 * Math.PI, 0, Math.PI / 2).rotateX(Math.PI / 2);
+  hub.builder.addGeometry(hemisphere.scale(0.42, 1, 0.7), moldedHandle);
+}
 
 /** Shown reset: the oval handle is upright, the target window is dark and the coil monitor lamp is lit. */
 export const lockoutRelay: Faceplate = {
@@ -167,19 +185,9 @@ export const lockoutRelay: Faceplate = {
       .addDecal({ size: [0.136, 0.146], material: interiorMaterials.ivory });
     addIndicatingLamp(face, [0, 0.084], materials.amberLamp);
     if (!face.isDetailed) return;
-    escutcheon
-      .addBlock({ center: [0, 0.057], size: [0.05, 0.022, 0.004], material: materials.fastener })
-      .addDecal({ size: [0.042, 0.015], material: materials.black });
+    addTargetWindow(escutcheon, [0, 0.057]);
     escutcheon.addText({ text: 'RESET', center: [0, 0.033], height: 0.012, material: materials.black });
     escutcheon.addText({ text: 'TRIP', center: [0.044, 0.01], height: 0.012, material: materials.red });
-    const hub = escutcheon.addDisc({
-      center: [0, -0.022],
-      radius: 0.026,
-      depth: 0.012,
-      sideCount: 12,
-      material: materials.fastener,
-    });
-    const ovalHandle = new SphereGeometry(0.046, 12, 3, 0, 2 * Math.PI, 0, Math.PI / 2).rotateX(Math.PI / 2);
-    hub.builder.addGeometry(ovalHandle.scale(0.42, 1, 0.7), moldedHandle);
+    addOvalHandle(escutcheon, [0, -0.022]);
   },
 };

@@ -1,5 +1,5 @@
 import { materials } from '../materials';
-import { getGridPoints, type FaceBuilder } from '../parts/face-builder';
+import { getGridPoints, type FaceBlock, type FaceBuilder } from '../parts/face-builder';
 import { addNameplate } from '../parts/labels';
 import type { Placement } from '../placement';
 import { FRONT_VIEW_DIRECTION, getFloorPosition, LINEUP, PANEL } from './building-layout';
@@ -13,6 +13,7 @@ const RACK_BOTTOM_Y = 0.42;
 const NAMEPLATE_ROW_HEIGHT = 0.06;
 const TEST_SWITCH_ROW_HEIGHT = 0.1;
 const ROW_GAP = 0.05;
+const DOOR_HANDLE: FaceBlock = { center: [0.263, 1.1], size: [0.016, 0.13, 0.025] };
 
 /** Adds a row that hangs from the origin of `face`, each device in the slot named by its tag. Returns its height. */
 function addRow(face: FaceBuilder, { faceplate, tags, readout = '' }: PanelRow): number {
@@ -57,9 +58,7 @@ export function placeRelayPanel({ title, rows }: PanelDefinition, x: number): Pl
         for (const row of rows) topY -= addRow(door.withOrigin([0, topY]), row) + ROW_GAP;
         addBlankingPlates(door, topY);
         addCabinetVent(door, 0);
-        if (builder.isDetailed) {
-          door.addBlock({ center: [0.263, 1.1], size: [0.016, 0.13, 0.025], material: materials.black });
-        }
+        if (builder.isDetailed) door.addBlock({ ...DOOR_HANDLE, material: materials.black });
       },
     },
   };

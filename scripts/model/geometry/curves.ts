@@ -19,6 +19,18 @@ export function createBezierPath(controlPoints: readonly Vector[], segmentCount 
   return getSpacedValues(0, 1, segmentCount + 1).map((fraction) => evaluateBezier(controlPoints, fraction));
 }
 
+/** Returns a cubic Bézier curve. Each handle is the offset of a control point from its end of the curve. */
+export function createCubicPath(options: {
+  from: Vector;
+  fromHandle: Vector;
+  to: Vector;
+  toHandle: Vector;
+  segmentCount?: number;
+}): Vector[] {
+  const { from, fromHandle, to, toHandle, segmentCount } = options;
+  return createBezierPath([from, addVectors(from, fromHandle), addVectors(to, toHandle), to], segmentCount);
+}
+
 /** Returns a slack span: a parabola whose midpoint is `sag` below the chord. */
 export function createSagPath(from: Vector, to: Vector, sag: number, segmentCount?: number): Vector[] {
   const controlPoint = addVectors(interpolateVectors(from, to, 0.5), [0, -2 * sag, 0]);

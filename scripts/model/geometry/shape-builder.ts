@@ -38,6 +38,35 @@ function createAxisMatrix(from: Vector, to: Vector): Matrix4 {
   return new Matrix4().makeBasis(xAxis, yAxis, xAxis.clone().cross(yAxis)).setPosition(...from);
 }
 
+export interface Box {
+  center: Vector;
+  size: Vector;
+}
+
+/** A straight round member. */
+export interface Rod {
+  from: Vector;
+  to: Vector;
+  radius: number;
+}
+
+/** A straight rectangular member. `width` is its horizontal side, and the default of `depth`. */
+export interface Beam {
+  from: Vector;
+  to: Vector;
+  width: number;
+  depth?: number;
+}
+
+/** The corners of a polygon, in order. */
+export type Outline = readonly (readonly [x: number, y: number])[];
+
+interface BoxOptions {
+  material: Material;
+  /** Rounds the edges at the detailed level, for 108 triangles instead of 12. */
+  bevel?: number;
+}
+
 interface RoundOptions {
   material: Material;
   /** Sides around the axis. Defaults by radius and level of detail. */
@@ -63,6 +92,10 @@ export class ShapeBuilder {
     return this.withMatrix(new Matrix4().makeRotationFromEuler(rotation).setPosition(...position));
   }
 
+  withRotation(anglesDeg: Vector): ShapeBuilder {
+    return this.withTransform(ORIGIN, anglesDeg);
+  }
+
   /** Moves the origin to `from` and points +Y at `to`. */
   withAxis(from: Vector, to: Vector): ShapeBuilder {
     return this.withMatrix(createAxisMatrix(from, to));
@@ -78,20 +111,14 @@ export class ShapeBuilder {
     });
   }
 
-  /** `bevel` rounds the edges at the detailed level, for 108 triangles instead of 12. */
-  addBox({
-    center,
-    size,
-    material,
-    bevel,
-  }: {
-    center: Vector;
-    size: Vector;
-    material: Material;
-    bevel?: number;
-  }): void {
+  addBox({ center = ORIGIN, size, material, bevel }: BoxOptions & { center?: Vector; size: Vector }): void {
     const geometry = bevel && this.isDetailed ? new RoundedBoxGeometry(...size, 1, bevel) : new BoxGeometry(...size);
     this.addGeometry(geometry.translate(...center), material);
+  }
+
+  /** Adds a box whose bottom face is centered on `base`. */
+  addStandingBox({ base = ORIGIN, ...box }: BoxOptions & { base?: Vector; size: Vector }): void {
+    this.addBox({ center: addVectors(base, [0, box.size[1] / 2, 0]), ...box });
   }
 
   /** Adds a one-sided rectangle that faces +Z. */
@@ -99,9 +126,7 @@ export class ShapeBuilder {
     this.addGeometry(new PlaneGeometry(options.width, options.height).translate(...options.center), options.material);
   }
 
-  /** Adds a rectangular member. `width` is its horizontal side. */
-  addBeam(options: { from: Vector; to: Vector; width: number; depth?: number; material: Material }): void {
-    const { from, to, width, depth = width, material } = options;
+  addBeam({ from, to, width, depth = width, material }: Beam & { material: Material }): void {
     const length = getDistance(from, to);
     const geometry = new BoxGeometry(width, length, depth).translate(0, length / 2, 0);
     const pickTube: Tube = { points: [ORIGIN, [0, length, 0]], radius: Math.max(width, depth) / 2 };
@@ -109,9 +134,7 @@ export class ShapeBuilder {
   }
 
   /** `endRadius` tapers it toward `to`, and `isOpenEnded` omits both caps. */
-  addCylinder(
-    options: RoundOptions & { from: Vector; to: Vector; radius: number; endRadius?: number; isOpenEnded?: boolean },
-  ): void {
+  addCylinder(options: RoundOptions & Rod & { endRadius?: number; isOpenEnded?: boolean }): void {
     const { from, to, radius, endRadius = radius, material, isOpenEnded } = options;
     const length = getDistance(from, to);
     const pickTube: Tube = { points: [ORIGIN, [0, length, 0]], radius: Math.max(radius, endRadius) };
@@ -152,19 +175,19 @@ export class ShapeBuilder {
     this.shapes.ribbons.push({ ...this.transformTube(tube), material, part: this.part });
   }
 
+  addStraightRibbon({ from, to, radius, material }: Rod & { material: Material }): void {
+    this.addRibbon({ points: [from, to], radius, material });
+  }
+
   /** Adds a straight thin member: a ribbon at the coarse level and a cylinder at the detailed level. */
-  addRod(options: RoundOptions & { from: Vector; to: Vector; radius: number }): void {
-    const { from, to, radius, material, sideCount = radius < 0.04 ? 6 : 8 } = options;
+  addRod(options: RoundOptions & Rod): void {
+    const { radius, sideCount = radius < 0.04 ? 6 : 8 } = options;
     if (this.isDetailed) this.addCylinder({ ...options, sideCount });
-    else this.addRibbon({ points: [from, to], radius, material });
+    else this.addStraightRibbon(options);
   }
 
   /** Adds a flat plate whose `outline` lies in the XY plane, centered on Z = 0. */
-  addPlate(options: {
-    outline: readonly (readonly [x: number, y: number])[];
-    thickness: number;
-    material: Material;
-  }): void {
+  addPlate(options: { outline: Outline; thickness: number; material: Material }): void {
     const shape = new Shape(options.outline.map(([x, y]) => new Vector2(x, y)));
     const geometry = new ExtrudeGeometry(shape, { depth: options.thickness, bevelEnabled: false });
     this.addGeometry(geometry.translate(0, 0, -options.thickness / 2), options.material);

@@ -27,3 +27,8 @@ export const CORNERS = [
 export function getConsecutivePairs<Item>(items: readonly Item[]): [Item, Item][] {
   return items.slice(1).map((item, index) => [items[index], item]);
 }
+
+/** Divides the range from `first` to `last` into `count` equal intervals. */
+export function getIntervals(first: number, last: number, count: number): [start: number, end: number][] {
+  return getConsecutivePairs(getSpacedValues(first, last, count + 1));
+}

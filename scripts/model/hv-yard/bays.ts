@@ -1,6 +1,6 @@
-import { addVectors, type Vector } from '@/utils/vector';
+import type { Vector } from '@/utils/vector';
 
-import { createArchPath, createBezierPath, createSagPath, joinPaths } from '../geometry/curves';
+import { createArchPath, createBezierPath, createCubicPath, createSagPath, joinPaths } from '../geometry/curves';
 import type { Jumper } from '../model-types';
 import { createJumper, getTerminal } from '../parts/jumper';
 import { mergeSections, toWorldPoints, type Placement, type StationSection } from '../placement';
@@ -21,7 +21,8 @@ import {
 import { powerTransformer } from './transformer/power-transformer';
 import { YARD_HALVES, type YardHalf } from './yard-half';
 
-const ROAD_SPAN_SAG = 0.25;
+const ROAD_SPAN = { sag: 0.25, segmentCount: 10 };
+const TIE_DROP = { busEndInset: 0.1, bow: 0.4 };
 /** The prototypes' own hints would turn with the tie bay to its shaded side. */
 const TIE_BAY_VIEW_DIRECTION = { azimuthDeg: 18, elevationDeg: 20 };
 
@@ -51,7 +52,7 @@ export function createTieBay(): StationSection {
   const switchA = placeSwitch('89-BTA', { position: [MAIN_BUS.centerX, 0, TIE_BAY.switchZ], rotationDeg: 90 });
   const breaker = placeBreaker('BT', { position: [MAIN_BUS.centerX, 0, 0], rotationDeg: 90 });
   const switchB = placeSwitch('89-BTB', { position: [MAIN_BUS.centerX, 0, -TIE_BAY.switchZ], rotationDeg: 90 });
-  const [busA, busB] = YARD_HALVES.map((half) => getBusPoints(half, MAIN_BUS.innerEndZ + 0.1));
+  const [busA, busB] = YARD_HALVES.map((half) => getBusPoints(half, MAIN_BUS.innerEndZ + TIE_DROP.busEndInset));
   const drops = [
     { from: busA, to: getTerminal(switchA, 'input'), ownerTag: switchA.tags.main },
     { from: getTerminal(switchB, 'output'), to: busB, ownerTag: switchB.tags.main },
@@ -59,7 +60,7 @@ export function createTieBay(): StationSection {
     createJumper({
       ...ends,
       wire: STRANDED_WIRE,
-      createPath: (from, to) => createDropPath(from, to, Math.sign(from[2]) * 0.4),
+      createPath: (from, to) => createDropPath(from, to, Math.sign(from[2]) * TIE_DROP.bow),
     }),
   );
   const sunlitTags = [switchA.tags.main, breaker.tags.main, breaker.tags.currentTransformers, switchB.tags.main];
@@ -93,11 +94,15 @@ function createRoadSpan(breaker: Placement, roadSupport: Placement, transformer:
     wire: STRANDED_WIRE,
     createPath(from, to, phaseIndex): Vector[] {
       const clamp = clamps[phaseIndex];
-      const riser = createBezierPath(
-        [from, addVectors(from, [0.3, 1.8, 0]), addVectors(clamp, [-2, 0.1, 0]), clamp],
-        10,
-      );
-      return joinPaths([riser, createSagPath(clamp, to, ROAD_SPAN_SAG, 10)]);
+      const { sag, segmentCount } = ROAD_SPAN;
+      const riser = createCubicPath({
+        from,
+        fromHandle: [0.3, 1.8, 0],
+        to: clamp,
+        toHandle: [-2, 0.1, 0],
+        segmentCount,
+      });
+      return joinPaths([riser, createSagPath(clamp, to, sag, segmentCount)]);
     },
   });
 }

@@ -1,19 +1,27 @@
 import { toRadians } from '@/utils/math';
 import type { Vector } from '@/utils/vector';
 
-import type { ShapeBuilder } from '../geometry/shape-builder';
+import type { ProfilePoint } from '../geometry/revolve';
+import type { Box, Rod, ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
+import { createOutdoorFace } from '../parts/face-builder';
 import { addInsulator } from '../parts/insulator';
-import { addLabel } from '../parts/labels';
+import { addNameplate } from '../parts/labels';
 import { addFlange, addSpokedRing, addTerminalStud, addTubing } from './fittings';
 
-export const POLE_SIDES = [-1, 0, 1];
+const POLE_SIDES = [-1, 0, 1];
 export const TANK = { centerY: 2.15, radius: 0.44, halfLength: 1.35, spacing: 1.5, saddleX: 0.9 };
+
+const SADDLE = { centerY: 0.02 - TANK.radius, size: [0.14, 0.22, 0.6] } as const;
+const RUPTURE_DISC: Rod = { from: [TANK.halfLength + 0.18, 0, 0], to: [TANK.halfLength + 0.29, 0, 0], radius: 0.1 };
 
 const BUSHING = { rootX: 0.76, tiltDeg: 15, outerPoleRollDeg: 22 };
 /** Distances along a bushing from the axis of its tank. */
-const BUSHING_DISTANCES = { ctBottom: 0.64, ctTop: 1.2, porcelainBottom: 1.3, porcelainTop: 3.5, tip: 3.88 };
+const BUSHING_DISTANCES = { nozzleBottom: 0.3, porcelainBottom: 1.3, porcelainTop: 3.5, capTop: 3.63, tip: 3.88 };
+const CT_HOUSING = { bottomY: 0.64, shoulderY: 1.12, topY: 1.2, radius: 0.42, neckRadius: 0.24 };
+const CT_BAND = { ys: [CT_HOUSING.bottomY, CT_HOUSING.shoulderY - 0.05], width: 0.035, thickness: 0.008 };
+const CT_TERMINAL_BOX: Box = { center: [0, 0.87, CT_HOUSING.radius + 0.03], size: [0.24, 0.24, 0.14] };
 
 const { aluminum, darkPaint, tankPaint } = materials;
 
@@ -36,9 +44,21 @@ export const BREAKER_POLE_PATHS: Vector[][] = POLE_SIDES.map((poleSide) => [
   getBushingPoint(poleSide, 1, BUSHING_DISTANCES.tip),
 ]);
 
+/** Adds a flanged, domed cover that faces +Y. */
+function addEndCover(cover: ShapeBuilder, boltCount: number): void {
+  const { radius } = TANK;
+  const dome: ProfilePoint[] = [
+    [radius, 0],
+    [radius * 0.72, 0.15],
+    [0, 0.21],
+  ];
+  addFlange(cover, { y: 0.03, radius: radius + 0.08, boltCount });
+  cover.addLathe({ profile: dome, material: tankPaint });
+}
+
 /** Adds one interrupter tank along X, with the origin at its center. */
 function addTank(builder: ShapeBuilder): void {
-  const { radius, halfLength } = TANK;
+  const { radius, halfLength, saddleX } = TANK;
   builder.addCylinder({
     from: [-halfLength, 0, 0],
     to: [halfLength, 0, 0],
@@ -47,101 +67,76 @@ function addTank(builder: ShapeBuilder): void {
     material: tankPaint,
   });
   for (const side of SIDES) {
-    const cover = builder.withAxis([side * halfLength, 0, 0], [side * 2 * halfLength, 0, 0]);
-    addFlange(cover, { y: 0.03, radius: radius + 0.08, boltCount: side > 0 ? 12 : 0 });
-    cover.addLathe({
-      profile: [
-        [radius, 0],
-        [radius * 0.72, 0.15],
-        [0, 0.21],
-      ],
-      material: tankPaint,
-    });
-    if (builder.isDetailed) {
-      builder.addBox({
-        center: [side * TANK.saddleX, -radius + 0.02, 0],
-        size: [0.14, 0.22, 0.6],
-        material: tankPaint,
-      });
-    }
+    const isLinkageEnd = side < 0;
+    addEndCover(builder.withAxis([side * halfLength, 0, 0], [side * 2 * halfLength, 0, 0]), isLinkageEnd ? 0 : 12);
   }
   if (!builder.isDetailed) return;
-  const ruptureDisc = { from: [halfLength + 0.18, 0, 0] as Vector, to: [halfLength + 0.29, 0, 0] as Vector };
-  builder.addCylinder({ ...ruptureDisc, radius: 0.1, material: darkPaint });
+  for (const side of SIDES) {
+    builder.addBox({ center: [side * saddleX, SADDLE.centerY, 0], size: SADDLE.size, material: tankPaint });
+  }
+  builder.addCylinder({ ...RUPTURE_DISC, material: darkPaint });
 }
 
-/** Adds the housing of the CT cores around the foot of a bushing, with its secondary terminal box toward +Z. */
+/** Adds the secondary terminal box on the +Z side of a CT housing, and its conduit down around the tank. */
+function addCtTerminalBox(builder: ShapeBuilder): void {
+  const [, boxY, boxZ] = CT_TERMINAL_BOX.center;
+  const conduitZ = boxZ + 0.02;
+  const conduit: Vector[] = [
+    [0, boxY, conduitZ],
+    [0, BUSHING_DISTANCES.nozzleBottom, conduitZ],
+    [0, -0.15, conduitZ],
+    [0, -0.5, 0.2],
+  ];
+  builder.addBox({ ...CT_TERMINAL_BOX, material: tankPaint });
+  const cover = createOutdoorFace(builder, [0, boxY, boxZ + CT_TERMINAL_BOX.size[2] / 2]);
+  addNameplate(cover, { text: 'CT', textHeight: 0.06 });
+  addTubing(builder, { points: conduit, radius: 0.018, material: darkPaint });
+}
+
+/** Adds the housing of the CT cores around the foot of a bushing. */
 function addCurrentTransformer(builder: ShapeBuilder): void {
-  const { ctBottom, ctTop } = BUSHING_DISTANCES;
-  const radius = 0.42;
-  const shell = [
-    [radius, ctBottom],
-    [radius, ctTop - 0.08],
-    [0.24, ctTop],
-  ] as const;
+  const { bottomY, shoulderY, topY, radius, neckRadius } = CT_HOUSING;
+  const shell: ProfilePoint[] = [
+    [radius, bottomY],
+    [radius, shoulderY],
+    [neckRadius, topY],
+  ];
   builder.addLathe({
-    profile: builder.isDetailed ? [[0, ctBottom], ...shell] : shell,
+    profile: builder.isDetailed ? [[0, bottomY], ...shell] : shell,
     hasSharpEdges: true,
     material: aluminum,
   });
   if (!builder.isDetailed) return;
-  for (const y of [ctBottom, ctTop - 0.13]) {
+  for (const y of CT_BAND.ys) {
     builder.addCylinder({
       from: [0, y, 0],
-      to: [0, y + 0.035, 0],
-      radius: radius + 0.008,
+      to: [0, y + CT_BAND.width, 0],
+      radius: radius + CT_BAND.thickness,
       isOpenEnded: true,
       material: darkPaint,
     });
   }
-  const boxY = (ctBottom + ctTop) / 2 - 0.05;
-  builder.addBox({ center: [0, boxY, radius + 0.03], size: [0.24, 0.24, 0.14], material: tankPaint });
-  addLabel(builder, {
-    center: [0, boxY, radius + 0.1],
-    text: 'CT',
-    textHeight: 0.06,
-    background: materials.black,
-    foreground: materials.white,
-  });
-  addTubing(builder, {
-    points: [
-      [0, boxY, radius + 0.05],
-      [0, 0.3, radius + 0.05],
-      [0, -0.15, radius + 0.05],
-      [0, -0.5, 0.2],
-    ],
-    radius: 0.018,
-    material: darkPaint,
-  });
+  addCtTerminalBox(builder);
 }
 
 function addBushing(builder: ShapeBuilder): void {
-  const { porcelainBottom, porcelainTop, tip } = BUSHING_DISTANCES;
-  builder.addCylinder({
-    from: [0, 0.3, 0],
-    to: [0, porcelainBottom, 0],
-    radius: 0.23,
-    isOpenEnded: true,
-    material: tankPaint,
-  });
+  const { nozzleBottom, porcelainBottom, porcelainTop, capTop, tip } = BUSHING_DISTANCES;
+  const nozzle: Rod = { from: [0, nozzleBottom, 0], to: [0, porcelainBottom, 0], radius: 0.23 };
+  const cap: Rod = { from: [0, porcelainTop, 0], to: [0, capTop, 0], radius: 0.14 };
+  const coronaRing = { y: porcelainTop, hubY: porcelainTop + 0.1, radius: 0.25, tubeRadius: 0.03 };
+  builder.addCylinder({ ...nozzle, isOpenEnded: true, material: tankPaint });
   addCurrentTransformer(builder.withPart({ slot: 'currentTransformers' }));
   addFlange(builder, { y: porcelainBottom, radius: 0.31 });
   addInsulator(builder, {
-    from: [0, porcelainBottom, 0],
-    to: [0, porcelainTop, 0],
+    from: nozzle.to,
+    to: cap.from,
     radius: 0.29,
     endRadius: 0.18,
     shedCount: 16,
     fittingLength: 0,
   });
-  builder.addRod({
-    from: [0, porcelainTop, 0],
-    to: [0, porcelainTop + 0.13, 0],
-    radius: 0.14,
-    sideCount: 12,
-    material: aluminum,
-  });
-  addSpokedRing(builder, { y: porcelainTop, hubY: porcelainTop + 0.1, radius: 0.25, tubeRadius: 0.03 });
+  builder.addRod({ ...cap, sideCount: 12, material: aluminum });
+  addSpokedRing(builder, coronaRing);
   addTerminalStud(builder, porcelainTop, tip);
 }
 

@@ -10,7 +10,7 @@ import { getPhasePoints } from './phases';
 
 export const POST_INSULATOR_HEIGHT = 2.12;
 
-const CLAMP_HEIGHT = 0.16;
+const CLAMP = { height: 0.16, stemRadius: 0.07, halfLength: 0.12, radius: 0.105 };
 const CAP_PLATE_THICKNESS = 0.03;
 
 /** Adds a 900 kV BIL station post that stands on `base`. */
@@ -30,15 +30,20 @@ export function addPedestal(builder: ShapeBuilder, [x, topY, z]: Vector, plateWi
   });
 }
 
+/** Adds a clamp around a conductor that passes along X through the origin. */
+function addBusClamp(clamp: ShapeBuilder): void {
+  const { height, stemRadius, halfLength, radius } = CLAMP;
+  const material = materials.aluminum;
+  clamp.addRod({ from: [0, -height, 0], to: [0, 0, 0], radius: stemRadius, material });
+  if (clamp.isDetailed) clamp.addRod({ from: [-halfLength, 0, 0], to: [halfLength, 0, 0], radius, material });
+}
+
 /** Adds a column, a post insulator and a clamp for a conductor that passes along X through `conductorPoint`. */
 export function addBusPost(builder: ShapeBuilder, conductorPoint: Vector): void {
-  const base = addVectors(conductorPoint, [0, -CLAMP_HEIGHT - POST_INSULATOR_HEIGHT, 0]);
+  const base = addVectors(conductorPoint, [0, -CLAMP.height - POST_INSULATOR_HEIGHT, 0]);
   addPedestal(builder, base);
   addPostInsulator(builder, base);
-  const clamp = builder.withTransform(conductorPoint);
-  const material = materials.aluminum;
-  clamp.addRod({ from: [0, -CLAMP_HEIGHT, 0], to: [0, 0, 0], radius: 0.07, material });
-  if (builder.isDetailed) clamp.addRod({ from: [-0.12, 0, 0], to: [0.12, 0, 0], radius: 0.105, material });
+  addBusClamp(builder.withTransform(conductorPoint));
 }
 
 export const BUS_SUPPORT_CLAMP_POINTS = getPhasePoints(0, MAIN_BUS_HEIGHT);

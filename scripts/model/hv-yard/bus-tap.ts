@@ -1,6 +1,6 @@
 import { addVectors, type Vector } from '@/utils/vector';
 
-import type { ShapeBuilder } from '../geometry/shape-builder';
+import type { Rod, ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Prototype } from '../placement';
@@ -14,9 +14,11 @@ import { PHASE_ZS } from './phases';
 // The origin is where the center lines of the bay and the main bus cross, and the bay's switch is toward -X.
 
 const LOW_BUS_RADIUS = 0.065;
+const LOW_BUS_OVERHANG = 0.3;
 const LOW_BUS_START_X = LINE_BAY.busSwitchX + SWITCH_TERMINAL_X - MAIN_BUS.centerX;
 const LEG_RADIUS = 0.045;
 const LEG_SPREAD = 0.8;
+const TEE_CONNECTOR: Rod = { from: [0, 0, -0.14], to: [0, 0, 0.14], radius: MAIN_BUS_RADIUS + 0.02 };
 
 /** The side of the bay, along Z, whose phase passes under the main bus to its far tube. */
 export type LongPhaseSide = (typeof SIDES)[number];
@@ -36,13 +38,7 @@ export function getBusTapPaths(longPhaseSide: LongPhaseSide, legSide = 1): [Vect
 function addLeg(builder: ShapeBuilder, apex: Vector, tee: Vector): void {
   const material = materials.aluminum;
   builder.addRod({ from: apex, to: tee, radius: LEG_RADIUS, material });
-  if (!builder.isDetailed) return;
-  builder.addRod({
-    from: addVectors(tee, [0, 0, -0.14]),
-    to: addVectors(tee, [0, 0, 0.14]),
-    radius: MAIN_BUS_RADIUS + 0.02,
-    material,
-  });
+  if (builder.isDetailed) builder.withTransform(tee).addRod({ ...TEE_CONNECTOR, material });
 }
 
 function createBusTapPrototype(longPhaseSide: LongPhaseSide): Prototype {
@@ -54,7 +50,7 @@ function createBusTapPrototype(longPhaseSide: LongPhaseSide): Prototype {
         addBusPost(builder, apex);
         builder.addRod({
           from: start,
-          to: addVectors(apex, [0.3, 0, 0]),
+          to: addVectors(apex, [LOW_BUS_OVERHANG, 0, 0]),
           radius: LOW_BUS_RADIUS,
           material: materials.aluminum,
         });

@@ -1,99 +1,80 @@
 import { addVectors, type Vector } from '@/utils/vector';
 
 import { FACING_POSITIVE_X } from '../geometry/rotations';
-import type { ShapeBuilder } from '../geometry/shape-builder';
-import { CORNERS, SIDES } from '../geometry/spacing';
+import type { Box, Rod, ShapeBuilder } from '../geometry/shape-builder';
+import { CORNERS, getPhaseOffsets } from '../geometry/spacing';
 import { materials } from '../materials';
-import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../parts/control-cabinet';
-import { addGroundPigtail } from '../parts/footing';
-import { addDangerLabel, addLabel } from '../parts/labels';
+import { addControlCabinet, getCabinetFront } from '../parts/control-cabinet';
+import { createOutdoorFace } from '../parts/face-builder';
+import { addPad } from '../parts/footing';
+import { addGroundPigtail, PIGTAIL_STANDOFF } from '../parts/ground-pigtail';
+import { addDangerLabel, addNameplate } from '../parts/labels';
 import { addWideFlangeBeam } from '../parts/steel-column';
 import type { Prototype } from '../placement';
-import { addPoles, BREAKER_POLE_PATHS, POLE_SIDES, TANK } from './breaker-poles';
+import { addPoles, BREAKER_POLE_PATHS, TANK } from './breaker-poles';
 import { addDensityMonitor, DENSITY_MONITOR_INLET } from './density-monitor';
 import { addTubing } from './fittings';
 
-const PAD = { center: [0, 0.11, 0.55] as Vector, size: [3.2, 0.22, 5.7] as Vector };
-const PAD_TOP_Y = PAD.size[1];
-const FRAME = { legX: TANK.saddleX, legZ: 1.85, beamY: 1.52, beamDepth: 0.2 };
-const CABINET = { center: [0, 1.42, 2.6] as Vector, size: [1.5, 1.5, 0.9] as Vector };
-const DOORS_CENTER = addVectors(CABINET.center, [0, 0, CABINET.size[2] / 2 + CABINET_DOOR_THICKNESS]);
+const PAD_TOP_Y = 0.22;
+/** Offset toward +Z, to reach under the cabinet. */
+const PAD = { centerZ: 0.55, size: [3.2, PAD_TOP_Y, 5.7] } as const;
+const LEG = { x: TANK.saddleX, z: 1.85, topY: 1.42, width: 0.16 };
+const FOOT_PLATE_SIZE: Vector = [0.36, 0.03, 0.36];
+const BEAM = { width: 0.2, minZ: -LEG.z - 0.2, maxZ: LEG.z + 0.3 };
+const CABINET: Box = { center: [0, 1.42, 2.6], size: [1.5, 1.5, 0.9] };
+const LINKAGE = { x: -TANK.halfLength - 0.3, y: TANK.centerY - 0.2, radius: 0.08 };
+const CRANK_HOUSING: Box = { center: [LINKAGE.x + 0.04, LINKAGE.y + 0.1, 0], size: [0.3, 0.48, 0.26] };
 const DENSITY_MONITOR_POSITION: Vector = [CABINET.size[0] / 2, 1.68, CABINET.center[2] + 0.05];
+const TANK_ZS = getPhaseOffsets(TANK.spacing);
 
 const { darkPaint, steel, tankPaint } = materials;
 
-function addFrame(builder: ShapeBuilder): void {
-  const { legX, legZ, beamY, beamDepth } = FRAME;
-  const legTopY = beamY - beamDepth / 2;
-  builder.addBox({ ...PAD, material: materials.concrete });
-  for (const [xSide, zSide] of CORNERS) {
-    const [x, z] = [xSide * legX, zSide * legZ];
-    builder.addBeam({ from: [x, PAD_TOP_Y, z], to: [x, legTopY, z], width: 0.16, material: steel });
-    builder.addRod({
-      from: [x, PAD_TOP_Y + 0.15, z],
-      to: [x, legTopY, zSide * 0.15],
-      radius: 0.04,
-      sideCount: 4,
-      material: steel,
-    });
-    if (builder.isDetailed) {
-      builder.addBox({ center: [x, PAD_TOP_Y + 0.015, z], size: [0.36, 0.03, 0.36], material: steel });
-    }
-  }
-  for (const x of SIDES.map((side) => side * legX)) {
-    addWideFlangeBeam(builder, {
-      from: [x, beamY, -legZ - 0.2],
-      to: [x, beamY, legZ + 0.3],
-      width: 0.2,
-      depth: beamDepth,
-    });
-  }
-  const pigtailY = PAD_TOP_Y + 0.04;
-  const padEdgeX = PAD.size[0] / 2 + 0.02;
-  addGroundPigtail(builder, [
-    [legX + 0.1, 0.8, legZ],
-    [legX + 0.1, pigtailY, legZ],
-    [padEdgeX, pigtailY - 0.02, legZ],
-    [padEdgeX, 0, legZ],
+function addBracedLeg(frame: ShapeBuilder, x: number, z: number): void {
+  const foot: Vector = [x, PAD_TOP_Y, z];
+  const brace: Rod = { from: [x, PAD_TOP_Y + 0.15, z], to: [x, LEG.topY, Math.sign(z) * 0.15], radius: 0.04 };
+  frame.addBeam({ from: foot, to: [x, LEG.topY, z], width: LEG.width, material: steel });
+  frame.addRod({ ...brace, sideCount: 4, material: steel });
+  if (frame.isDetailed) frame.addStandingBox({ base: foot, size: FOOT_PLATE_SIZE, material: steel });
+}
+
+function addFrameGround(frame: ShapeBuilder): void {
+  const legFaceX = LEG.x + LEG.width / 2 + PIGTAIL_STANDOFF;
+  const padEdgeX = PAD.size[0] / 2 + PIGTAIL_STANDOFF;
+  const clampY = 0.8;
+  addGroundPigtail(frame, [
+    [legFaceX, clampY, LEG.z],
+    [legFaceX, PAD_TOP_Y + 2 * PIGTAIL_STANDOFF, LEG.z],
+    [padEdgeX, PAD_TOP_Y + PIGTAIL_STANDOFF, LEG.z],
+    [padEdgeX, 0, LEG.z],
   ]);
 }
 
-/** Adds the mechanism cabinet and the enclosed linkage that drives the three poles from their -X ends. */
-function addMechanism(builder: ShapeBuilder): void {
-  const cabinetZ = CABINET.center[2];
-  const linkageX = -TANK.halfLength - 0.3;
-  const linkageY = TANK.centerY - 0.2;
-  addControlCabinet(builder, { ...CABINET, conduitBottomY: PAD_TOP_Y });
-  builder.addRod({
-    from: [linkageX, linkageY, -TANK.spacing],
-    to: [linkageX, linkageY, cabinetZ],
-    radius: 0.08,
-    material: darkPaint,
-  });
-  builder.addRod({
-    from: [linkageX - 0.08, linkageY, cabinetZ],
-    to: [0, linkageY, cabinetZ],
-    radius: 0.09,
-    material: darkPaint,
-  });
-  if (!builder.isDetailed) return;
-
-  for (const poleSide of POLE_SIDES) {
-    builder.addBox({
-      center: [linkageX + 0.04, linkageY + 0.1, poleSide * TANK.spacing],
-      size: [0.3, 0.48, 0.26],
-      material: tankPaint,
-    });
+function addFrame(frame: ShapeBuilder): void {
+  const beamY = LEG.topY + BEAM.width / 2;
+  addPad(frame.withTransform([0, 0, PAD.centerZ]), PAD.size);
+  for (const [xSide, zSide] of CORNERS) addBracedLeg(frame, xSide * LEG.x, zSide * LEG.z);
+  for (const x of [-LEG.x, LEG.x]) {
+    addWideFlangeBeam(frame, { from: [x, beamY, BEAM.minZ], to: [x, beamY, BEAM.maxZ], width: BEAM.width });
   }
-  const doors = builder.withTransform(DOORS_CENTER);
-  addDangerLabel(doors, [-0.36, 0.38, 0]);
-  addLabel(doors, {
-    center: [0.38, -0.36, 0],
-    text: '245 kV\n40 kA',
-    textHeight: 0.04,
-    background: darkPaint,
-    foreground: materials.white,
-  });
+  addFrameGround(frame);
+}
+
+function addMechanismCabinet(builder: ShapeBuilder): void {
+  addControlCabinet(builder, { ...CABINET, conduitBottomY: PAD_TOP_Y });
+  const doors = createOutdoorFace(builder, getCabinetFront(CABINET));
+  addDangerLabel(doors.builder, [-0.36, 0.38, 0]);
+  addNameplate(doors, { text: '245 kV\n40 kA', center: [0.38, -0.36], textHeight: 0.04, background: darkPaint });
+}
+
+/** Adds the enclosed linkage through which the mechanism drives the three poles from their -X ends. */
+function addLinkage(builder: ShapeBuilder): void {
+  const { x, y, radius } = LINKAGE;
+  const cabinetZ = CABINET.center[2];
+  const interphaseTube: Rod = { from: [x, y, -TANK.spacing], to: [x, y, cabinetZ], radius };
+  const pullRodTube: Rod = { from: [x - radius, y, cabinetZ], to: [0, y, cabinetZ], radius: radius + 0.01 };
+  for (const tube of [interphaseTube, pullRodTube]) builder.addRod({ ...tube, material: darkPaint });
+  if (!builder.isDetailed) return;
+  for (const z of TANK_ZS) builder.withTransform([0, 0, z]).addBox({ ...CRANK_HOUSING, material: tankPaint });
 }
 
 /** Adds the density monitor and the tubing that joins it to all three tanks. */
@@ -103,22 +84,15 @@ function addGasSystem(builder: ShapeBuilder): void {
   );
   const [inletX, inletY, inletZ] = DENSITY_MONITOR_INLET;
   const inlet = addVectors(DENSITY_MONITOR_POSITION, [inletZ, inletY, -inletX]);
-  const [headerX, headerY] = [FRAME.legX + 0.24, inlet[1]];
-  const offsetZ = FRAME.legZ + 0.42;
-  const tubing = { radius: 0.009, material: materials.copper };
-  addTubing(builder, {
-    points: [inlet, [inlet[0], headerY, offsetZ], [headerX, headerY, offsetZ], [headerX, headerY, -TANK.spacing]],
-    ...tubing,
-  });
-  for (const z of POLE_SIDES.map((poleSide) => poleSide * TANK.spacing)) {
-    addTubing(builder, {
-      points: [
-        [headerX, headerY, z],
-        [headerX, TANK.centerY - TANK.radius, z],
-      ],
-      ...tubing,
-    });
-  }
+  const [headerX, headerY, headerEndZ] = [LEG.x + 0.24, inlet[1], LEG.z + 0.42];
+  const header: Vector[] = [
+    inlet,
+    [inlet[0], headerY, headerEndZ],
+    [headerX, headerY, headerEndZ],
+    [headerX, headerY, -TANK.spacing],
+  ];
+  const risers = TANK_ZS.map((z) => [headerY, TANK.centerY - TANK.radius].map((y): Vector => [headerX, y, z]));
+  for (const points of [header, ...risers]) addTubing(builder, { points, radius: 0.009, material: materials.copper });
 }
 
 /** An SF6 dead-tank breaker with its bushing CTs and density monitor. */
@@ -128,14 +102,15 @@ export const circuitBreaker: Prototype = {
   addShapes(builder) {
     addFrame(builder.withPart({ layer: 'structure' }));
     addPoles(builder);
-    addMechanism(builder);
+    addMechanismCabinet(builder);
+    addLinkage(builder);
     addGasSystem(builder);
   },
   terminals: {
     input: { slot: 'main', points: BREAKER_POLE_PATHS.map((path) => path[0]) },
     output: { slot: 'main', points: BREAKER_POLE_PATHS.map((path) => path[path.length - 1]) },
   },
-  tagPlate: { center: addVectors(DOORS_CENTER, [0.36, 0.4, 0]), textHeight: 0.085 },
+  tagPlate: { center: addVectors(getCabinetFront(CABINET), [0.36, 0.4, 0]), textHeight: 0.085 },
   viewHintsBySlot: {
     main: {
       direction: { azimuthDeg: 68, elevationDeg: 15 },

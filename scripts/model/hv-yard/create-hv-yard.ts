@@ -1,8 +1,8 @@
 import { mergeSections, type Placement, type StationSection } from '../placement';
 import { TRANSFORMER_POSITIONS } from '../site-plan';
 import { createLineBay, createTieBay, createTransformerBay } from './bays';
+import { firewall } from './firewall';
 import { createMainBus } from './main-bus';
-import { firewall } from './oil-containment';
 import { YARD_HALVES } from './yard-half';
 
 /** Returns the 230 kV yard, from the incoming lines to the transformers. */

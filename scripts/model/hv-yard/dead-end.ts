@@ -16,6 +16,10 @@ export const DEAD_END_LEG_RADIUS = 0.24;
 const BEAM = { centerY: 14.6, halfWidth: 0.45, panelCount: 14 };
 const LEG_SPREAD = { base: 2.6, top: 0.2 };
 const STRUT_YS = [5.6, 10.2];
+/** Keeps the raised side of a sloping leg's open end inside its base plate. */
+const LEG_EMBEDMENT = 0.04;
+const APEX_CONNECTION_SIZE: Vector = [1.1, 1.15, 0.5];
+const SHIELD_MAST = { topY: DEAD_END_PEAK.y + 0.15, radius: 0.19, topRadius: 0.08 };
 
 const STRAIN_STRINGS = PHASE_ZS.map((z): StrainString => ({
   attachment: [-BEAM.halfWidth, BEAM.centerY - BEAM.halfWidth, z],
@@ -36,10 +40,10 @@ function addAFrame(builder: ShapeBuilder): void {
   for (const side of SIDES) {
     addFooting(builder, { position: [side * LEG_SPREAD.base, 0, 0], columnWidth: 2 * DEAD_END_LEG_RADIUS, width: 1.3 });
     builder.addCylinder({
-      from: [side * LEG_SPREAD.base, FOOTING_HEIGHT - 0.04, 0],
+      from: [side * LEG_SPREAD.base, FOOTING_HEIGHT - LEG_EMBEDMENT, 0],
       to: [side * LEG_SPREAD.top, BEAM.centerY, 0],
       radius: DEAD_END_LEG_RADIUS,
-      endRadius: 0.19,
+      endRadius: SHIELD_MAST.radius,
       sideCount,
       isOpenEnded: true,
       material,
@@ -48,12 +52,12 @@ function addAFrame(builder: ShapeBuilder): void {
   for (const y of STRUT_YS) {
     builder.addBeam({ from: [-getLegOffset(y), y, 0], to: [getLegOffset(y), y, 0], width: 0.2, material });
   }
-  builder.addBox({ center: [0, BEAM.centerY, 0], size: [1.1, 1.15, 0.5], material });
+  builder.addBox({ center: [0, BEAM.centerY, 0], size: APEX_CONNECTION_SIZE, material });
   builder.addCylinder({
     from: [0, BEAM.centerY, 0],
-    to: [0, DEAD_END_PEAK.y + 0.15, 0],
-    radius: 0.19,
-    endRadius: 0.08,
+    to: [0, SHIELD_MAST.topY, 0],
+    radius: SHIELD_MAST.radius,
+    endRadius: SHIELD_MAST.topRadius,
     sideCount,
     material,
   });

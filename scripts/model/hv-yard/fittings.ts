@@ -2,10 +2,12 @@ import type { Vector } from '@/utils/vector';
 
 import { createBentPath, createCirclePath, getCirclePoints } from '../geometry/curves';
 import type { ShapeBuilder } from '../geometry/shape-builder';
-import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material, Tube } from '../model-types';
 import { addBoltCircle } from '../parts/bolts';
+
+/** The spokes of a flatter ring cannot be told from the ring at the coarse level. */
+const MIN_COARSE_SPOKE_RISE = 0.2;
 
 /** Adds a flange around the Y axis, with its bolted face at `y`, at the detailed level only. */
 export function addFlange(
@@ -33,7 +35,7 @@ export function addSpokedRing(
     radius: tubeRadius,
     material,
   });
-  if (!builder.isDetailed && Math.abs(hubY - y) < 0.2) return;
+  if (!builder.isDetailed && Math.abs(hubY - y) < MIN_COARSE_SPOKE_RISE) return;
   for (const point of getCirclePoints(center, radius, 3)) {
     builder.addRibbon({ points: [point, [0, hubY, 0]], radius: tubeRadius * 0.45, material });
   }
@@ -55,38 +57,4 @@ export function addTerminalStud(builder: ShapeBuilder, baseY: number, tipY: numb
 /** Adds small-bore tubing or flexible conduit with rounded corners, at the detailed level only. */
 export function addTubing(builder: ShapeBuilder, { points, radius, material }: Tube & { material: Material }): void {
   if (builder.isDetailed) builder.addRibbon({ points: createBentPath(points, radius * 6), radius, material });
-}
-
-/** Adds a flanged valve on a pipe along the X axis, with its handwheel up, at the detailed level only. */
-export function addGateValve(builder: ShapeBuilder, pipeRadius: number): void {
-  if (!builder.isDetailed) return;
-  const scaleRadius = (multiple: number): number => multiple * pipeRadius;
-  const material = materials.brass;
-  builder.addLathe({
-    profile: [
-      [0, scaleRadius(-1.6)],
-      [scaleRadius(1.4), scaleRadius(-1)],
-      [scaleRadius(1.4), scaleRadius(1.6)],
-      [scaleRadius(0.4), scaleRadius(2.8)],
-      [scaleRadius(0.25), scaleRadius(4.4)],
-    ],
-    sideCount: 8,
-    material,
-  });
-  for (const side of SIDES) {
-    builder.addCylinder({
-      from: [side * scaleRadius(1.4), 0, 0],
-      to: [side * scaleRadius(1.9), 0, 0],
-      radius: scaleRadius(1.8),
-      sideCount: 10,
-      material,
-    });
-  }
-  addSpokedRing(builder, {
-    y: scaleRadius(4.4),
-    hubY: scaleRadius(4.3),
-    radius: scaleRadius(2),
-    tubeRadius: scaleRadius(0.28),
-    material: materials.red,
-  });
 }

@@ -1,11 +1,12 @@
-import type { Vector } from '@/utils/vector';
+import { addVectors, type Vector } from '@/utils/vector';
 
 import { createSagPath } from '../geometry/curves';
-import type { ShapeBuilder } from '../geometry/shape-builder';
-import { getConsecutivePairs, getSpacedValues, SIDES } from '../geometry/spacing';
+import type { Box, Rod, ShapeBuilder } from '../geometry/shape-builder';
+import { getIntervals, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
-import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../parts/control-cabinet';
-import { addGroundPigtail } from '../parts/footing';
+import { addControlCabinet, getCabinetFront } from '../parts/control-cabinet';
+import { BASE_PLATE_TOP_Y } from '../parts/footing';
+import { addGroundPigtail } from '../parts/ground-pigtail';
 import { addSteelColumn } from '../parts/steel-column';
 import type { Prototype } from '../placement';
 import { HV_PHASE_SPACING } from '../site-plan';
@@ -15,73 +16,91 @@ import { getPhasePoints, PHASE_ZS } from './phases';
 
 // The origin is that of the disconnect switch whose jaw end carries the grounding blades.
 
-const SHAFT = { x: -2.2, y: POLE_BASE.centerY };
-const BLADE_LENGTH = 2.2;
-const GEARBOX = { center: [0, 1.25, 0] as Vector, size: [0.5, 0.6, 0.36] as Vector };
+const SHAFT = { x: -2.2, y: POLE_BASE.centerY, overhang: 0.2 };
+/** Distances along a blade from the shaft. */
+const BLADE = { stripesStart: 0.6, stripesEnd: 1.6, contactStart: 1.75, contactEnd: 2.12, length: 2.2 };
+const GEARBOX: Box = { center: [0, 1.25, 0], size: [0.5, 0.6, 0.36] };
 const OPERATOR_Z = HV_PHASE_SPACING + 1;
+const OPERATOR_COLUMN = { z: -0.28, width: 0.2, height: SHAFT.y - 0.12 };
 
 const { aluminum, copper, darkPaint, steel } = materials;
 
-/** Adds one blade, closed, with the origin on the shaft. */
-function addBlade(builder: ShapeBuilder): void {
-  const blade = builder.withPart({ hinge: { origin: [SHAFT.x, SHAFT.y, 0], axis: [0, 0, 1], openAngleDeg: 84 } });
-  const contactY = BLADE_LENGTH - 0.45;
-  blade.addCylinder({ from: [0, 0, 0], to: [0, contactY, 0], radius: 0.05, material: aluminum });
-  blade.addBeam({
-    from: [0, contactY, 0],
-    to: [0, BLADE_LENGTH - 0.08, 0],
-    width: 0.09,
-    depth: 0.05,
-    material: copper,
-  });
-  const stripeCount = builder.isDetailed ? 5 : 1;
-  getConsecutivePairs(getSpacedValues(0.6, 1.6, stripeCount + 1)).forEach(([bottomY, topY], index) => {
+/** Adds the yellow and green bands that mark a grounding blade. */
+function addBladeStripes(blade: ShapeBuilder): void {
+  getIntervals(BLADE.stripesStart, BLADE.stripesEnd, blade.isDetailed ? 5 : 1).forEach(([bottomY, topY], index) => {
     const material = index % 2 === 0 ? materials.yellow : materials.green;
     blade.addCylinder({ from: [0, bottomY, 0], to: [0, topY, 0], radius: 0.06, isOpenEnded: true, material });
   });
-  if (builder.isDetailed) blade.addBox({ center: [0, 0.08, 0], size: [0.15, 0.34, 0.14], material: darkPaint });
 }
 
-function addPole(builder: ShapeBuilder): void {
-  addBlade(builder);
-  const baseEndX = -POLE_BASE.halfLength - SHAFT.x;
-  const jawY = BLADE_LENGTH + 0.04;
-  builder.addBeam({
-    from: [-0.1, jawY, 0],
-    to: [-SWITCH_TERMINAL_X - SHAFT.x, jawY, 0],
+function addBlade(pole: ShapeBuilder): void {
+  const blade = pole.withPart({ hinge: { origin: [SHAFT.x, SHAFT.y, 0], axis: [0, 0, 1], openAngleDeg: 84 } });
+  const contactStart: Vector = [0, BLADE.contactStart, 0];
+  const shaftClamp: Box = { center: [0, 0.08, 0], size: [0.15, 0.34, 0.14] };
+  blade.addCylinder({ from: [0, 0, 0], to: contactStart, radius: 0.05, material: aluminum });
+  blade.addBeam({ from: contactStart, to: [0, BLADE.contactEnd, 0], width: 0.09, depth: 0.05, material: copper });
+  addBladeStripes(blade);
+  if (pole.isDetailed) blade.addBox({ ...shaftClamp, material: darkPaint });
+}
+
+/** Adds the contact fingers, on a bracket from the terminal of the disconnect switch. */
+function addJaw(pole: ShapeBuilder): void {
+  const bracketY = BLADE.length + 0.04;
+  const terminalX = -SWITCH_TERMINAL_X - SHAFT.x;
+  pole.addBeam({
+    from: [-0.1, bracketY, 0],
+    to: [terminalX, bracketY, 0],
     width: 0.16,
     depth: 0.05,
     material: aluminum,
   });
-  if (!builder.isDetailed) return;
+  if (!pole.isDetailed) return;
+  const fingerSize: Vector = [0.16, 0.2, 0.025];
   for (const side of SIDES) {
-    builder.addBeam({
-      from: [-0.1, 0, side * 0.12],
-      to: [baseEndX, 0, side * 0.12],
-      width: 0.03,
-      depth: 0.16,
-      material: steel,
-    });
-    builder.addBox({ center: [0, jawY - 0.12, side * 0.042], size: [0.16, 0.2, 0.025], material: copper });
+    pole.addBox({ center: [0, BLADE.contactEnd, side * 0.042], size: fingerSize, material: copper });
   }
-  const braid = createSagPath([0, -0.06, 0], [baseEndX + 0.1, -0.09, 0], 0.24);
-  builder.addRibbon({ points: braid, radius: 0.022, material: copper });
 }
 
-/** A manual gear operator on its own column, with the origin at grade under the shaft. */
+/** Adds the arms that carry the shaft from the base of the disconnect switch, and the braid that bonds the two. */
+function addShaftSupport(pole: ShapeBuilder): void {
+  const baseEndX = -POLE_BASE.halfLength - SHAFT.x;
+  for (const armZ of [-0.12, 0.12]) {
+    pole.addBeam({ from: [-0.1, 0, armZ], to: [baseEndX, 0, armZ], width: 0.03, depth: 0.16, material: steel });
+  }
+  const braid = createSagPath([0, -0.06, 0], [baseEndX + 0.1, -POLE_BASE.depth / 2, 0], 0.24);
+  pole.addRibbon({ points: braid, radius: 0.022, material: copper });
+}
+
+/** Adds one pole, closed, with the origin on the shaft. */
+function addPole(pole: ShapeBuilder): void {
+  addBlade(pole);
+  addJaw(pole);
+  if (pole.isDetailed) addShaftSupport(pole);
+}
+
+/** Adds a manual gear operator on its own column, with the origin at grade under the shaft. */
 function addOperator(builder: ShapeBuilder): void {
-  const columnZ = -0.28;
-  addSteelColumn(builder, { position: [0, 0, columnZ], height: SHAFT.y - 0.12, width: 0.2 });
+  const { z: columnZ, width, height } = OPERATOR_COLUMN;
+  const operatingPipe: Rod = { from: GEARBOX.center, to: [0, SHAFT.y, 0], radius: 0.035 };
+  const bevelGear: Box = { center: [0, SHAFT.y, columnZ / 2], size: [0.26, 0.24, 0.56] };
+  addSteelColumn(builder, { position: [0, 0, columnZ], height, width });
   addControlCabinet(builder, GEARBOX);
-  builder.addRod({ from: GEARBOX.center, to: [0, SHAFT.y, 0], radius: 0.035, material: materials.yellow });
-  builder.addBox({ center: [0, SHAFT.y, columnZ / 2], size: [0.26, 0.24, 0.56], material: darkPaint });
+  builder.addRod({ ...operatingPipe, material: materials.yellow });
+  builder.addBox({ ...bevelGear, material: darkPaint });
   if (!builder.isDetailed) return;
 
   const handwheel = builder.withTransform(GEARBOX.center, [0, 0, 90]);
-  addSpokedRing(handwheel, { y: 0.38, hubY: 0.25, radius: 0.2, tubeRadius: 0.018, material: materials.red });
+  addSpokedRing(handwheel, {
+    y: 0.38,
+    hubY: GEARBOX.size[0] / 2,
+    radius: 0.2,
+    tubeRadius: 0.018,
+    material: materials.red,
+  });
+  const groundLeadX = -width / 2 - 0.015;
   addGroundPigtail(builder, [
-    [-0.115, SHAFT.y - 0.12, columnZ],
-    [-0.115, 0.32, columnZ],
+    [groundLeadX, height, columnZ],
+    [groundLeadX, BASE_PLATE_TOP_Y, columnZ],
   ]);
 }
 
@@ -90,19 +109,21 @@ export const groundingSwitch: Prototype = {
   triangleBudget: { coarse: 250, detailed: 1400 },
   addShapes(builder) {
     const shaft = builder.withTransform([SHAFT.x, SHAFT.y, 0]);
-    shaft.addRod({ from: [0, 0, -HV_PHASE_SPACING - 0.2], to: [0, 0, OPERATOR_Z], radius: 0.04, material: steel });
+    shaft.addRod({
+      from: [0, 0, -HV_PHASE_SPACING - SHAFT.overhang],
+      to: [0, 0, OPERATOR_Z],
+      radius: 0.04,
+      material: steel,
+    });
     for (const z of PHASE_ZS) addPole(shaft.withTransform([0, 0, z]));
     addOperator(builder.withTransform([SHAFT.x, 0, OPERATOR_Z]));
   },
-  terminals: { input: { slot: 'main', points: getPhasePoints(SHAFT.x - 0.08, SHAFT.y + BLADE_LENGTH + 0.06) } },
-  tagPlate: {
-    center: [SHAFT.x, GEARBOX.center[1] + 0.15, OPERATOR_Z + GEARBOX.size[2] / 2 + CABINET_DOOR_THICKNESS],
-    textHeight: 0.052,
-  },
+  terminals: { input: { slot: 'main', points: getPhasePoints(SHAFT.x - 0.08, SHAFT.y + BLADE.length + 0.06) } },
+  tagPlate: { center: addVectors(getCabinetFront(GEARBOX), [SHAFT.x, 0.15, OPERATOR_Z]), textHeight: 0.052 },
   viewHintsBySlot: {
     main: {
       direction: { azimuthDeg: 76, elevationDeg: 18 },
-      focusBounds: { min: [SHAFT.x - BLADE_LENGTH, 0.8, 0], max: [SHAFT.x + 0.8, 5.9, OPERATOR_Z] },
+      focusBounds: { min: [SHAFT.x - BLADE.length, 0.8, 0], max: [SHAFT.x + 0.8, 5.9, OPERATOR_Z] },
     },
   },
 };

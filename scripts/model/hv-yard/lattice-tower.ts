@@ -14,6 +14,8 @@ const BASE = { y: 0.45, halfWidth: 3.7 };
 const WAIST = { y: 16.4, halfWidth: 1.15 };
 const KNEE = { y: 20.8, halfX: 0.9, innerZ: 3.1, outerZ: 4 };
 const BRIDGE = { bottomY: 24, topY: 25.6, halfX: 0.75, innerZ: 3.5, outerZ: 4.9, tipHalfX: 0.3 };
+const CROSSARM_TIP_DEPTH = 0.1;
+const PEAK_HALF_WIDTH = 0.05;
 
 const HEAVY_MEMBERS = { chordRadius: 0.1, braceRadius: 0.042 };
 const LIGHT_MEMBERS = { chordRadius: 0.07, braceRadius: 0.032 };
@@ -56,31 +58,27 @@ function addBody(builder: ShapeBuilder): void {
 
 /** Adds one side of the window, with the crossarm and the shield wire peak above it. */
 function addFork(builder: ShapeBuilder, side: number): void {
-  const bridgeZs: [number, number] = [side * BRIDGE.innerZ, side * BRIDGE.outerZ];
-  const waist = getHorizontalSection(WAIST.y, WAIST.halfWidth, [0, side * WAIST.halfWidth]);
-  const knee = getHorizontalSection(KNEE.y, KNEE.halfX, [side * KNEE.innerZ, side * KNEE.outerZ]);
+  function getForkSection(y: number, { halfX, innerZ, outerZ }: Omit<typeof KNEE, 'y'>): Vector[] {
+    return getHorizontalSection(y, halfX, [side * innerZ, side * outerZ]);
+  }
+
+  const waist = getForkSection(WAIST.y, { halfX: WAIST.halfWidth, innerZ: 0, outerZ: WAIST.halfWidth });
+  const knee = getForkSection(KNEE.y, KNEE);
+  const crossarmTip = getBridgeSection(side * PHASE_SPACING, BRIDGE.tipHalfX, BRIDGE.bottomY + CROSSARM_TIP_DEPTH);
+  const peak = getForkSection(TOWER_PEAK.y, {
+    halfX: PEAK_HALF_WIDTH,
+    innerZ: TOWER_PEAK.z - PEAK_HALF_WIDTH,
+    outerZ: TOWER_PEAK.z + PEAK_HALF_WIDTH,
+  });
   const trusses = [
     { start: waist, end: knee, panelCount: 5 },
-    { start: knee, end: getHorizontalSection(BRIDGE.bottomY, BRIDGE.halfX, bridgeZs), panelCount: 3 },
-    {
-      start: getBridgeSection(side * BRIDGE.outerZ),
-      end: getBridgeSection(side * PHASE_SPACING, BRIDGE.tipHalfX, BRIDGE.bottomY + 0.1),
-      panelCount: 3,
-    },
-    {
-      start: getHorizontalSection(BRIDGE.topY, BRIDGE.halfX, bridgeZs),
-      end: getHorizontalSection(TOWER_PEAK.y, 0.05, [side * (TOWER_PEAK.z - 0.05), side * (TOWER_PEAK.z + 0.05)]),
-      panelCount: 4,
-    },
+    { start: knee, end: getForkSection(BRIDGE.bottomY, BRIDGE), panelCount: 3 },
+    { start: getBridgeSection(side * BRIDGE.outerZ), end: crossarmTip, panelCount: 3 },
+    { start: getForkSection(BRIDGE.topY, BRIDGE), end: peak, panelCount: 4 },
   ];
   for (const { start, end, panelCount } of trusses) {
-    addTruss(builder, {
-      start,
-      end,
-      panelFractions: getSpacedValues(0, 1, panelCount + 1),
-      bracing: 'warren',
-      ...LIGHT_MEMBERS,
-    });
+    const panelFractions = getSpacedValues(0, 1, panelCount + 1);
+    addTruss(builder, { start, end, panelFractions, bracing: 'warren', ...LIGHT_MEMBERS });
   }
 }
 

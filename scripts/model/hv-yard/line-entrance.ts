@@ -1,7 +1,7 @@
 import { getPointBounds } from '@/utils/bounds';
 import { addVectors, type Vector } from '@/utils/vector';
 
-import { createBezierPath, createSagPath, joinPaths } from '../geometry/curves';
+import { createBezierPath, createCubicPath, createSagPath, joinPaths } from '../geometry/curves';
 import type { Jumper } from '../model-types';
 import { createJumper, getTerminal } from '../parts/jumper';
 import { toWorldPoints, type Placement, type Prototype, type StationSection } from '../placement';
@@ -27,26 +27,38 @@ const TEE_POINTS = {
   ccvt: getPhasePoints(LINE_BAY.ccvtX - 1.5, 6.15),
   lineSwitch: getPhasePoints(LINE_BAY.lineSwitchX - SWITCH_TERMINAL_X - 0.8, LOW_BUS_HEIGHT + 0.05),
 };
+/** How far each phase falls between the tower and the edge of the site. */
+const SITE_EDGE_DROP = 0.8;
+const SLACK_SPAN_SAG = 0.95;
+/** A negative sag arches upward. */
+const LEAD_SAGS = { arrester: -0.35, ccvt: 0.15, groundingSwitch: 0.08 };
+/** Opposite corners of a line's located view: the end of the slack span with its strain strings. */
+const LINE_FOCUS_CORNERS: Vector[] = [
+  [LINE_BAY.deadEndX - 10, 12, -4.5],
+  [LINE_BAY.deadEndX, 16.5, 4.5],
+];
 
 function offsetAlongX(point: Vector, x: number): Vector {
   return addVectors(point, [x, 0, 0]);
 }
 
-/** From the edge of the site, around the tower's jumper loop, and down the slack span to the arrester tee. */
+/** Returns one phase from the edge of the site to the arrester tee. */
 function createOverheadPath(phaseIndex: number): Vector[] {
   const lineClamp = offsetAlongX(TOWER_CLAMP_POINTS.lineSide[phaseIndex], LINE_BAY.towerX);
   const stationClamp = offsetAlongX(TOWER_CLAMP_POINTS.stationSide[phaseIndex], LINE_BAY.towerX);
   const deadEndClamp = offsetAlongX(DEAD_END_CLAMP_POINTS[phaseIndex], LINE_BAY.deadEndX);
   const tee = TEE_POINTS.arrester[phaseIndex];
-  return joinPaths([
-    [[SLAB.minX, lineClamp[1] - 0.8, lineClamp[2]], lineClamp],
-    createBezierPath(
-      [lineClamp, addVectors(lineClamp, [0.4, -3.2, 0]), addVectors(stationClamp, [-1.2, -2, 0]), stationClamp],
-      12,
-    ),
-    createSagPath(stationClamp, deadEndClamp, 0.95, 12),
-    createBezierPath([deadEndClamp, addVectors(deadEndClamp, [-0.5, -1.5, 0]), addVectors(tee, [-0.7, 2.4, 0]), tee]),
-  ]);
+  const incomingSpan: Vector[] = [[SLAB.minX, lineClamp[1] - SITE_EDGE_DROP, lineClamp[2]], lineClamp];
+  const jumperLoop = createCubicPath({
+    from: lineClamp,
+    fromHandle: [0.4, -3.2, 0],
+    to: stationClamp,
+    toHandle: [-1.2, -2, 0],
+    segmentCount: 12,
+  });
+  const slackSpan = createSagPath(stationClamp, deadEndClamp, SLACK_SPAN_SAG, 12);
+  const drop = createCubicPath({ from: deadEndClamp, fromHandle: [-0.5, -1.5, 0], to: tee, toHandle: [-0.7, 2.4, 0] });
+  return joinPaths([incomingSpan, jumperLoop, slackSpan, drop]);
 }
 
 /** From the arrester tee to the line switch. The CCVT is on the line side of the trap, so that it couples the carrier. */
@@ -61,7 +73,7 @@ function createEquipmentPath(phaseIndex: number): Vector[] {
   return joinPaths([
     createBezierPath([arresterTee, addVectors(arresterTee, [0.4, -1.3, 0]), ccvtTee], 6),
     [ccvtTee, ...supportedPath],
-    createBezierPath([exit, offsetAlongX(exit, 1.3), addVectors(switchTee, [-1.8, 0.1, 0]), switchTee]),
+    createCubicPath({ from: exit, fromHandle: [1.3, 0, 0], to: switchTee, toHandle: [-1.8, 0.1, 0] }),
   ]);
 }
 
@@ -104,22 +116,17 @@ export function createLineEntrance({ number, side }: YardHalf, lineSwitch: Place
     ],
     runs: [{ tag: lineTag, paths, wire: STRANDED_WIRE }],
     jumpers: [
-      createLead(TEE_POINTS.arrester, arresters, -0.35),
-      createLead(TEE_POINTS.ccvt, ccvts, 0.15),
+      createLead(TEE_POINTS.arrester, arresters, LEAD_SAGS.arrester),
+      createLead(TEE_POINTS.ccvt, ccvts, LEAD_SAGS.ccvt),
       // The line's own run passes through the traps, so this connection needs no second wire.
       { ...createLead(selectOuterPhases(TEE_POINTS.ccvt), traps, 0), wire: undefined },
-      createLead(TEE_POINTS.lineSwitch, groundingBlades, 0.08),
+      createLead(TEE_POINTS.lineSwitch, groundingBlades, LEAD_SAGS.groundingSwitch),
       createLead(TEE_POINTS.lineSwitch, lineSwitch, 0),
     ],
     viewHintsByTag: {
       [lineTag]: {
         direction: { azimuthDeg: 84, elevationDeg: 28 },
-        focusBounds: getPointBounds(
-          toWorldPoints(bayOrigin, [
-            [LINE_BAY.deadEndX - 10, 12, -4.5],
-            [LINE_BAY.deadEndX, 16.5, 4.5],
-          ]),
-        ),
+        focusBounds: getPointBounds(toWorldPoints(bayOrigin, LINE_FOCUS_CORNERS)),
       },
     },
   };

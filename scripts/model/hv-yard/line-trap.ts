@@ -1,7 +1,7 @@
-import { addVectors, type Vector } from '@/utils/vector';
+import type { Vector } from '@/utils/vector';
 
 import { createCirclePath, getCirclePoints } from '../geometry/curves';
-import type { ShapeBuilder } from '../geometry/shape-builder';
+import type { Rod, ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
@@ -13,7 +13,15 @@ import { getPhasePoints, PHASE_ZS, selectOuterPhases } from './phases';
 // The origin is that of the CCVT set whose outer phases carry the traps.
 
 const COIL = { radius: 0.6, bottomY: CCVT_TOP_Y + 0.26, topY: CCVT_TOP_Y + 1.7, turnCount: 13 };
-const SPIDER = { depth: 0.09, armCount: 8, bottomY: COIL.bottomY - 0.045, topY: COIL.topY + 0.045 };
+const SPIDER_DEPTH = 0.09;
+const SPIDER = {
+  armCount: 8,
+  armLength: COIL.radius + 0.04,
+  bottomY: COIL.bottomY - SPIDER_DEPTH / 2,
+  topY: COIL.topY + SPIDER_DEPTH / 2,
+};
+const PEDESTAL: Rod = { from: [0, CCVT_TOP_Y, 0], to: [0, COIL.bottomY, 0], radius: 0.15 };
+const TUNING_PACK: Rod = { from: [0, COIL.topY - 0.6, 0], to: [0, COIL.topY, 0], radius: 0.2 };
 const TERMINAL_X = COIL.radius + 0.2;
 
 const FIBERGLASS: Material = { color: '#B9A46A', gloss: 0.4, finish: 'paint' };
@@ -38,50 +46,44 @@ function addWinding(builder: ShapeBuilder): void {
   }
 }
 
-/** Adds the end spiders, the tie rods that clamp the winding between them, and their corona rings. */
-function addCage(builder: ShapeBuilder): void {
-  const armLength = COIL.radius + 0.04;
-  for (const y of [SPIDER.bottomY, SPIDER.topY]) {
-    const hub: Vector = [0, y, 0];
-    for (const armEnd of getCirclePoints(hub, armLength, SPIDER.armCount)) {
-      builder.addBeam({ from: hub, to: armEnd, width: 0.03, depth: SPIDER.depth, material: aluminum });
-    }
-    builder.addRibbon({ points: createCirclePath(hub, armLength + 0.02, 24), radius: 0.028, material: aluminum });
+/** Adds a plain drum, with a few dark rings that suggest its turns. */
+function addCoarseCoil(builder: ShapeBuilder): void {
+  const { radius, bottomY, topY } = COIL;
+  const endMargin = 0.15;
+  builder.addCylinder({ from: [0, SPIDER.bottomY, 0], to: [0, SPIDER.topY, 0], radius, material: aluminum });
+  for (const y of getSpacedValues(bottomY + endMargin, topY - endMargin, 5)) {
+    builder.addRibbon({ points: createCirclePath([0, y, 0], radius + 0.03, 9), radius: 0.025, material: darkPaint });
   }
-  for (const bottom of getCirclePoints([0, COIL.bottomY, 0], COIL.radius + 0.015, SPIDER.armCount)) {
-    builder.addRibbon({
-      points: [bottom, addVectors(bottom, [0, COIL.topY - COIL.bottomY, 0])],
-      radius: 0.018,
-      material: FIBERGLASS,
-    });
+}
+
+/** Adds an end spider with its corona ring, and a terminal pad on the X side `terminalSide`. */
+function addSpider(builder: ShapeBuilder, y: number, terminalSide: number): void {
+  const hub: Vector = [0, y, 0];
+  for (const armEnd of getCirclePoints(hub, SPIDER.armLength, SPIDER.armCount)) {
+    builder.addBeam({ from: hub, to: armEnd, width: 0.03, depth: SPIDER_DEPTH, material: aluminum });
+  }
+  builder.addRibbon({ points: createCirclePath(hub, SPIDER.armLength + 0.02, 24), radius: 0.028, material: aluminum });
+  const [padRoot, padTip] = [COIL.radius, TERMINAL_X].map((x): Vector => [terminalSide * x, y, 0]);
+  builder.addBeam({ from: padRoot, to: padTip, width: 0.05, depth: 0.12, material: aluminum });
+}
+
+function addTieRods(builder: ShapeBuilder): void {
+  for (const [x, y, z] of getCirclePoints([0, COIL.bottomY, 0], COIL.radius + 0.015, SPIDER.armCount)) {
+    builder.addStraightRibbon({ from: [x, y, z], to: [x, COIL.topY, z], radius: 0.018, material: FIBERGLASS });
   }
 }
 
 function addLineTrap(builder: ShapeBuilder): void {
-  builder.addRod({ from: [0, CCVT_TOP_Y, 0], to: [0, COIL.bottomY, 0], radius: 0.15, material: aluminum });
+  builder.addRod({ ...PEDESTAL, material: aluminum });
   if (!builder.isDetailed) {
-    builder.addCylinder({
-      from: [0, SPIDER.bottomY, 0],
-      to: [0, SPIDER.topY, 0],
-      radius: COIL.radius,
-      material: aluminum,
-    });
-    for (const y of getSpacedValues(COIL.bottomY + 0.15, COIL.topY - 0.15, 5)) {
-      builder.addRibbon({
-        points: createCirclePath([0, y, 0], COIL.radius + 0.03, 9),
-        radius: 0.025,
-        material: darkPaint,
-      });
-    }
+    addCoarseCoil(builder);
     return;
   }
   addWinding(builder);
-  addCage(builder);
-  const tuningPack = { from: [0, COIL.topY - 0.6, 0] as Vector, to: [0, COIL.topY, 0] as Vector };
-  builder.addCylinder({ ...tuningPack, radius: 0.2, material: materials.blue });
-  const pad = { width: 0.05, depth: 0.12, material: aluminum };
-  builder.addBeam({ from: [-COIL.radius, SPIDER.bottomY, 0], to: [-TERMINAL_X, SPIDER.bottomY, 0], ...pad });
-  builder.addBeam({ from: [COIL.radius, SPIDER.topY, 0], to: [TERMINAL_X, SPIDER.topY, 0], ...pad });
+  addSpider(builder, SPIDER.bottomY, -1);
+  addSpider(builder, SPIDER.topY, 1);
+  addTieRods(builder);
+  builder.addCylinder({ ...TUNING_PACK, material: materials.blue });
 }
 
 export const lineTraps: Prototype = {

@@ -1,8 +1,12 @@
+import type { Vector } from '@/utils/vector';
+
 import type { ShapeBuilder } from '../geometry/shape-builder';
-import { getConsecutivePairs, getSpacedValues } from '../geometry/spacing';
+import { getIntervals } from '../geometry/spacing';
 import { materials } from '../materials';
-import { addGroundPigtail } from '../parts/footing';
+import { createOutdoorFace } from '../parts/face-builder';
+import { addGroundPigtail, PIGTAIL_RADIUS, PIGTAIL_STANDOFF } from '../parts/ground-pigtail';
 import { addInsulator } from '../parts/insulator';
+import { DEFAULT_COLUMN_WIDTH } from '../parts/steel-column';
 import type { Prototype } from '../placement';
 import { addPedestal } from './bus-support';
 import { addSpokedRing, addTerminalStud } from './fittings';
@@ -14,10 +18,12 @@ export const ARRESTER_HEIGHT = 2.75;
 const HOUSING_HEIGHT = 2.55;
 const UNIT_COUNT = 2;
 const PEDESTAL_HEIGHT = 2.9;
+const GRADING_RING = { y: HOUSING_HEIGHT - 0.5, hubY: HOUSING_HEIGHT + 0.1, radius: 0.45, tubeRadius: 0.03 };
+const COUNTER = { y: 1.65, size: [0.2, 0.24, 0.12], windowSize: [0.13, 0.08] } as const;
 
 /** Adds a 144 kV MCOV arrester that stands on the origin: two polymer-housed units under a grading ring. */
 export function addArrester(builder: ShapeBuilder): void {
-  for (const [bottomY, topY] of getConsecutivePairs(getSpacedValues(0, HOUSING_HEIGHT, UNIT_COUNT + 1))) {
+  for (const [bottomY, topY] of getIntervals(0, HOUSING_HEIGHT, UNIT_COUNT)) {
     addInsulator(builder, {
       from: [0, bottomY, 0],
       to: [0, topY, 0],
@@ -27,21 +33,21 @@ export function addArrester(builder: ShapeBuilder): void {
       material: materials.polymer,
     });
   }
-  addSpokedRing(builder, { y: HOUSING_HEIGHT - 0.5, hubY: HOUSING_HEIGHT + 0.1, radius: 0.45, tubeRadius: 0.03 });
+  addSpokedRing(builder, GRADING_RING);
   addTerminalStud(builder, HOUSING_HEIGHT, ARRESTER_HEIGHT);
 }
 
-/** Adds the ground lead down the +Z face of a pedestal, through a discharge counter. */
+/** Adds the ground lead from an arrester, around the cap plate and down the pedestal through a discharge counter. */
 function addDischargeCounter(builder: ShapeBuilder): void {
-  const counterY = 1.65;
-  builder.addBox({ center: [0, counterY, 0.19], size: [0.2, 0.24, 0.12], material: materials.darkPaint });
-  builder.addQuad({ center: [0, counterY + 0.03, 0.256], width: 0.13, height: 0.08, material: materials.white });
-  addGroundPigtail(builder, [
-    [0, PEDESTAL_HEIGHT + 0.04, 0.12],
-    [0, PEDESTAL_HEIGHT + 0.02, 0.25],
-    [0, PEDESTAL_HEIGHT - 0.3, 0.152],
-    [0, 0.8, 0.152],
-  ]);
+  const columnFaceZ = DEFAULT_COLUMN_WIDTH / 2;
+  createOutdoorFace(builder, [0, COUNTER.y, columnFaceZ])
+    .addBlock({ size: COUNTER.size, material: materials.darkPaint })
+    .addDecal({ center: [0, 0.03], size: COUNTER.windowSize, material: materials.white });
+  const leadZ = columnFaceZ + 2 * PIGTAIL_RADIUS;
+  const arresterBase: Vector = [0, PEDESTAL_HEIGHT + 0.04, 0.12];
+  const capPlateEdge: Vector = [0, PEDESTAL_HEIGHT + PIGTAIL_STANDOFF, 0.25];
+  const columnGround: Vector = [0, 0.8, leadZ];
+  addGroundPigtail(builder, [arresterBase, capPlateEdge, [0, PEDESTAL_HEIGHT - 0.3, leadZ], columnGround]);
 }
 
 export const lineArresters: Prototype = {

@@ -1,59 +1,24 @@
+import { getPointBounds } from '@/utils/bounds';
 import { addVectors, type Vector } from '@/utils/vector';
 
-import type { ShapeBuilder } from '../geometry/shape-builder';
-import { SIDES } from '../geometry/spacing';
-import { materials } from '../materials';
 import type { Jumper } from '../model-types';
 import { createJumper, type JumperEnd } from '../parts/jumper';
-import { addLabel } from '../parts/labels';
-import type { Prototype, StationSection } from '../placement';
+import type { StationSection } from '../placement';
 import { TRANSFORMER_POSITIONS, TRANSFORMER_SECONDARY_TERMINALS } from '../site-plan';
+import { BUS_Y, busSupport } from './bus-support';
 import { createElbowPath, createOffsetPath, createReverseElbowPath, wires } from './conductors';
-import { addStationPost, POST_LENGTH } from './insulators';
 import { BUS, SECONDARY_BUS_SUPPORT_X, type BusSection } from './layout';
 import { PHASE_ZS } from './phases';
-import { addTrussedFrame, FRAME_MEMBER_WIDTH } from './steel-frame';
 
-/** Level with the transformer bushings, so that one support serves the secondary bus and the main bus. */
-const BUS_Y = TRANSFORMER_SECONDARY_TERMINALS[0][1];
 const BUS_PHASE_XS = PHASE_ZS.map((offset) => BUS.centerX + offset);
-const CLAMP_HEIGHT = 0.1;
-const FRAME_TOP_Y = BUS_Y - CLAMP_HEIGHT - POST_LENGTH;
-
-const PHASE_MARKERS = [
-  { text: 'A', background: materials.red, foreground: materials.white },
-  { text: 'B', background: materials.white, foreground: materials.black },
-  { text: 'C', background: materials.blue, foreground: materials.white },
-];
-
-function addBusClamp(clamp: ShapeBuilder): void {
-  clamp.addRod({ from: [0, -CLAMP_HEIGHT, 0], to: [0, 0, 0], radius: 0.06, material: materials.aluminum });
-  if (!clamp.isDetailed) return;
-  clamp.addCylinder({ from: [-0.09, 0, 0], to: [0.09, 0, 0], radius: 0.072, material: materials.aluminum });
-  clamp.addBox({ center: [0, 0, 0], size: [0.13, 0.035, 0.21], material: materials.fastener });
-}
-
-/** Carries three tubes that run along X. */
-const busSupport: Prototype = {
-  name: 'mv-bus-support',
-  triangleBudget: { coarse: 160, detailed: 1500 },
-  addShapes(builder) {
-    addTrussedFrame(builder, FRAME_TOP_Y);
-    PHASE_ZS.forEach((z, phaseIndex) => {
-      addStationPost(builder, [0, FRAME_TOP_Y, z]);
-      addBusClamp(builder.withTransform([0, BUS_Y, z]));
-      for (const side of SIDES) {
-        const beamFace = builder
-          .withPart({ layer: 'structure' })
-          .withTransform([(side * FRAME_MEMBER_WIDTH) / 2, FRAME_TOP_Y - FRAME_MEMBER_WIDTH / 2, z], [0, side * 90, 0]);
-        addLabel(beamFace, { ...PHASE_MARKERS[phaseIndex], center: [0, 0, 0], textHeight: 0.11 });
-      }
-    });
-  },
-};
+/** The located view of a bus section frames its outer end. */
+const FOCUS = { length: 9.2, halfWidth: 2, bottomY: 3 };
 
 export function createMainBus({ tag, side }: BusSection): StationSection {
-  const focusZ = side * (BUS.outerEndZ - 4.6);
+  const focusBounds = getPointBounds([
+    [BUS.centerX - FOCUS.halfWidth, FOCUS.bottomY, side * (BUS.outerEndZ - FOCUS.length)],
+    [BUS.centerX + FOCUS.halfWidth, BUS_Y, side * BUS.outerEndZ],
+  ]);
   return {
     placements: BUS.supportZs.map((z) => ({
       prototype: busSupport,
@@ -69,12 +34,7 @@ export function createMainBus({ tag, side }: BusSection): StationSection {
         paths: BUS_PHASE_XS.map((x) => [BUS.innerEndZ, BUS.outerEndZ].map((z): Vector => [x, BUS_Y, side * z])),
       },
     ],
-    viewHintsByTag: {
-      [tag]: {
-        direction: { azimuthDeg: 50, elevationDeg: 26 },
-        focusBounds: { min: [BUS.centerX - 2, 3, focusZ - 4.6], max: [BUS.centerX + 2, BUS_Y, focusZ + 4.6] },
-      },
-    },
+    viewHintsByTag: { [tag]: { direction: { azimuthDeg: 50, elevationDeg: 26 }, focusBounds } },
   };
 }
 

@@ -1,13 +1,12 @@
 import type { Vector } from '@/utils/vector';
 
 import { FACING_POSITIVE_X } from '../geometry/rotations';
-import type { ShapeBuilder } from '../geometry/shape-builder';
+import type { Rod, ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
-import { DECAL_LIFT } from '../parts/face-builder';
 import { addFooting, FOOTING_HEIGHT } from '../parts/footing';
 import { createJumper, getTerminal, type JumperEnd } from '../parts/jumper';
-import { addLabel } from '../parts/labels';
+import { addLabel, addRatingPlate } from '../parts/labels';
 import { addWideFlangeBeam } from '../parts/steel-column';
 import { getTerminalPoints, type Placement, type Prototype, type StationSection } from '../placement';
 import { createOffsetPath, createReverseElbowPath, wires } from './conductors';
@@ -17,8 +16,15 @@ import { neutralVoltageTransformer } from './voltage-transformer';
 
 const BANK_TAG = 'CAP-1';
 
-const STAND = { legX: 0.85, legZ: 0.6, memberWidth: 0.14, footingWidth: 0.46, topY: 2.6 };
-const RACK = { halfLength: 1.12, halfWidth: 0.8, bottomY: STAND.topY + POST_LENGTH, memberWidth: 0.07 };
+const STAND = { legX: 0.85, legZ: 0.6, memberWidth: 0.14, footingWidth: 0.46, braceBottomY: 0.6, topY: 2.6 };
+const STAND_BEAM = { halfLength: STAND.legX + 0.15, width: 0.2 };
+const RACK = {
+  halfLength: 1.12,
+  halfWidth: 0.8,
+  bottomY: STAND.topY + POST_LENGTH,
+  memberWidth: 0.07,
+  sillWidth: 0.42,
+};
 const CAN = { thickness: 0.155, height: 0.66, width: 0.36, rowZ: 0.58, bushingLength: 0.3 };
 const CAN_XS = getSpacedValues(-0.94, 0.94, 9);
 const CAN_BOTTOM_Y = RACK.bottomY + RACK.memberWidth;
@@ -26,38 +32,25 @@ const CAN_TOP_Y = CAN_BOTTOM_Y + CAN.height;
 const TOP_RAIL_Y = CAN_TOP_Y - 0.12;
 const FUSE_BUS = { y: CAN_TOP_Y + 0.52, z: 0.2, overhang: 0.16 };
 
+/** Adds one leg of the stand on its footing, with a brace to the top of each neighboring leg. */
+function addBracedLeg(stand: ShapeBuilder, x: number, z: number): void {
+  const { memberWidth, footingWidth, braceBottomY } = STAND;
+  const topY = STAND.topY - memberWidth;
+  const material = materials.steel;
+  addFooting(stand, { position: [x, 0, z], columnWidth: memberWidth, width: footingWidth });
+  stand.addBeam({ from: [x, FOOTING_HEIGHT, z], to: [x, topY, z], width: memberWidth, material });
+  stand.addStraightRibbon({ from: [x, braceBottomY, z], to: [-x, topY, z], radius: 0.02, material });
+  stand.addStraightRibbon({ from: [x, braceBottomY, z], to: [x, topY, -z], radius: 0.02, material });
+}
+
 function addElevatingStand(builder: ShapeBuilder): void {
   const { legX, legZ, memberWidth, topY } = STAND;
-  const legTopY = topY - memberWidth;
-  const brace = { radius: 0.02, material: materials.steel };
-  const structure = builder.withPart({ layer: 'structure' });
-  for (const [xSide, zSide] of CORNERS) {
-    const [x, z] = [xSide * legX, zSide * legZ];
-    addFooting(builder, { position: [x, 0, z], columnWidth: memberWidth, width: STAND.footingWidth });
-    structure.addBeam({
-      from: [x, FOOTING_HEIGHT, z],
-      to: [x, legTopY, z],
-      width: memberWidth,
-      material: materials.steel,
-    });
-    structure.addRibbon({
-      points: [
-        [x, 0.6, z],
-        [-x, legTopY, z],
-      ],
-      ...brace,
-    });
-    structure.addRibbon({
-      points: [
-        [x, 0.6, z],
-        [x, legTopY, -z],
-      ],
-      ...brace,
-    });
-  }
+  const { halfLength, width } = STAND_BEAM;
+  const stand = builder.withPart({ layer: 'structure' });
+  for (const [xSide, zSide] of CORNERS) addBracedLeg(stand, xSide * legX, zSide * legZ);
   for (const side of SIDES) {
     const [y, z] = [topY - memberWidth / 2, side * legZ];
-    addWideFlangeBeam(builder, { from: [-legX - 0.15, y, z], to: [legX + 0.15, y, z], width: 0.2, depth: memberWidth });
+    addWideFlangeBeam(stand, { from: [-halfLength, y, z], to: [halfLength, y, z], width, depth: memberWidth });
   }
 }
 
@@ -75,7 +68,7 @@ function addRackFrame(builder: ShapeBuilder): void {
     const [x, z] = [side * halfLength, side * halfWidth];
     builder.addBox({
       center: [0, sillY, side * STAND.legZ],
-      size: [2 * halfLength, memberWidth, 0.42],
+      size: [2 * halfLength, memberWidth, RACK.sillWidth],
       material: materials.steel,
     });
     builder.addRod({ from: [-halfLength, TOP_RAIL_Y, z], to: [halfLength, TOP_RAIL_Y, z], ...member });
@@ -90,43 +83,39 @@ function addRackFrame(builder: ShapeBuilder): void {
   });
 }
 
-/** Adds one single-bushing can on the +Z side of the rack, with its expulsion fuse and spring-loaded leader. */
-function addFusedCan(builder: ShapeBuilder): void {
-  const bushingTip: Vector = [0, CAN_TOP_Y + CAN.bushingLength, CAN.rowZ];
-  const fuseTip: Vector = [0, FUSE_BUS.y + 0.17, CAN.rowZ];
-  builder.addBox({
-    center: [0, CAN_BOTTOM_Y + CAN.height / 2, CAN.rowZ],
-    size: [CAN.thickness, CAN.height, CAN.width],
-    material: materials.polymer,
-  });
-  addSlenderInsulator(builder, {
-    from: [0, CAN_TOP_Y, CAN.rowZ],
-    to: bushingTip,
+/** Adds one single-bushing can that stands on the origin. */
+function addCan(can: ShapeBuilder): void {
+  const { thickness, height, width, bushingLength } = CAN;
+  can.addStandingBox({ size: [thickness, height, width], material: materials.polymer });
+  addSlenderInsulator(can, {
+    from: [0, height, 0],
+    to: [0, height + bushingLength, 0],
     radius: 0.062,
     endRadius: 0.04,
     shedCount: 4,
     fittingLength: 0,
     material: materials.porcelain,
   });
-  builder.addRibbon({ points: [[0, FUSE_BUS.y, FUSE_BUS.z], fuseTip], radius: 0.018, material: materials.white });
+  addRatingPlate(can, [0, 0.32, width / 2], [0.085, 0.11]);
+}
+
+/** Adds the tube on the fuse bus, and the spring-loaded leader from its tip to the bushing of a can. */
+function addExpulsionFuse(builder: ShapeBuilder): void {
+  const tube: Rod = { from: [0, FUSE_BUS.y, FUSE_BUS.z], to: [0, FUSE_BUS.y + 0.17, CAN.rowZ], radius: 0.018 };
+  builder.addStraightRibbon({ ...tube, material: materials.white });
   if (!builder.isDetailed) return;
-  builder.addRibbon({
-    points: [fuseTip, [0, FUSE_BUS.y + 0.08, CAN.rowZ + 0.1], [0, bushingTip[1] - 0.04, CAN.rowZ]],
-    radius: 0.007,
-    material: materials.copper,
-  });
-  builder.addQuad({
-    center: [0, CAN_BOTTOM_Y + 0.32, CAN.rowZ + CAN.width / 2 + DECAL_LIFT.outdoor],
-    width: 0.085,
-    height: 0.11,
-    material: materials.blue,
-  });
+  const springEye: Vector = [0, FUSE_BUS.y + 0.08, CAN.rowZ + 0.1];
+  const bushingStud: Vector = [0, CAN_TOP_Y + CAN.bushingLength - 0.04, CAN.rowZ];
+  builder.addRibbon({ points: [tube.to, springEye, bushingStud], radius: 0.007, material: materials.copper });
 }
 
 /** Adds one series group on the +Z side: nine cans in parallel, whose fuse bus overhangs the rack toward +X. */
 function addSeriesGroup(builder: ShapeBuilder): void {
   const { y, z, overhang } = FUSE_BUS;
-  for (const x of CAN_XS) addFusedCan(builder.withTransform([x, 0, 0]));
+  for (const x of CAN_XS) {
+    addCan(builder.withTransform([x, CAN_BOTTOM_Y, CAN.rowZ]));
+    addExpulsionFuse(builder.withTransform([x, 0, 0]));
+  }
   builder.addRod({
     from: [-RACK.halfLength, y, z],
     to: [RACK.halfLength + overhang, y, z],

@@ -1,7 +1,7 @@
 import type { Vector } from '@/utils/vector';
 
 import { createBezierPath } from '../geometry/curves';
-import type { ShapeBuilder } from '../geometry/shape-builder';
+import type { Rod, ShapeBuilder } from '../geometry/shape-builder';
 import { materials } from '../materials';
 import type { Prototype } from '../placement';
 import { wires } from './conductors';
@@ -17,10 +17,12 @@ const LOWER_CONTACT_Y = MOUNT_Y - HOOKSTICK_CONTACT.y;
 
 function addPowerFuse(mount: ShapeBuilder): void {
   const { x, y } = HOOKSTICK_CONTACT;
+  const tube: Rod = { from: [x, -y, 0], to: [x, y, 0], radius: 0.036 };
+  const ferrule: Rod = { from: [x, y - 0.15, 0], to: tube.to, radius: 0.043 };
   addHookstickMount(mount);
-  mount.addRod({ from: [x, -y, 0], to: [x, y, 0], radius: 0.036, material: materials.white });
+  mount.addRod({ ...tube, material: materials.white });
   if (!mount.isDetailed) return;
-  mount.addRod({ from: [x, y - 0.15, 0], to: [x, y, 0], radius: 0.043, material: materials.brass });
+  mount.addRod({ ...ferrule, material: materials.brass });
   addPullRing(mount);
 }
 

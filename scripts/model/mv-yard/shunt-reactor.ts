@@ -1,7 +1,7 @@
-import { addVectors, type Vector } from '@/utils/vector';
+import type { Vector } from '@/utils/vector';
 
 import { createSagPath, getCirclePoints } from '../geometry/curves';
-import type { ShapeBuilder } from '../geometry/shape-builder';
+import type { Rod, ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues } from '../geometry/spacing';
 import { materials } from '../materials';
 import { createJumper, type JumperEnd } from '../parts/jumper';
@@ -14,6 +14,7 @@ const REACTOR_TAG = 'RX-1';
 
 const PAD = { radius: 1.5, height: 0.25 };
 const PEDESTAL_TOP_Y = 2.6;
+const PEDESTAL_FLANGE = { width: 0.25, thickness: 0.03 };
 const SUPPORT_CIRCLE_RADIUS = 0.95;
 const SPIDER = { armCount: 6, radius: 1.24, height: 0.12 };
 const LOWER_SPIDER_Y = PEDESTAL_TOP_Y + POST_LENGTH + SPIDER.height / 2;
@@ -24,34 +25,40 @@ const UPPER_SPIDER_Y = COIL_TOP_Y + SPIDER.height / 2;
 const WINDING_RADII = [COIL.radius, 0.96, 0.82];
 const WINDING_THICKNESS = 0.075;
 
-/** Adds the pad and the nonmagnetic pedestals, which have no bracing that could form a shorted turn. */
+/** Adds a nonmagnetic pedestal with its post. It has no bracing, which could form a shorted turn. */
+function addPedestal(pedestal: ShapeBuilder): void {
+  const structure = pedestal.withPart({ layer: 'structure' });
+  structure.addRod({
+    from: [0, PAD.height, 0],
+    to: [0, PEDESTAL_TOP_Y - 0.01, 0],
+    radius: 0.075,
+    material: materials.white,
+  });
+  addStationPost(pedestal, [0, PEDESTAL_TOP_Y, 0]);
+  if (!pedestal.isDetailed) return;
+  const { width, thickness } = PEDESTAL_FLANGE;
+  for (const y of [PAD.height, PEDESTAL_TOP_Y - thickness]) {
+    structure.addStandingBox({ base: [0, y, 0], size: [width, thickness, width], material: materials.aluminum });
+  }
+}
+
 function addSupports(builder: ShapeBuilder): void {
   const structure = builder.withPart({ layer: 'structure' });
   structure.addCylinder({ from: [0, 0, 0], to: [0, PAD.height, 0], radius: PAD.radius, material: materials.concrete });
   for (const position of getCirclePoints([0, 0, 0], SUPPORT_CIRCLE_RADIUS, SPIDER.armCount)) {
-    const pedestal = structure.withTransform(position);
-    pedestal.addRod({
-      from: [0, PAD.height, 0],
-      to: [0, PEDESTAL_TOP_Y - 0.01, 0],
-      radius: 0.075,
-      material: materials.white,
-    });
-    addStationPost(builder, addVectors(position, [0, PEDESTAL_TOP_Y, 0]));
-    if (!builder.isDetailed) continue;
-    for (const flangeY of [PAD.height + 0.015, PEDESTAL_TOP_Y - 0.015]) {
-      pedestal.addBox({ center: [0, flangeY, 0], size: [0.25, 0.03, 0.25], material: materials.aluminum });
-    }
+    addPedestal(builder.withTransform(position));
   }
 }
 
 function addSpider(builder: ShapeBuilder, y: number): void {
-  const hub: Vector = [0, y, 0];
+  const center: Vector = [0, y, 0];
+  const hub: Rod = { from: [0, y - 0.08, 0], to: [0, y + 0.08, 0], radius: 0.11 };
   const material = materials.aluminum;
-  for (const tip of getCirclePoints(hub, SPIDER.radius, SPIDER.armCount)) {
-    if (builder.isDetailed) builder.addBeam({ from: hub, to: tip, width: 0.035, depth: SPIDER.height, material });
-    else builder.addRibbon({ points: [hub, tip], radius: 0.045, material });
+  for (const tip of getCirclePoints(center, SPIDER.radius, SPIDER.armCount)) {
+    if (builder.isDetailed) builder.addBeam({ from: center, to: tip, width: 0.035, depth: SPIDER.height, material });
+    else builder.addRibbon({ points: [center, tip], radius: 0.045, material });
   }
-  builder.addRod({ from: [0, y - 0.08, 0], to: [0, y + 0.08, 0], radius: 0.11, material });
+  builder.addRod({ ...hub, material });
 }
 
 function addWinding(builder: ShapeBuilder, outerRadius: number, innerRadius: number): void {

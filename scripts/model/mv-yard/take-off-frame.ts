@@ -8,6 +8,8 @@ import { addFrameRail, addTrussedFrame, FRAME_COLUMN_Z, FRAME_MEMBER_WIDTH } fro
 const TOP_Y = 7.8;
 const STANDOFF_Y = 5.1;
 const FACE_X = FRAME_MEMBER_WIDTH / 2;
+/** From the base of a post to the axis of the conductor on its cap. */
+const CONDUCTOR_STANDOFF = POST_LENGTH + 0.015;
 const STRAIN_CLAMP = { x: 0.92, y: TOP_Y + 0.08 };
 const NEUTRAL_ATTACHMENT: Vector = [FACE_X, 6.3, -FRAME_COLUMN_Z];
 
@@ -25,8 +27,8 @@ export const takeOffFrame: Prototype = {
     }
   },
   terminals: {
-    input: { slot: 'main', points: getPhasePoints(-FACE_X - POST_LENGTH - 0.015, STANDOFF_Y) },
-    crossover: { slot: 'main', points: getPhasePoints(0, TOP_Y + POST_LENGTH + 0.015) },
+    input: { slot: 'main', points: getPhasePoints(-FACE_X - CONDUCTOR_STANDOFF, STANDOFF_Y) },
+    crossover: { slot: 'main', points: getPhasePoints(0, TOP_Y + CONDUCTOR_STANDOFF) },
     line: { slot: 'main', points: getPhasePoints(STRAIN_CLAMP.x, STRAIN_CLAMP.y) },
     neutral: { slot: 'main', points: [NEUTRAL_ATTACHMENT] },
   },

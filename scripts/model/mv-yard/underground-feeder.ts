@@ -10,9 +10,10 @@ import { toWorldPoints, type Placement, type Prototype, type StationSection } fr
 import { SLAB } from '../site-plan';
 import { addCableTermination, addConduitGuard, CABLE, TERMINATION } from './cable-termination';
 import { wires } from './conductors';
-import { addDuctBank, DUCT, DUCT_Y, DUCT_ZS, spliceVault, VAULT_HALF_LENGTH } from './duct-bank';
+import { addDuctBank, DUCT, DUCT_Y, DUCT_ZS } from './duct-bank';
 import { BAY_Z, FEEDER_EXIT_X, SPLICE_VAULT_X } from './layout';
 import { getPhasePoints, PHASE_ZS } from './phases';
+import { spliceVault, VAULT_HALF_LENGTH } from './splice-vault';
 import { addFrameRail, addPortalFrame, FRAME_COLUMN_Z, FRAME_MEMBER_WIDTH } from './steel-frame';
 
 const FEEDER_TAG = 'F4';
@@ -40,8 +41,7 @@ function createLugLeadPath(z: number): Vector[] {
   return createArchPath([0, ARRESTER_TOP_Y, z], [TERMINATION.x, TERMINATION.lugY, z], 0.16, 6);
 }
 
-function addRiserPhase(phase: ShapeBuilder): void {
-  const { x, bracketY } = TERMINATION;
+function addRiserArrester(phase: ShapeBuilder): void {
   addInsulator(phase, {
     from: [0, FRAME_TOP_Y, 0],
     to: [0, ARRESTER_TOP_Y, 0],
@@ -50,6 +50,11 @@ function addRiserPhase(phase: ShapeBuilder): void {
     material: materials.polymer,
   });
   phase.addRibbon({ points: createLugLeadPath(0), ...wires.jumper });
+}
+
+function addRiserPhase(phase: ShapeBuilder): void {
+  const { x, bracketY } = TERMINATION;
+  addRiserArrester(phase);
   addCableTermination(phase);
   phase.addRod({ from: [x, GUARD.topY, 0], to: [x, bracketY, 0], ...CABLE });
   addConduitGuard(phase.withTransform([x, 0, 0]), GUARD);

@@ -1,12 +1,12 @@
 import type { Vector } from '@/utils/vector';
 
-import type { ShapeBuilder } from '../geometry/shape-builder';
-import { SIDES } from '../geometry/spacing';
+import type { ProfilePoint } from '../geometry/revolve';
+import type { Rod, ShapeBuilder } from '../geometry/shape-builder';
 import { materials } from '../materials';
 import { addControlCabinet } from '../parts/control-cabinet';
-import { DECAL_LIFT } from '../parts/face-builder';
 import { FOOTING_HEIGHT } from '../parts/footing';
 import { addInsulator } from '../parts/insulator';
+import { addRatingPlate } from '../parts/labels';
 import { addSteelColumn, addWideFlangeBeam } from '../parts/steel-column';
 import type { Prototype } from '../placement';
 import { MV_PHASE_SPACING } from '../site-plan';
@@ -16,63 +16,62 @@ import { FRAME_COLUMN_Z, FRAME_MEMBER_WIDTH } from './steel-frame';
 
 const BASE_Y = 2.2;
 const TANK = { width: 0.42, height: 0.4 };
-const COVER_Y = BASE_Y + TANK.height + 0.03;
-const BUSHING_TOP_Y = COVER_Y + 0.58;
+const TANK_TOP_Y = BASE_Y + TANK.height;
+const FLANGE = { width: TANK.width + 0.04, thickness: 0.03 };
+const BUSHING_TOP_Y = TANK_TOP_Y + 0.61;
+/** The expansion chamber, from the top of the bushing. */
+const HEAD_PROFILE: ProfilePoint[] = [
+  [0.08, -0.01],
+  [0.115, 0.02],
+  [0.105, 0.1],
+  [0, 0.13],
+];
 const TERMINAL_Y = BUSHING_TOP_Y + 0.16;
-const TERMINAL_BOX = { x: TANK.width / 2 + 0.05, y: BASE_Y + 0.16 };
-const SHELF = { x: 1.15, depth: 0.14 };
-const JUNCTION_BOX = { y: 1.35, height: 0.5, depth: 0.2 };
+const TERMINAL_BOX = { x: TANK.width / 2 + 0.05, y: BASE_Y + 0.16, size: [0.1, 0.16, 0.22] } as const;
+const SHELF = { x: 1.15, width: 0.36, depth: 0.14, braceDrop: 0.95 };
+const JUNCTION_BOX = { y: 1.35, width: 0.42, height: 0.5, depth: 0.2 };
 
-/** Adds one oil-filled, single-bushing unit on the Y axis, with its secondary terminal box on the +X side. */
-function addWoundUnit(unit: ShapeBuilder): void {
-  const material = materials.tankPaint;
-  unit.addBox({
-    center: [0, BASE_Y + TANK.height / 2, 0],
-    size: [TANK.width, TANK.height, TANK.width],
-    bevel: 0.05,
-    material,
-  });
+function addTankFittings(unit: ShapeBuilder): void {
+  const { width, thickness } = FLANGE;
+  for (const y of [BASE_Y + thickness / 2, TANK_TOP_Y]) {
+    unit.addBox({ center: [0, y, 0], size: [width, thickness, width], material: materials.tankPaint });
+  }
+  unit.addBox({ center: [TERMINAL_BOX.x, TERMINAL_BOX.y, 0], size: TERMINAL_BOX.size, material: materials.darkPaint });
+  addRatingPlate(unit, [0, BASE_Y + 0.22, TANK.width / 2], [0.17, 0.1]);
+}
+
+function addBushing(unit: ShapeBuilder): void {
+  const stud: Rod = { from: [0, BUSHING_TOP_Y, 0], to: [0, TERMINAL_Y + 0.03, 0], radius: 0.022 };
   addInsulator(unit, {
-    from: [0, COVER_Y - 0.02, 0],
-    to: [0, BUSHING_TOP_Y, 0],
+    from: [0, TANK_TOP_Y + 0.01, 0],
+    to: stud.from,
     radius: 0.165,
     endRadius: 0.125,
     shedCount: 7,
     fittingLength: 0.05,
   });
-  unit.addLathe({
-    profile: [
-      [0.08, BUSHING_TOP_Y - 0.01],
-      [0.115, BUSHING_TOP_Y + 0.02],
-      [0.105, BUSHING_TOP_Y + 0.1],
-      [0, BUSHING_TOP_Y + 0.13],
-    ],
-    material: materials.aluminum,
+  unit.withTransform(stud.from).addLathe({ profile: HEAD_PROFILE, material: materials.aluminum });
+  if (unit.isDetailed) unit.addRod({ ...stud, material: materials.copper });
+}
+
+/** Adds one oil-filled, single-bushing unit on the Y axis, with its secondary terminal box on the +X side. */
+function addWoundUnit(unit: ShapeBuilder): void {
+  const { width, height } = TANK;
+  unit.addStandingBox({
+    base: [0, BASE_Y, 0],
+    size: [width, height, width],
+    bevel: 0.05,
+    material: materials.tankPaint,
   });
-  if (!unit.isDetailed) return;
-  for (const flangeY of [BASE_Y + 0.015, COVER_Y - 0.03]) {
-    unit.addBox({ center: [0, flangeY, 0], size: [TANK.width + 0.04, 0.03, TANK.width + 0.04], material });
-  }
-  unit.addRod({
-    from: [0, BUSHING_TOP_Y, 0],
-    to: [0, TERMINAL_Y + 0.03, 0],
-    radius: 0.022,
-    material: materials.copper,
-  });
-  unit.addBox({ center: [TERMINAL_BOX.x, TERMINAL_BOX.y, 0], size: [0.1, 0.16, 0.22], material: materials.darkPaint });
-  unit.addQuad({
-    center: [0, BASE_Y + 0.22, TANK.width / 2 + DECAL_LIFT.outdoor],
-    width: 0.17,
-    height: 0.1,
-    material: materials.blue,
-  });
+  addBushing(unit);
+  if (unit.isDetailed) addTankFittings(unit);
 }
 
 /** Adds the secondary fuse box on the +Z face of the column at `columnZ`, fed by a conduit along `conduitPoints`. */
 function addJunctionBox(builder: ShapeBuilder, columnZ: number, conduitPoints: readonly Vector[]): void {
-  const { y, height, depth } = JUNCTION_BOX;
+  const { y, width, height, depth } = JUNCTION_BOX;
   const z = columnZ + (FRAME_MEMBER_WIDTH + depth) / 2;
-  addControlCabinet(builder, { center: [0, y, z], size: [0.42, height, depth], conduitBottomY: FOOTING_HEIGHT });
+  addControlCabinet(builder, { center: [0, y, z], size: [width, height, depth], conduitBottomY: FOOTING_HEIGHT });
   if (!builder.isDetailed) return;
   const conduitY = conduitPoints[conduitPoints.length - 1][1];
   builder.addRibbon({
@@ -83,24 +82,15 @@ function addJunctionBox(builder: ShapeBuilder, columnZ: number, conduitPoints: r
 }
 
 function addShelf(builder: ShapeBuilder): void {
-  const beamY = BASE_Y - SHELF.depth / 2;
-  const armY = beamY - SHELF.depth;
-  const endZ = FRAME_COLUMN_Z + SHELF.depth / 2;
-  addWideFlangeBeam(builder, {
-    from: [SHELF.x, beamY, -endZ],
-    to: [SHELF.x, beamY, endZ],
-    width: 0.36,
-    depth: SHELF.depth,
-  });
-  for (const side of SIDES) {
-    const z = side * FRAME_COLUMN_Z;
-    addWideFlangeBeam(builder, { from: [0, armY, z], to: [SHELF.x + 0.18, armY, z], width: SHELF.depth });
-    builder.withPart({ layer: 'structure' }).addRod({
-      from: [0, armY - 0.95, z],
-      to: [SHELF.x - 0.1, armY - 0.05, z],
-      radius: 0.032,
-      material: materials.steel,
-    });
+  const { x, width, depth, braceDrop } = SHELF;
+  const beamY = BASE_Y - depth / 2;
+  const armY = beamY - depth;
+  const endZ = FRAME_COLUMN_Z + depth / 2;
+  addWideFlangeBeam(builder, { from: [x, beamY, -endZ], to: [x, beamY, endZ], width, depth });
+  for (const z of [-FRAME_COLUMN_Z, FRAME_COLUMN_Z]) {
+    const kneeBrace: Rod = { from: [0, armY - braceDrop, z], to: [x - 0.1, armY - 0.05, z], radius: 0.032 };
+    addWideFlangeBeam(builder, { from: [0, armY, z], to: [x + width / 2, armY, z], width: depth });
+    builder.withPart({ layer: 'structure' }).addRod({ ...kneeBrace, material: materials.steel });
   }
 }
 

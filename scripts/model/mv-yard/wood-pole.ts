@@ -4,7 +4,7 @@ import type { ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addBolt } from '../parts/bolts';
-import { addGroundPigtail } from '../parts/footing';
+import { addGroundPigtail } from '../parts/ground-pigtail';
 import { addInsulator } from '../parts/insulator';
 import type { Prototype } from '../placement';
 import { MV_PHASE_SPACING } from '../site-plan';
@@ -21,6 +21,9 @@ const LINE_NEUTRAL_Y = 7.5;
 const PIN_LENGTH = 0.2;
 const PIN_INSULATOR_HEIGHT = 0.26;
 const NEUTRAL_OFFSET_Z = -0.24;
+const SPOOL = { radius: 0.055, grooveRadius: 0.03, halfHeight: 0.055 };
+/** `marker` and `insulator` are ranges of the guy's length from its anchor. */
+const GUY = { anchorZ: 3.4, attachmentY: 8.8, marker: [0.03, 0.28], insulator: [0.7, 0.72] };
 
 const PIN_BASES: readonly Vector[] = [
   [CROSSARM_CENTER_X, LINE_CROSSARM_Y + CROSSARM.depth / 2, -MV_PHASE_SPACING],
@@ -33,36 +36,40 @@ export function getNeutralPoint(neutralY: number): Vector {
   return [0, neutralY, NEUTRAL_OFFSET_Z];
 }
 
-/** Adds a tapered pole on the Y axis, with a neutral spool and a ground wire. */
-export function addWoodPole(builder: ShapeBuilder, neutralY: number): void {
-  const structure = builder.withPart({ layer: 'structure' });
-  structure.addCylinder({
-    from: [0, 0, 0],
-    to: [0, POLE.height, 0],
-    radius: POLE.buttRadius,
-    endRadius: POLE.topRadius,
-    material: materials.wood,
-  });
-  if (!builder.isDetailed) return;
-  const spool = builder.withTransform(getNeutralPoint(neutralY));
+/** Adds a spool insulator around the origin, in a clevis that reaches toward +Z. */
+function addNeutralSpool(spool: ShapeBuilder): void {
+  const { radius, grooveRadius, halfHeight } = SPOOL;
+  const clevisArmSize: Vector = [2 * radius, 0.012, 0.2];
   spool.addLathe({
     profile: [
-      [0.055, -0.055],
-      [0.03, 0],
-      [0.055, 0.055],
+      [radius, -halfHeight],
+      [grooveRadius, 0],
+      [radius, halfHeight],
     ],
     sideCount: 8,
     material: materials.white,
   });
   for (const side of SIDES) {
-    spool.addBox({ center: [0, side * 0.06, 0.04], size: [0.11, 0.012, 0.2], material: materials.steel });
+    spool.addBox({ center: [0, side * (halfHeight + 0.005), 0.04], size: clevisArmSize, material: materials.steel });
   }
-  addGroundPigtail(structure, [
-    getNeutralPoint(neutralY),
-    [0.16, neutralY - 0.15, -0.12],
-    [0.165, neutralY - 0.4, 0],
-    [POLE.buttRadius + 0.015, 0, 0],
-  ]);
+}
+
+/** Adds a tapered pole on the Y axis, with a neutral spool and a ground wire down its +X side. */
+export function addWoodPole(builder: ShapeBuilder, neutralY: number): void {
+  const { height, buttRadius, topRadius } = POLE;
+  const structure = builder.withPart({ layer: 'structure' });
+  structure.addCylinder({
+    from: [0, 0, 0],
+    to: [0, height, 0],
+    radius: buttRadius,
+    endRadius: topRadius,
+    material: materials.wood,
+  });
+  if (!builder.isDetailed) return;
+  const neutralPoint = getNeutralPoint(neutralY);
+  const buttPoint: Vector = [buttRadius + 0.015, 0, 0];
+  addNeutralSpool(builder.withTransform(neutralPoint));
+  addGroundPigtail(structure, [neutralPoint, [0.16, neutralY - 0.15, -0.12], [0.165, neutralY - 0.4, 0], buttPoint]);
 }
 
 /** Adds a braced crossarm on the +X side of a pole on the Y axis. `centerZ` offsets it along its length. */
@@ -115,24 +122,23 @@ export const linePole: Prototype = {
   },
 };
 
+function addGuy(structure: ShapeBuilder, side: number): void {
+  const anchor: Vector = [0, 0, side * GUY.anchorZ];
+  const attachment: Vector = [0, GUY.attachmentY, side * POLE.topRadius];
+  const [marker, insulator] = [GUY.marker, GUY.insulator].map(([start, end]) => ({
+    from: interpolateVectors(anchor, attachment, start),
+    to: interpolateVectors(anchor, attachment, end),
+  }));
+  structure.addRibbon({ points: [anchor, attachment], radius: 0.01, material: materials.steel });
+  structure.addRod({ ...marker, radius: 0.032, material: materials.yellow });
+  addSlenderInsulator(structure, { ...insulator, radius: 0.055, shedCount: 2, material: materials.porcelain });
+}
+
 /** A pair of side guys with strain insulators and yellow markers, which shares a line pole's position. */
 export const poleGuys: Prototype = {
   name: 'pole-guys',
   triangleBudget: { coarse: 20, detailed: 300 },
   addShapes(builder) {
-    const structure = builder.withPart({ layer: 'structure' });
-    for (const side of SIDES) {
-      const getGuyPoint = (fraction: number): Vector =>
-        interpolateVectors([0, 0, side * 3.4], [0, 8.8, side * POLE.topRadius], fraction);
-      structure.addRibbon({ points: [getGuyPoint(0), getGuyPoint(1)], radius: 0.01, material: materials.steel });
-      structure.addRod({ from: getGuyPoint(0.03), to: getGuyPoint(0.28), radius: 0.032, material: materials.yellow });
-      addSlenderInsulator(structure, {
-        from: getGuyPoint(0.7),
-        to: getGuyPoint(0.72),
-        radius: 0.055,
-        shedCount: 2,
-        material: materials.porcelain,
-      });
-    }
+    for (const side of SIDES) addGuy(builder.withPart({ layer: 'structure' }), side);
   },
 };

@@ -2,6 +2,7 @@ import type { Vector } from '@/utils/vector';
 
 import { getCirclePoints } from '../geometry/curves';
 import type { ShapeBuilder } from '../geometry/shape-builder';
+import { getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 
 const DEFAULT_HEAD_RADIUS = 0.022;
@@ -28,4 +29,18 @@ export function addBoltCircle(
   { center, radius, count, headRadius }: { center: Vector; radius: number; count: number; headRadius?: number },
 ): void {
   for (const position of getCirclePoints(center, radius, count)) addBolt(builder, position, headRadius);
+}
+
+/** Adds bolts around a rectangle that is centered on the origin and faces +Y. Each count includes the corners. */
+export function addBoltRectangle(
+  builder: ShapeBuilder,
+  options: { halfX: number; halfZ: number; countAlongX?: number; countAlongZ?: number; headRadius?: number },
+): void {
+  const { halfX, halfZ, countAlongX = 2, countAlongZ = 2, headRadius } = options;
+  for (const side of SIDES) {
+    for (const x of getSpacedValues(-halfX, halfX, countAlongX)) addBolt(builder, [x, 0, side * halfZ], headRadius);
+    for (const z of getSpacedValues(-halfZ, halfZ, countAlongZ).slice(1, -1)) {
+      addBolt(builder, [side * halfX, 0, z], headRadius);
+    }
+  }
 }

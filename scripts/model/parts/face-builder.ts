@@ -2,6 +2,7 @@ import { Vector2 } from 'three';
 
 import type { Vector } from '@/utils/vector';
 
+import { AXIS_ALONG_Z } from '../geometry/rotations';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues } from '../geometry/spacing';
 import { createStrokeGeometry } from '../geometry/stroke';
@@ -11,6 +12,17 @@ import { addText } from './text';
 /** X runs to the viewer's right, and Y up. */
 export type FacePoint = readonly [x: number, y: number];
 export type FaceSize = readonly [width: number, height: number];
+
+export interface FaceRectangle {
+  center: FacePoint;
+  size: FaceSize;
+}
+
+export interface FaceBlock {
+  center: FacePoint;
+  /** Width, height, and depth out of the face. */
+  size: Vector;
+}
 
 /** Distance between stacked decals. It must exceed the depth resolution at the distance from which they are seen. */
 export const DECAL_LIFT = { indoor: 0.002, outdoor: 0.006 };
@@ -74,7 +86,7 @@ export class FaceBuilder {
   /** Adds a capped cylinder that stands on the face, for three triangles per side. */
   addDisc(options: FeatureOptions & { radius: number; depth: number; sideCount?: number }): FaceBuilder {
     const { center = CENTER, radius, depth, sideCount = 8, material } = options;
-    this.builder.withTransform([...center, 0], [90, 0, 0]).addLathe({
+    this.builder.withTransform([...center, 0], AXIS_ALONG_Z).addLathe({
       profile: [
         [radius, 0],
         [radius, depth],
@@ -90,7 +102,7 @@ export class FaceBuilder {
   /** Adds a shallow cone, such as a lens or a screw head, for one triangle per side. */
   addCone(options: FeatureOptions & { radius: number; sideCount?: number }): void {
     const { center = CENTER, radius, sideCount = 6, material } = options;
-    this.builder.withTransform([...center, this.decalLift], [90, 0, 0]).addLathe({
+    this.builder.withTransform([...center, this.decalLift], AXIS_ALONG_Z).addLathe({
       profile: [
         [radius, 0],
         [0, radius / 2],
@@ -113,6 +125,6 @@ export class FaceBuilder {
 }
 
 /** Returns the face at `center` of an outdoor surface that faces +Z. */
-export function createOutdoorFace(builder: ShapeBuilder, center: Vector): FaceBuilder {
+export function createOutdoorFace(builder: ShapeBuilder, center: Vector = [0, 0, 0]): FaceBuilder {
   return new FaceBuilder(builder.withTransform(center), DECAL_LIFT.outdoor);
 }

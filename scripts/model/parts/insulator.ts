@@ -4,7 +4,7 @@ import { getDistance, type Vector } from '@/utils/vector';
 import { createRevolvedGeometry, type Band } from '../geometry/revolve';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { materials } from '../materials';
-import type { Material } from '../model-types';
+import type { Material, Tube } from '../model-types';
 
 export interface InsulatorOptions {
   /** Outer face of the base fitting. The sheds slope down toward this end. */
@@ -33,6 +33,7 @@ interface ShedStack {
 
 const CORE_RADIUS_RATIO = 0.52;
 const FITTING_RADIUS_RATIO = 0.7;
+const BASE_FLARE_RATIO = 1.15;
 /** About three pixels at the overview: finer ribs would alias. */
 const COARSE_SHED_PITCH = 0.24;
 
@@ -72,32 +73,41 @@ function getSideCount(radius: number, isDetailed: boolean): number {
   return radius < 0.22 ? 10 : 14;
 }
 
+function createPickTube(length: number, radius: number): Tube {
+  return { points: [0, length].map((y) => [0, y, 0]), radius };
+}
+
+/** Adds the metal base under `stack`, and the cap from its top to `length`. */
+function addEndFittings(axial: ShapeBuilder, stack: ShedStack, length: number): void {
+  const { bottomY, topY, bottomRadius, topRadius } = stack;
+  const baseRadius = bottomRadius * FITTING_RADIUS_RATIO;
+  const capRadius = topRadius * FITTING_RADIUS_RATIO;
+  const material = materials.steel;
+  if (!axial.isDetailed) {
+    axial.addStraightRibbon({ from: [0, 0, 0], to: [0, bottomY, 0], radius: baseRadius, material });
+    axial.addStraightRibbon({ from: [0, topY, 0], to: [0, length, 0], radius: capRadius, material });
+    return;
+  }
+  const bands: Band[] = [
+    { start: [baseRadius * BASE_FLARE_RATIO, 0], end: [baseRadius, bottomY] },
+    { start: [capRadius, topY], end: [capRadius, length] },
+    { start: [capRadius, length], end: [0, length] },
+  ];
+  const geometry = createRevolvedGeometry(bands, getSideCount(bottomRadius, true));
+  axial.addGeometry(geometry, material, createPickTube(length, bottomRadius));
+}
+
 /** Adds a post insulator, bushing or arrester housing along any axis. */
 export function addInsulator(builder: ShapeBuilder, options: InsulatorOptions): void {
   const { from, to, radius, endRadius = radius, shedCount, material = materials.porcelain } = options;
   const { fittingLength = radius * 0.6 } = options;
   const length = getDistance(from, to);
   const axial = builder.withAxis(from, to);
-  const sideCount = getSideCount(radius, builder.isDetailed);
   const topY = length - fittingLength;
   const stack: ShedStack = { bottomY: fittingLength, topY, bottomRadius: radius, topRadius: endRadius, shedCount };
 
   const bands = builder.isDetailed ? createDetailedBands(stack) : createCoarseBands(stack);
-  const ends = [0, length].map((y): Vector => [0, y, 0]);
-  axial.addGeometry(createRevolvedGeometry(bands, sideCount), material, { points: ends, radius });
-  if (fittingLength === 0) return;
-
-  const baseRadius = radius * FITTING_RADIUS_RATIO;
-  const capRadius = endRadius * FITTING_RADIUS_RATIO;
-  if (builder.isDetailed) {
-    const fittingBands: Band[] = [
-      { start: [baseRadius * 1.15, 0], end: [baseRadius, fittingLength] },
-      { start: [capRadius, topY], end: [capRadius, length] },
-      { start: [capRadius, length], end: [0, length] },
-    ];
-    axial.addGeometry(createRevolvedGeometry(fittingBands, sideCount), materials.steel, { points: ends, radius });
-  } else {
-    axial.addRibbon({ points: [ends[0], [0, fittingLength, 0]], radius: baseRadius, material: materials.steel });
-    axial.addRibbon({ points: [[0, topY, 0], ends[1]], radius: capRadius, material: materials.steel });
-  }
+  const geometry = createRevolvedGeometry(bands, getSideCount(radius, builder.isDetailed));
+  axial.addGeometry(geometry, material, createPickTube(length, radius));
+  if (fittingLength > 0) addEndFittings(axial, stack, length);
 }

@@ -3,7 +3,7 @@ import type { Vector } from '@/utils/vector';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
-import { createOutdoorFace, type FaceBuilder, type FacePoint } from './face-builder';
+import { createOutdoorFace, type FaceBuilder, type FacePoint, type FaceSize } from './face-builder';
 import { getTextWidth } from './text';
 
 interface LabelContent {
@@ -42,6 +42,11 @@ export function addDangerSign(
 export function addLabel(builder: ShapeBuilder, { center, ...content }: LabelContent & { center: Vector }): void {
   const face = createOutdoorFace(builder, center);
   addNameplate(face, { background: materials.white, foreground: materials.black, ...content });
+}
+
+/** Adds a plate too small to letter, at `center` on an outdoor surface that faces +Z, at the detailed level only. */
+export function addRatingPlate(builder: ShapeBuilder, center: Vector, size: FaceSize): void {
+  if (builder.isDetailed) createOutdoorFace(builder, center).addDecal({ size, material: materials.blue });
 }
 
 /** Adds a high voltage warning at `center` on an outdoor surface that faces +Z, at the detailed level only. */

@@ -7,7 +7,12 @@ const BLADE_TILT_DEG = -30;
 /** Adds a dark ventilation opening, with sloped blades of `material` at the detailed level. */
 export function addLouver(
   face: FaceBuilder,
-  { center, size, bladeCount, material }: { center: FacePoint; size: FaceSize; bladeCount: number; material: Material },
+  {
+    center,
+    size,
+    bladeCount,
+    material,
+  }: { center?: FacePoint; size: FaceSize; bladeCount: number; material: Material },
 ): void {
   const opening = face.addDecal({ center, size, material: materials.black });
   if (!face.isDetailed) return;

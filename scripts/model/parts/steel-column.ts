@@ -5,12 +5,14 @@ import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addFooting, FOOTING_HEIGHT } from './footing';
 
+export const DEFAULT_COLUMN_WIDTH = 0.26;
+
 const FLANGE_THICKNESS = 0.025;
 
 /** Adds a square steel tube on a footing, in the `structure` layer. `height` is its top above `position`. */
 export function addSteelColumn(
   builder: ShapeBuilder,
-  { position, height, width = 0.26 }: { position: Vector; height: number; width?: number },
+  { position, height, width = DEFAULT_COLUMN_WIDTH }: { position: Vector; height: number; width?: number },
 ): void {
   addFooting(builder, { position, columnWidth: width });
   builder

@@ -5,7 +5,7 @@ import type { ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getConsecutivePairs, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
-import { DECAL_LIFT, FaceBuilder } from '../parts/face-builder';
+import { createOutdoorFace, DECAL_LIFT, type FaceSize } from '../parts/face-builder';
 import type { Prototype } from '../placement';
 import { CROSS_ROAD } from '../site-plan';
 import { addBollard } from './bollard';
@@ -16,6 +16,7 @@ import { TRENCH_X, TRENCH_Z, trenchPaths } from './trench-routes';
 const channelConcrete: Material = { ...materials.concrete, color: '#5C6269' };
 
 const COVER = { width: 0.96, length: 1, thickness: 0.08 };
+const LIFTING_SLOT_SIZE: FaceSize = [0.04, 0.16];
 const CHANNEL = { depth: 0.28, thickness: 0.08 };
 
 type Segment = readonly [from: PlanPoint, to: PlanPoint];
@@ -31,7 +32,7 @@ const segments: readonly Segment[] = trenchPaths.flatMap(getConsecutivePairs);
 /** Adds a run of covers along X, with their joints and lifting slots. */
 function addCovers(builder: ShapeBuilder, length: number): void {
   const covers = builder.withPart({ layer: 'structure' });
-  const top = new FaceBuilder(covers.withTransform([0, 0, 0], FACING_UP), DECAL_LIFT.outdoor).addBlock({
+  const top = createOutdoorFace(covers.withRotation(FACING_UP)).addBlock({
     size: [length, COVER.width, COVER.thickness],
     material: materials.concrete,
   });
@@ -42,7 +43,7 @@ function addCovers(builder: ShapeBuilder, length: number): void {
   }
   if (!builder.isDetailed) return;
   for (const [minX, maxX] of getConsecutivePairs(jointXs)) {
-    top.addDecal({ center: [(minX + maxX) / 2, 0], size: [0.04, 0.16], material: materials.black });
+    top.addDecal({ center: [(minX + maxX) / 2, 0], size: LIFTING_SLOT_SIZE, material: materials.black });
   }
 }
 

@@ -1,3 +1,5 @@
+import type { Vector } from '@/utils/vector';
+
 import type { Placement, Prototype, StationSection } from '../placement';
 import { bucketTruck } from './bucket-truck';
 import { cableTrench } from './cable-trench';
@@ -15,6 +17,13 @@ const MAST_POSITIONS: PlanPoint[] = [
   [53.5, 29.5],
   [53.5, -29.5],
 ];
+const GENERATOR_POSITION: Vector = [29.7, 0, 26.2];
+const TRUCK_POSITION: PlanPoint = [22.2, 23.6];
+const WORKER_POSITIONS: Record<string, PlanPoint> = {
+  lineBreaker: [-29, 23],
+  transformer: [18.6, 19.4],
+  building: [11, 29.6],
+};
 
 /** The tree of the feeder fault scenario, which stands beside F1-LOAD. */
 const HAZARD_TREE_POSITION: PlanPoint = [69, 20.4];
@@ -59,7 +68,7 @@ export function createSite(): StationSection {
     placements: [
       { prototype: terrain, position: [0, 0, 0], tags: {} },
       { prototype: cableTrench, position: [0, 0, 0], tags: { main: 'TRN-1' } },
-      { prototype: standbyGenerator, position: [29.7, 0, 26.2], tags: { main: 'GEN-1' } },
+      { prototype: standbyGenerator, position: GENERATOR_POSITION, tags: { main: 'GEN-1' } },
       ...placeFence(),
       ...MAST_POSITIONS.map(([x, z], index): Placement => ({
         prototype: lightningMast,
@@ -67,16 +76,8 @@ export function createSite(): StationSection {
         tags: { main: `MAST-${index + 1}` },
       })),
       ...placeTrees(),
-      ...placeScenery(bucketTruck, [[22.2, 23.6]]),
-      ...placeScenery(
-        worker,
-        [
-          [-29, 23],
-          [18.6, 19.4],
-          [11, 29.6],
-        ],
-        90,
-      ),
+      ...placeScenery(bucketTruck, [TRUCK_POSITION]),
+      ...placeScenery(worker, Object.values(WORKER_POSITIONS), 90),
     ],
     jumpers: [],
     runs: [],

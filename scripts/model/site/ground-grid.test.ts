@@ -1,4 +1,4 @@
-import { addGroundPigtail } from '../parts/footing';
+import { addGroundPigtail } from '../parts/ground-pigtail';
 import { buildShapes } from '../placement';
 import { FENCE } from '../site-plan';
 import { createGroundGrid } from './ground-grid';

@@ -1,7 +1,8 @@
 import { groupBy } from '@/utils/group-by';
 import type { Vector } from '@/utils/vector';
 
-import type { ShapeBuilder } from '../geometry/shape-builder';
+import type { ProfilePoint } from '../geometry/revolve';
+import type { Rod, ShapeBuilder } from '../geometry/shape-builder';
 import { getSpacedValues } from '../geometry/spacing';
 import { materials } from '../materials';
 import { buildShapes, toWorldPoints, type Placement, type StationSection } from '../placement';
@@ -15,6 +16,10 @@ const ROD_LENGTH = 3;
 /** Several times the true radius, so that the mesh can be seen from the overview. */
 const CONDUCTOR_RADIUS = 0.03;
 const RISER_RADIUS = 0.016;
+const WELD_PROFILE: ProfilePoint[] = [
+  [0.19, -CONDUCTOR_RADIUS],
+  [0, 0.09],
+];
 
 const EXTENT = getFenceExtent(FENCE_MARGIN);
 
@@ -55,27 +60,10 @@ function addMesh(grid: ShapeBuilder): void {
 /** Adds the exothermic weld at a crossing, and a driven rod if the crossing is on the outer loop. */
 function addCrossing(grid: ShapeBuilder, x: number, z: number): void {
   const crossing = grid.withTransform([x, GRID_Y, z]);
-  if (!isInsideGrid(x, z)) {
-    crossing.addRibbon({
-      points: [
-        [0, 0, 0],
-        [0, -ROD_LENGTH, 0],
-      ],
-      radius: CONDUCTOR_RADIUS,
-      material: materials.copper,
-    });
-  }
-  if (grid.isDetailed) {
-    crossing.addLathe({
-      profile: [
-        [0.19, -CONDUCTOR_RADIUS],
-        [0, 0.09],
-      ],
-      sideCount: 4,
-      hasSharpEdges: true,
-      material: materials.brass,
-    });
-  }
+  const drivenRod: Rod = { from: [0, 0, 0], to: [0, -ROD_LENGTH, 0], radius: CONDUCTOR_RADIUS };
+  if (!isInsideGrid(x, z)) crossing.addStraightRibbon({ ...drivenRod, material: materials.copper });
+  if (!grid.isDetailed) return;
+  crossing.addLathe({ profile: WELD_PROFILE, sideCount: 4, hasSharpEdges: true, material: materials.brass });
 }
 
 /** Joins a ground lead to the nearest conductor of the mesh. */

@@ -2,6 +2,7 @@ import { CylinderGeometry, SphereGeometry } from 'three';
 
 import type { Vector } from '@/utils/vector';
 
+import type { ProfilePoint } from '../geometry/revolve';
 import type { ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
@@ -22,6 +23,16 @@ const TORSO_SECTIONS = [
   { bottomY: 1.51, topY: 1.58, radius: 0.07, topRadius: 0.065, material: skin },
 ];
 const HEAD_Y = 1.65;
+const HEAD_RADIUS = 0.1;
+/** From the edge of the brim to the crown. */
+const HARD_HAT_PROFILE: ProfilePoint[] = [
+  [0.16, 0],
+  [0.116, 0.015],
+  [0.104, 0.075],
+  [0.06, 0.118],
+  [0, 0.128],
+];
+const TABLET = { center: [0, 1.22, 0.32], size: [0.26, 0.015, 0.19], tiltDeg: -30 } as const;
 
 function addTorso(figure: ShapeBuilder): void {
   const depthScale = 0.66;
@@ -31,25 +42,28 @@ function addTorso(figure: ShapeBuilder): void {
   }
 }
 
-function addLimbs(figure: ShapeBuilder, side: number): void {
+function addLeg(figure: ShapeBuilder, side: number): void {
   const ankle: Vector = [side * 0.13, 0.08, side * 0.04];
-  const wrist: Vector = [side * 0.14, 1.18, 0.27];
-  figure.addCylinder({
-    from: ankle,
-    to: [side * 0.09, 0.9, 0],
-    radius: 0.062,
-    endRadius: 0.1,
-    isOpenEnded: true,
-    material: coveralls,
-  });
-  figure.addRibbon({
-    points: [[side * 0.2, 1.44, 0], [side * 0.27, 1.2, 0], [side * 0.26, 1.13, 0.07], wrist],
-    radius: 0.05,
-    material: coveralls,
-  });
+  const hip: Vector = [side * 0.09, 0.9, 0];
+  figure.addCylinder({ from: ankle, to: hip, radius: 0.062, endRadius: 0.1, isOpenEnded: true, material: coveralls });
   if (!figure.isDetailed) return;
-  figure.addBox({ center: [ankle[0], 0.05, ankle[2] + 0.05], size: [0.12, 0.1, 0.28], material: materials.black });
-  figure.addGeometry(new SphereGeometry(0.052, 6, 4).translate(...wrist), skin);
+  const bootSize: Vector = [0.12, 0.1, 0.28];
+  figure.addStandingBox({ base: [ankle[0], 0, ankle[2] + 0.05], size: bootSize, material: materials.black });
+}
+
+function addArm(figure: ShapeBuilder, side: number): void {
+  const shoulder: Vector = [side * 0.2, 1.44, 0];
+  const elbow: Vector = [side * 0.27, 1.2, 0];
+  const forearm: Vector = [side * 0.26, 1.13, 0.07];
+  const hand: Vector = [side * 0.14, 1.18, 0.27];
+  figure.addRibbon({ points: [shoulder, elbow, forearm, hand], radius: 0.05, material: coveralls });
+  if (figure.isDetailed) figure.addGeometry(new SphereGeometry(0.052, 6, 4).translate(...hand), skin);
+}
+
+function addHead(figure: ShapeBuilder): void {
+  const sphere = figure.isDetailed ? new SphereGeometry(HEAD_RADIUS, 10, 6) : new SphereGeometry(HEAD_RADIUS, 4, 2);
+  figure.addGeometry(sphere.scale(0.9, 1.15, 1).translate(0, HEAD_Y, 0), skin);
+  figure.withTransform([0, HEAD_Y + 0.03, 0.01]).addLathe({ profile: HARD_HAT_PROFILE, material: materials.white });
 }
 
 /** A worker in a hard hat and a high-visibility vest, who faces +Z and reads a tablet. */
@@ -59,23 +73,13 @@ export const worker: Prototype = {
   addShapes(builder) {
     const figure = builder.withPart({ layer: 'scenery' });
     addTorso(figure);
-    for (const side of SIDES) addLimbs(figure, side);
-    const head = builder.isDetailed ? new SphereGeometry(0.1, 10, 6) : new SphereGeometry(0.1, 4, 2);
-    figure.addGeometry(head.scale(0.9, 1.15, 1).translate(0, HEAD_Y, 0), skin);
-    figure.withTransform([0, HEAD_Y + 0.03, 0.01]).addLathe({
-      profile: [
-        [0.16, 0],
-        [0.116, 0.015],
-        [0.104, 0.075],
-        [0.06, 0.118],
-        [0, 0.128],
-      ],
-      material: materials.white,
-    });
-    if (builder.isDetailed) {
-      figure
-        .withTransform([0, 1.22, 0.32], [-30, 0, 0])
-        .addBox({ center: [0, 0, 0], size: [0.26, 0.015, 0.19], material: materials.black });
+    for (const side of SIDES) {
+      addLeg(figure, side);
+      addArm(figure, side);
     }
+    addHead(figure);
+    if (!builder.isDetailed) return;
+    const { center, size, tiltDeg } = TABLET;
+    figure.withTransform(center, [tiltDeg, 0, 0]).addBox({ size, material: materials.black });
   },
 };

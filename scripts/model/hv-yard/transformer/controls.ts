@@ -1,52 +1,35 @@
-import type { ShapeBuilder } from '../../geometry/shape-builder';
+import type { Vector } from '@/utils/vector';
+
+import type { Box, ShapeBuilder } from '../../geometry/shape-builder';
 import { materials } from '../../materials';
-import { addControlCabinet, CABINET_DOOR_THICKNESS } from '../../parts/control-cabinet';
-import { addDialGauge } from '../../parts/dial-gauge';
+import { addControlCabinet, getCabinetFront } from '../../parts/control-cabinet';
+import { addDialGauge, type GaugeZone } from '../../parts/dial-gauge';
 import { addDangerLabel, addLabel } from '../../parts/labels';
 import { addTubing } from '../fittings';
 import { PAD_TOP_Y, STIFFENER_DEPTH, TANK } from './dimensions';
 
-const CABINET = { width: 1.4, height: 1.55, depth: 0.5, centerY: 1.85 };
+const CABINET_DEPTH = 0.5;
+const CABINET: Box = { center: [0, 1.85, STIFFENER_DEPTH + CABINET_DEPTH / 2], size: [1.4, 1.55, CABINET_DEPTH] };
 const THERMOMETER_Y = 3.2;
-const THERMOMETERS = [
-  { x: -0.58, text: 'OIL', reading: 0.42 },
-  { x: 0.24, text: 'WDG', reading: 0.52 },
-];
+const THERMOWELL_Y = TANK.topY - 0.3;
+const CAPILLARY_STANDOFF = 0.06;
+const OVERTEMPERATURE_ZONE: GaugeZone = { from: 0.75, to: 1, material: materials.red };
 
-function addThermometers(builder: ShapeBuilder): void {
-  const zones = [{ from: 0.75, to: 1, material: materials.red }];
-  for (const { x, text, reading } of THERMOMETERS) {
-    builder.addRod({
-      from: [x, THERMOMETER_Y, 0],
-      to: [x, THERMOMETER_Y, STIFFENER_DEPTH],
-      radius: 0.06,
-      material: materials.darkPaint,
-    });
-    addDialGauge(builder, { center: [x, THERMOMETER_Y, STIFFENER_DEPTH], radius: 0.16, reading, zones });
-    addLabel(builder, { center: [x + 0.08, THERMOMETER_Y - 0.3, 0], text, textHeight: 0.055 });
-    const wellY = TANK.topY - 0.3;
-    addTubing(builder, {
-      points: [
-        [x, THERMOMETER_Y, 0.06],
-        [x, wellY, 0.06],
-        [x, wellY, 0],
-      ],
-      radius: 0.01,
-      material: materials.black,
-    });
-  }
+/** Adds a dial thermometer, whose capillary runs up the wall to a well in the top oil. */
+function addThermometer(wall: ShapeBuilder, { x, text, reading }: { x: number; text: string; reading: number }): void {
+  const center: Vector = [x, THERMOMETER_Y, STIFFENER_DEPTH];
+  const capillary: Vector[] = [
+    [x, THERMOMETER_Y, CAPILLARY_STANDOFF],
+    [x, THERMOWELL_Y, CAPILLARY_STANDOFF],
+    [x, THERMOWELL_Y, 0],
+  ];
+  wall.addRod({ from: [x, THERMOMETER_Y, 0], to: center, radius: 0.06, material: materials.darkPaint });
+  addDialGauge(wall, { center, radius: 0.16, reading, zones: [OVERTEMPERATURE_ZONE] });
+  addLabel(wall, { center: [x + 0.08, THERMOMETER_Y - 0.3, 0], text, textHeight: 0.055 });
+  addTubing(wall, { points: capillary, radius: 0.01, material: materials.black });
 }
 
-/** Adds the control cabinet, nameplate and thermometers, facing +Z. The origin is at grade, in the plane of the wall. */
-export function addControls(builder: ShapeBuilder): void {
-  const { width, height, depth, centerY } = CABINET;
-  addControlCabinet(builder, {
-    center: [0, centerY, STIFFENER_DEPTH + depth / 2],
-    size: [width, height, depth],
-    conduitBottomY: PAD_TOP_Y,
-  });
-  if (!builder.isDetailed) return;
-  const doors = builder.withTransform([0, centerY, STIFFENER_DEPTH + depth + CABINET_DOOR_THICKNESS]);
+function addDoorLabels(doors: ShapeBuilder): void {
   addDangerLabel(doors, [-0.34, 0.4, 0]);
   addLabel(doors, {
     center: [0.34, 0.4, 0],
@@ -56,5 +39,13 @@ export function addControls(builder: ShapeBuilder): void {
     foreground: materials.white,
   });
   addLabel(doors, { center: [0.34, -0.42, 0], text: '480 V', textHeight: 0.05, background: materials.yellow });
-  addThermometers(builder);
+}
+
+/** Adds the control cabinet and thermometers, facing +Z. The origin is at grade, in the plane of the wall. */
+export function addControls(wall: ShapeBuilder): void {
+  addControlCabinet(wall, { ...CABINET, conduitBottomY: PAD_TOP_Y });
+  if (!wall.isDetailed) return;
+  addDoorLabels(wall.withTransform(getCabinetFront(CABINET)));
+  addThermometer(wall, { x: -0.58, text: 'OIL', reading: 0.42 });
+  addThermometer(wall, { x: 0.24, text: 'WDG', reading: 0.52 });
 }
