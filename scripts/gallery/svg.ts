@@ -2,8 +2,8 @@ import { colors, fonts } from '@/components/theme';
 
 import type { Point } from './figure';
 
-export type Attributes = Record<string, string | number>;
-export type Rect = readonly [x: number, y: number, width: number, height: number];
+type Attributes = Record<string, string | number>;
+type Rect = readonly [x: number, y: number, width: number, height: number];
 
 export const textStyles = {
   title: { 'font-family': fonts.semibold, 'font-size': 13, fill: colors.textPrimary },

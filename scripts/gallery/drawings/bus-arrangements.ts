@@ -32,12 +32,12 @@ function drawOpenSwitch([x, y]: Point): string {
   return drawLine(`M${x - 2.5} ${y} h5 M${x} ${y + 14} l6 -12`, colors.deviceOpen, WIRE_WIDTH);
 }
 
-function getGridPoints(xs: readonly number[], ys: readonly number[]): Point[] {
+function getCartesianProduct(xs: readonly number[], ys: readonly number[]): Point[] {
   return xs.flatMap((x) => ys.map((y): Point => [x, y]));
 }
 
 const RADIAL_CIRCUITS = [-32, 32].flatMap((x) => [drawCircuit([x, 54], 'v-54'), drawCircuit([x, 54], 'v54')]);
-const RADIAL_BREAKERS = getGridPoints([-32, 32], [30, 78]);
+const RADIAL_BREAKERS = getCartesianProduct([-32, 32], [30, 78]);
 const TWO_BUSES = drawBus('M-52 2 H52 M-52 106 H52', COLOR);
 const TRANSFER_CIRCUIT_XS = [-37, -15, 7, 29];
 const DOUBLE_BREAKER_XS = [-45, -19, 7, 33];
@@ -69,7 +69,7 @@ const ARRANGEMENTS: readonly Arrangement[] = [
         drawCircuit([x, 48], 'h-9 V83.5 a4.5 4.5 0 0 0 0 9 V108'),
       ]),
     ],
-    closedBreakers: getGridPoints(TRANSFER_CIRCUIT_XS, [26]),
+    closedBreakers: getCartesianProduct(TRANSFER_CIRCUIT_XS, [26]),
     openBreakers: [[48, 26]],
   },
   {
@@ -78,7 +78,7 @@ const ARRANGEMENTS: readonly Arrangement[] = [
       drawLine('M-34 22 H34 V86 H-34 Z', COLOR, 2.2),
       ...[-34, 34].flatMap((x) => [drawCircuit([x, 22], 'v-22'), drawCircuit([x, 86], 'v22')]),
     ],
-    closedBreakers: [...getGridPoints([0], [22, 86]), ...getGridPoints([-34, 34], [54])],
+    closedBreakers: [...getCartesianProduct([0], [22, 86]), ...getCartesianProduct([-34, 34], [54])],
   },
   {
     title: 'Breaker-and-a-half',
@@ -89,7 +89,7 @@ const ARRANGEMENTS: readonly Arrangement[] = [
         ...[38, 70].map((y) => drawCircuit([side * 20, y], `h${side * 30}`)),
       ]),
     ],
-    closedBreakers: getGridPoints([-20, 20], [22, 54, 86]),
+    closedBreakers: getCartesianProduct([-20, 20], [22, 54, 86]),
   },
   {
     title: 'Double bus,\ndouble breaker',
@@ -97,7 +97,7 @@ const ARRANGEMENTS: readonly Arrangement[] = [
       TWO_BUSES,
       ...DOUBLE_BREAKER_XS.flatMap((x) => [drawWire(`M${x} 2 V106`), drawCircuit([x, 54], 'h17')]),
     ],
-    closedBreakers: getGridPoints(DOUBLE_BREAKER_XS, [28, 80]),
+    closedBreakers: getCartesianProduct(DOUBLE_BREAKER_XS, [28, 80]),
   },
 ];
 

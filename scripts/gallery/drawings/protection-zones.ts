@@ -20,6 +20,8 @@ import { drawBus, drawClosedBreaker, drawOpenBreaker, WIRE_WIDTH } from './symbo
 const { highVoltage, mediumVoltage } = colors;
 const BAY_X = 122;
 const BRANCH_XS = [BAY_X - 50, BAY_X, BAY_X + 50];
+const BUS_START_X = 30;
+const WINDING = { radius: 12, offset: 9 };
 const Y = {
   remote: 22,
   line: 88,
@@ -29,6 +31,7 @@ const Y = {
   main: 258,
   mediumBus: 292,
   branch: 326,
+  shunt: 352,
   load: 372,
 };
 /** Distance from a breaker to the CT on each side of it. A zone's boundary passes through the far one. */
@@ -77,28 +80,48 @@ function drawBreakerWithCts(center: Point, color: string): string {
   return drawClosedBreaker(center, color) + drawAt(center, CT_PAIR);
 }
 
-function drawCircuit(): string[] {
+function drawTransformer(): string {
+  const { radius, offset } = WINDING;
+  const primary = drawCircle([0, -offset], radius, 'none', getOutline(highVoltage, WIRE_WIDTH));
+  const secondary = drawCircle([0, offset], radius, 'none', getOutline(mediumVoltage, WIRE_WIDTH));
+  const delta = drawLine('M0 -16 l4.5 8 h-9 Z', highVoltage, 1);
+  const wye = drawLine('M0 12 v5 M-4.5 8.5 L0 12 l4.5 -3.5', mediumVoltage, 1);
+  return drawAt([BAY_X, Y.transformer], [primary, secondary, delta, wye]);
+}
+
+function drawConductors(): string[] {
+  const [primaryY, secondaryY] = SIDES.map((side) => Y.transformer + side * (WINDING.offset + WINDING.radius));
   return [
-    drawLine(`M${BAY_X} 2 V${Y.transformer - 21} M0 ${Y.highBus} H30`, highVoltage, WIRE_WIDTH),
-    drawLine(`M${BAY_X} ${Y.transformer + 21} V${Y.mediumBus} M0 ${Y.mediumBus} H30`, mediumVoltage, WIRE_WIDTH),
-    drawBus(`M30 ${Y.highBus} H${BAY_X + 26}`, highVoltage),
-    drawBus(`M30 ${Y.mediumBus} H${BRANCH_XS[2] + 10}`, mediumVoltage),
-    drawAt(
-      [BAY_X, Y.transformer],
-      [
-        drawCircle([0, -9], 12, 'none', getOutline(highVoltage, WIRE_WIDTH)),
-        drawCircle([0, 9], 12, 'none', getOutline(mediumVoltage, WIRE_WIDTH)),
-        drawLine('M0 -16 l4.5 8 h-9 Z', highVoltage, 1),
-        drawLine('M0 12 v5 M-4.5 8.5 L0 12 l4.5 -3.5', mediumVoltage, 1),
-      ],
-    ),
+    drawLine(`M${BAY_X} 2 V${primaryY} M0 ${Y.highBus} H${BUS_START_X}`, highVoltage, WIRE_WIDTH),
+    drawLine(`M${BAY_X} ${secondaryY} V${Y.mediumBus} M0 ${Y.mediumBus} H${BUS_START_X}`, mediumVoltage, WIRE_WIDTH),
+    drawBus(`M${BUS_START_X} ${Y.highBus} H${BAY_X + 26}`, highVoltage),
+    drawBus(`M${BUS_START_X} ${Y.mediumBus} H${BRANCH_XS[2] + 10}`, mediumVoltage),
+    drawTransformer(),
     ...BRANCH_XS.slice(0, 2).map((x) => drawArrow(`M${x} ${Y.mediumBus} V${Y.load - 2}`, mediumVoltage, WIRE_WIDTH)),
-    drawLine(`M${BRANCH_XS[2]} ${Y.mediumBus} V${Y.load - 20}`, mediumVoltage, WIRE_WIDTH),
+    drawLine(`M${BRANCH_XS[2]} ${Y.mediumBus} V${Y.shunt}`, mediumVoltage, WIRE_WIDTH),
+  ];
+}
+
+function drawBayBreakers(): string[] {
+  return [
     drawClosedBreaker([BAY_X, Y.remote], highVoltage),
     drawAt([BAY_X, Y.remote], [drawCurrentTransformer(-CT_OFFSET)]),
     ...[Y.line, Y.primary].map((y) => drawBreakerWithCts([BAY_X, y], highVoltage)),
     drawBreakerWithCts([BAY_X, Y.main], mediumVoltage),
     ...BRANCH_XS.map((x) => drawBreakerWithCts([x, Y.branch], mediumVoltage)),
+  ];
+}
+
+function drawCircuit(): string[] {
+  const half = [...drawConductors(), ...drawBayBreakers()];
+  const capacitorPath = `M${-BRANCH_XS[2]} ${Y.shunt} v7 m-7 0 h14 m0 5 h-14 m7 0 v6`;
+  const reactorPath = `M${BRANCH_XS[2]} ${Y.shunt} ${'c7 0 7 6 0 6 '.repeat(3)}`;
+  return [
+    ...SIDES.map((side) => drawGroup({ transform: `scale(${side} 1)` }, half)),
+    drawClosedBreaker([0, Y.highBus], highVoltage),
+    drawOpenBreaker([0, Y.mediumBus]),
+    ...[Y.highBus, Y.mediumBus].map((y) => drawAt([0, y], CT_PAIR, -90)),
+    ...[capacitorPath, reactorPath].map((path) => drawLine(path, mediumVoltage, WIRE_WIDTH)),
   ];
 }
 
@@ -120,8 +143,32 @@ function drawTags(side: number, sectionNumber: number, busLetter: string, branch
   ];
 }
 
-function drawZoneLabel(y: number, label: string, relays: string, color: string): string {
-  return drawText([0, y], label, { ...textStyles.title, fill: color }) + drawText([0, y + 15], relays, textStyles.note);
+const ZONE_LABELS = [
+  { zone: 'line', y: 28, title: 'Line zone', relays: '21 with a pilot scheme', leaders: 'M-103 28 H-38 M38 28 H103' },
+  { zone: 'highBus', y: 80, title: '230 kV bus zone', relays: '87B', leaders: 'M-58 80 h-10 V111.5 M58 80 h10 V108.5' },
+  {
+    zone: 'transformer',
+    y: 203,
+    title: 'Transformer zone',
+    relays: '87T and 63',
+    leaders: 'M-103 203 H-62 M62 203 H103',
+  },
+  {
+    zone: 'mediumBus',
+    y: 250,
+    title: '34.5 kV bus zone',
+    relays: '51 at the main and tie',
+    leaders: 'M-60 250 h-10 V281.5 M60 250 h10 V278.5',
+  },
+  { zone: 'branch', y: 356, title: 'Feeder zone', relays: '50/51', leaders: 'M-59 356 H-44 M44 356 H59' },
+] as const;
+
+function drawZoneLabel({ zone, y, title, relays, leaders }: (typeof ZONE_LABELS)[number]): string[] {
+  return [
+    drawText([0, y], title, { ...textStyles.title, fill: ZONE_COLORS[zone] }),
+    drawText([0, y + 15], relays, textStyles.note),
+    drawLine(leaders, ZONE_COLORS[zone], 0.7),
+  ];
 }
 
 export const protectionZones: Figure = {
@@ -129,26 +176,12 @@ export const protectionZones: Figure = {
     [FIGURE_SIZE / 2, 0],
     [
       ...SIDES.map((side) => drawGroup({ transform: `scale(${side} 1)` }, drawZones(12 + side * 1.5))),
-      ...SIDES.map((side) => drawGroup({ transform: `scale(${side} 1)` }, drawCircuit())),
-      drawClosedBreaker([0, Y.highBus], highVoltage),
-      drawOpenBreaker([0, Y.mediumBus]),
-      ...[Y.highBus, Y.mediumBus].map((y) => drawAt([0, y], CT_PAIR, -90)),
-      drawLine(`M${-BRANCH_XS[2]} ${Y.load - 20} v7 m-7 0 h14 m0 5 h-14 m7 0 v6`, mediumVoltage, WIRE_WIDTH),
-      drawLine(`M${BRANCH_XS[2]} ${Y.load - 20} ${'c7 0 7 6 0 6 '.repeat(3)}`, mediumVoltage, WIRE_WIDTH),
+      ...drawCircuit(),
       ...drawTags(-1, 1, 'A', ['F2', 'F1', 'CAP-1']),
       ...drawTags(1, 2, 'B', ['F3', 'F4', 'RX-1']),
       drawText([0, Y.highBus + 22], '52-BT', textStyles.tag),
       drawText([0, Y.mediumBus + 22], '52-MT', textStyles.tag),
-      drawZoneLabel(28, 'Line zone', '21 with a pilot scheme', ZONE_COLORS.line),
-      drawZoneLabel(80, '230 kV bus zone', '87B', ZONE_COLORS.highBus),
-      drawZoneLabel(203, 'Transformer zone', '87T and 63', ZONE_COLORS.transformer),
-      drawZoneLabel(250, '34.5 kV bus zone', '51 at the main and tie', ZONE_COLORS.mediumBus),
-      drawZoneLabel(356, 'Feeder zone', '50/51', ZONE_COLORS.branch),
-      drawLine('M-103 28 H-38 M38 28 H103', ZONE_COLORS.line, 0.7),
-      drawLine('M-103 203 H-62 M62 203 H103', ZONE_COLORS.transformer, 0.7),
-      drawLine('M-58 80 h-10 V111.5 M58 80 h10 V108.5', ZONE_COLORS.highBus, 0.7),
-      drawLine('M-60 250 h-10 V281.5 M60 250 h10 V278.5', ZONE_COLORS.mediumBus, 0.7),
-      drawLine('M-59 356 H-44 M44 356 H59', ZONE_COLORS.branch, 0.7),
+      ...ZONE_LABELS.flatMap(drawZoneLabel),
     ],
   ),
   callouts: [

@@ -40,38 +40,40 @@ interface Stage {
   axialOverlay: readonly string[];
 }
 
-/** The far halves of the tubes, seen behind the plane of the section. */
+/** Draws the far half of a tube, seen behind the plane of the section. */
+function drawBore(fromX: number, toX: number, radius: number): string {
+  return drawRect([fromX, -radius, toX - fromX, 2 * radius], 'url(#bore)');
+}
+
 function drawBores(travel: number): string[] {
-  const drawBore = (fromX: number, toX: number, radius: number): string =>
-    drawRect([fromX, -radius, toX - fromX, 2 * radius], 'url(#bore)');
-  return [
-    drawBore(20, 160, 28),
-    ...SIDES.map((side) => drawRect([40, side * 16 - 4, 34, 8], colors.background, { rx: 4 })),
-    drawBore(262, 380, 28),
-    drawBore(144 + travel, 282 + travel, 21),
-    drawRect([112 + travel, -12, 40, 24], '#4E5A60'),
-  ];
+  const exhaustTube = drawBore(20, 160, 28);
+  const exhaustPorts = SIDES.map((side) => drawRect([40, side * 16 - 4, 34, 8], colors.background, { rx: 4 }));
+  const supportTube = drawBore(262, 380, 28);
+  const pufferCylinder = drawBore(144 + travel, 282 + travel, 21);
+  const nozzle = drawRect([112 + travel, -12, 40, 24], '#4E5A60');
+  return [exhaustTube, ...exhaustPorts, supportTube, pufferCylinder, nozzle];
 }
 
 function drawFixedParts(): string {
-  return drawGroup(EDGE, [
-    drawShape('M20 0 V33 H132 V27 H28 V0', ALUMINUM_COLOR),
-    drawShape('M132 33 H154 Q162 33 162 28 Q162 24 156 24 H150 Q146 27 140 27 H132 Z', COPPER_COLOR),
-    drawShape('M380 33 H268 V27 H380 Z', ALUMINUM_COLOR),
-    drawRect([258, 24, 16, 9], COPPER_COLOR, { rx: 4 }),
-    drawShape(`M${PISTON_X} 7.5 h8 V13 H380 V17 H${PISTON_X + 8} V20 h-8 Z`, ALUMINUM_COLOR),
-  ]);
+  const exhaustTube = drawShape('M20 0 V33 H132 V27 H28 V0', ALUMINUM_COLOR);
+  const mainContact = drawShape('M132 33 H154 Q162 33 162 28 Q162 24 156 24 H150 Q146 27 140 27 H132 Z', COPPER_COLOR);
+  const supportTube = drawShape('M380 33 H268 V27 H380 Z', ALUMINUM_COLOR);
+  const slidingContact = drawRect([258, 24, 16, 9], COPPER_COLOR, { rx: 4 });
+  const piston = drawShape(`M${PISTON_X} 7.5 h8 V13 H380 V17 H${PISTON_X + 8} V20 h-8 Z`, ALUMINUM_COLOR);
+  return drawGroup(EDGE, [exhaustTube, mainContact, supportTube, slidingContact, piston]);
 }
 
 function drawMovingParts(travel: number): string {
-  const parts = drawGroup(EDGE, [
-    drawShape(`M180 4 H${380 - travel} V7.5 H${CYLINDER_HEAD_X} V9.5 H180 Z`, MOVING_PART_COLOR),
-    drawShape(`M172 24 H282 V20 H${CYLINDER_HEAD_X} V15.5 H172 Z`, MOVING_PART_COLOR),
-    drawShape('M172 24 H148 Q143 24 143 19.5 H172 Z', COPPER_COLOR),
-    drawShape('M112 11 L134 4.8 H144 Q149 5 151 10 Q153 15.5 162 15.5 H172 V19.5 H142 L112 14.5 Z', NOZZLE_COLOR),
-    drawShape('M180 4.6 H164 V8.5 H180 Z', COPPER_COLOR),
-    drawShape('M164 8.5 H159 Q155.5 8.5 155.5 6 Q155.5 3.4 159 3.4 H164 Z', TUNGSTEN_COLOR),
-  ]);
+  const operatingRod = drawShape(`M180 4 H${380 - travel} V7.5 H${CYLINDER_HEAD_X} V9.5 H180 Z`, MOVING_PART_COLOR);
+  const pufferCylinder = drawShape(`M172 24 H282 V20 H${CYLINDER_HEAD_X} V15.5 H172 Z`, MOVING_PART_COLOR);
+  const mainContact = drawShape('M172 24 H148 Q143 24 143 19.5 H172 Z', COPPER_COLOR);
+  const nozzle = drawShape(
+    'M112 11 L134 4.8 H144 Q149 5 151 10 Q153 15.5 162 15.5 H172 V19.5 H142 L112 14.5 Z',
+    NOZZLE_COLOR,
+  );
+  const arcingContact = drawShape('M180 4.6 H164 V8.5 H180 Z', COPPER_COLOR);
+  const arcingTip = drawShape('M164 8.5 H159 Q155.5 8.5 155.5 6 Q155.5 3.4 159 3.4 H164 Z', TUNGSTEN_COLOR);
+  const parts = drawGroup(EDGE, [operatingRod, pufferCylinder, mainContact, nozzle, arcingContact, arcingTip]);
   return drawAt([travel, 0], [parts]);
 }
 
@@ -94,6 +96,14 @@ function drawArc(): string[] {
   ];
 }
 
+function drawCurrentArrow(path: string): string {
+  return drawArrow(path, colors.accent, 1.5);
+}
+
+function drawGasArrow(path: string): string {
+  return drawArrow(path, colors.selection, 1.2);
+}
+
 const STAGES: readonly Stage[] = [
   {
     title: '1. Closed',
@@ -101,11 +111,9 @@ const STAGES: readonly Stage[] = [
     axisY: 64,
     travel: 0,
     gasOpacity: 0.16,
-    flowArrows: [
-      drawArrow('M34 30 H96', colors.accent, 1.5),
-      drawArrow('M96 30 H148 C156 30 152 22 162 22 H226', colors.accent, 1.5),
-      drawArrow('M226 22 H258 C268 22 264 30 274 30 H366', colors.accent, 1.5),
-    ],
+    flowArrows: ['M34 30 H96', 'M96 30 H148 C156 30 152 22 162 22 H226', 'M226 22 H258 C268 22 264 30 274 30 H366'].map(
+      drawCurrentArrow,
+    ),
     axialOverlay: [],
   },
   {
@@ -114,16 +122,8 @@ const STAGES: readonly Stage[] = [
     axisY: 197,
     travel: 53,
     gasOpacity: 0.6,
-    flowArrows: [
-      drawArrow('M260 12.5 H216 Q209 12.5 206 6.5', colors.selection, 1.2),
-      drawArrow('M180 5 L150 12', colors.selection, 1.2),
-      drawArrow('M142 13 L114 17', colors.selection, 1.2),
-    ],
-    axialOverlay: [
-      drawArrow('M34 0 H140', colors.accent, 1.5),
-      drawArrow('M222 0 H262', colors.selection, 1.2),
-      ...drawArc(),
-    ],
+    flowArrows: ['M260 12.5 H216 Q209 12.5 206 6.5', 'M180 5 L150 12', 'M142 13 L114 17'].map(drawGasArrow),
+    axialOverlay: [drawCurrentArrow('M34 0 H140'), drawGasArrow('M222 0 H262'), ...drawArc()],
   },
   {
     title: '3. Open',

@@ -79,17 +79,21 @@ function getSurfaceVoltageY(x: number): number {
 
 function drawPerson(x: number, { legs, boots, arms, hands, bodyCurrent, facing }: Pose, hatColor: string): string {
   const [skinColor, shirtColor] = ['#C99A78', '#C3CDD6'];
+  const torso = drawRect([-6.5, -55, 13, 25], shirtColor, { rx: 4.5 });
+  const head = drawCircle([0, -60], 4.8, skinColor);
+  const hatCrown = drawShape('M-5.6 -61 a5.6 6 0 0 1 11.2 0 Z', hatColor);
+  const hatBrim = drawLine(`M${-6 * facing} -61 H${8.5 * facing}`, hatColor, 1.3);
   return drawAt(
     [x, Y.grade],
     [
       drawLine(legs, '#486485', 6),
       drawLine(boots, '#A07A4C', 3.8),
       drawLine(arms, shirtColor, 4.6),
-      drawRect([-6.5, -55, 13, 25], shirtColor, { rx: 4.5 }),
+      torso,
       ...hands.map((center) => drawCircle(center, 2.3, skinColor)),
-      drawCircle([0, -60], 4.8, skinColor),
-      drawShape('M-5.6 -61 a5.6 6 0 0 1 11.2 0 Z', hatColor),
-      drawLine(`M${-6 * facing} -61 H${8.5 * facing}`, hatColor, 1.3),
+      head,
+      hatCrown,
+      hatBrim,
       drawArrow(bodyCurrent, '#FF4A40', 1.4),
     ],
   );
@@ -122,32 +126,35 @@ function drawGround(): string[] {
   ];
 }
 
+function drawBusSupport(): string[] {
+  const [capY, columnTopY] = [73, 76];
+  const column = drawRect([-4, columnTopY, 8, Y.grade - columnTopY], STEEL_COLOR);
+  const capPlate = drawRect([-12, capY, 24, 4], STEEL_COLOR, { rx: 1 });
+  const basePlate = drawRect([-10, Y.grade - 4, 20, 4], STEEL_COLOR, { rx: 1 });
+  const insulatorCore = drawRect([-3.5, Y.phase, 7, capY - Y.phase], '#6E2F17');
+  const sheds = getSpacedValues(31, 70, 9).map((y) => drawShape(`M-8 ${y} l4.5 -3.2 h7 l4.5 3.2 Z`, '#B65E35'));
+  return [column, capPlate, basePlate, insulatorCore, ...sheds];
+}
+
 function drawFaultedStructure(): string {
-  return drawAt(
-    [X.structure, 0],
-    [
-      drawRect([-4, 76, 8, Y.grade - 76], STEEL_COLOR),
-      drawRect([-12, 73, 24, 4], STEEL_COLOR, { rx: 1 }),
-      drawRect([-10, Y.grade - 4, 20, 4], STEEL_COLOR, { rx: 1 }),
-      drawRect([-3.5, Y.phase, 7, 51], '#6E2F17'),
-      ...getSpacedValues(31, 70, 9).map((y) => drawShape(`M-8 ${y} l4.5 -3.2 h7 l4.5 3.2 Z`, '#B65E35')),
-      drawLine(`M-48 ${Y.phase} H44`, colors.highVoltage, 4),
-      drawLine(`M15 ${Y.phase + 2} l7 13 l-7 5 l9 11 l-8 5 l4 8 l-9 9`, colors.fault, 2),
-      drawArrow('M-12 86 v66', colors.fault, 1.6),
-      drawText([30, 42], 'Ground\nfault', { ...textStyles.label, fill: colors.fault, 'text-anchor': 'start' }),
-    ],
-  );
+  const phase = drawLine(`M${-X.structure} ${Y.phase} H44`, colors.highVoltage, 4);
+  const flashover = drawLine(`M15 ${Y.phase + 2} l7 13 l-7 5 l9 11 l-8 5 l4 8 l-9 9`, colors.fault, 2);
+  const faultCurrent = drawArrow('M-12 86 v66', colors.fault, 1.6);
+  const label = drawText([30, 42], 'Ground\nfault', {
+    ...textStyles.label,
+    fill: colors.fault,
+    'text-anchor': 'start',
+  });
+  return drawAt([X.structure, 0], [...drawBusSupport(), phase, flashover, faultCurrent, label]);
 }
 
 function drawOutgoingWire(): string[] {
   const postX = 148;
   const midspanX = (postX + X.pole) / 2;
-  return [
-    ...[postX + 1, X.pole - 6].map((x) => drawRect([x, 46, 5, Y.grade - 46], WOOD_COLOR, { rx: 1 })),
-    drawLine(`M${postX} ${Y.grid} V52 Q${midspanX} 76 ${X.pole} 52 V114`, COPPER_COLOR, 1.4),
-    drawRect([X.pole - 8, 114, 14, 18], STEEL_COLOR, { rx: 2, ...getOutline(COPPER_COLOR, 1.2) }),
-    drawText([midspanX, 42], 'Wire bonded to the grid', textStyles.note),
-  ];
+  const poles = [postX + 1, X.pole - 6].map((x) => drawRect([x, 46, 5, Y.grade - 46], WOOD_COLOR, { rx: 1 }));
+  const wire = drawLine(`M${postX} ${Y.grid} V52 Q${midspanX} 76 ${X.pole} 52 V114`, COPPER_COLOR, 1.4);
+  const enclosure = drawRect([X.pole - 8, 114, 14, 18], STEEL_COLOR, { rx: 2, ...getOutline(COPPER_COLOR, 1.2) });
+  return [...poles, wire, enclosure, drawText([midspanX, 42], 'Wire bonded to the grid', textStyles.note)];
 }
 
 function drawVoltageSpan(x: number, fromY: number, toY: number, color: string): string {
@@ -155,33 +162,46 @@ function drawVoltageSpan(x: number, fromY: number, toY: number, color: string): 
   return drawArrow(`${midpoint} V${fromY + 2}`, color, 1.5) + drawArrow(`${midpoint} V${toY - 2}`, color, 1.5);
 }
 
+function drawPlotLabel(position: Point, label: string, fill: string, anchor: string): string {
+  return drawText(position, label, { ...textStyles.label, fill, 'text-anchor': anchor });
+}
+
+/** Marks the voltage between the grid and the surface at `x`. */
+function drawGridToSurfaceVoltage(x: number, color: string): string[] {
+  return [
+    drawDashedLine(`M${x} ${Y.soilBottom} V${Y.gridVoltage}`, color, 0.8),
+    drawVoltageSpan(x, Y.gridVoltage, getSurfaceVoltageY(x), color),
+  ];
+}
+
+function drawStepVoltage(): string[] {
+  const color = HAZARD_COLORS.step;
+  const footXs = [X.step - HALF_STRIDE, X.step + HALF_STRIDE];
+  const [rearFootY, frontFootY] = footXs.map(getSurfaceVoltageY);
+  const spanX = footXs[1] + 10;
+  return [
+    ...footXs.map((x) => drawDashedLine(`M${x} ${Y.soilBottom} V${getSurfaceVoltageY(x)} H${spanX + 4}`, color, 0.8)),
+    drawVoltageSpan(spanX, rearFootY, frontFootY, color),
+    drawPlotLabel([spanX + 8, rearFootY + 16], 'Step\nvoltage', color, 'start'),
+  ];
+}
+
 function drawVoltagePlot(): string[] {
   const points = getSpacedValues(0, FIGURE_SIZE, 201).map((x) => [x, getSurfaceVoltageY(x)]);
   const curve = `M${points.join(' L')}`;
-  const footXs = [X.step - HALF_STRIDE, X.step + HALF_STRIDE];
-  const [rearFootY, frontFootY] = footXs.map(getSurfaceVoltageY);
-  const stepSpanX = footXs[1] + 10;
-  const { touch, step, transferred } = HAZARD_COLORS;
-  const drawLabel = (position: Point, label: string, fill: string, anchor: string): string =>
-    drawText(position, label, { ...textStyles.label, fill, 'text-anchor': anchor });
+  const { touch, transferred } = HAZARD_COLORS;
   return [
     drawShape(`${curve} V${Y.remoteEarth} H0 Z`, applyOpacity(colors.selection, 0.1)),
     drawLine(`M0 ${Y.remoteEarth} H${FIGURE_SIZE}`, colors.textTertiary, 1),
     drawLine(`M0 ${Y.gridVoltage} H${FIGURE_SIZE}`, COPPER_COLOR, 1.2),
     drawLine(curve, colors.textPrimary, 1.6),
-    drawDashedLine(`M${X.touch} ${Y.soilBottom} V${Y.gridVoltage}`, touch, 0.8),
-    ...footXs.map((x) =>
-      drawDashedLine(`M${x} ${Y.soilBottom} V${getSurfaceVoltageY(x)} H${stepSpanX + 4}`, step, 0.8),
-    ),
-    drawDashedLine(`M${X.transferred} ${Y.soilBottom} V${Y.gridVoltage}`, transferred, 0.8),
-    drawVoltageSpan(X.touch, Y.gridVoltage, getSurfaceVoltageY(X.touch), touch),
-    drawVoltageSpan(stepSpanX, rearFootY, frontFootY, step),
-    drawVoltageSpan(X.transferred, Y.gridVoltage, getSurfaceVoltageY(X.transferred), transferred),
-    drawLabel([X.touch, getSurfaceVoltageY(X.touch) + 13], 'Touch voltage', touch, 'middle'),
-    drawLabel([stepSpanX + 8, rearFootY + 16], 'Step\nvoltage', step, 'start'),
-    drawLabel([X.transferred - 7, 278], 'Transferred\nvoltage', transferred, 'end'),
-    drawLabel([X.transferred - 8, Y.gridVoltage - 11], 'Ground potential rise', COPPER_COLOR, 'end'),
-    drawLabel([14, Y.remoteEarth + 12], 'Remote earth, 0 V', colors.textSecondary, 'start'),
+    ...drawGridToSurfaceVoltage(X.touch, touch),
+    ...drawStepVoltage(),
+    ...drawGridToSurfaceVoltage(X.transferred, transferred),
+    drawPlotLabel([X.touch, getSurfaceVoltageY(X.touch) + 13], 'Touch voltage', touch, 'middle'),
+    drawPlotLabel([X.transferred - 7, 278], 'Transferred\nvoltage', transferred, 'end'),
+    drawPlotLabel([X.transferred - 8, Y.gridVoltage - 11], 'Ground potential rise', COPPER_COLOR, 'end'),
+    drawPlotLabel([14, Y.remoteEarth + 12], 'Remote earth, 0 V', colors.textSecondary, 'start'),
   ];
 }
 

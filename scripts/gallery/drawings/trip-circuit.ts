@@ -188,17 +188,12 @@ function drawLabels(): string[] {
   ];
 }
 
+function drawBreakerCabinet(): string {
+  const dashedOutline = { 'stroke-dasharray': '4 3', ...getOutline(colors.borderStrong, 1) };
+  return drawRect([112, 209, 276, 140], colors.surfaceRaised, { rx: 8, ...dashedOutline });
+}
+
 export const tripCircuit: Figure = {
-  artwork: drawGroup({}, [
-    drawRect([112, 209, 276, 140], colors.surfaceRaised, {
-      rx: 8,
-      'stroke-dasharray': '4 3',
-      ...getOutline(colors.borderStrong, 1),
-    }),
-    ...drawWiring(),
-    ...drawTripPath(),
-    ...drawSupply(),
-    ...drawLabels(),
-  ]),
+  artwork: drawGroup({}, [drawBreakerCabinet(), ...drawWiring(), ...drawTripPath(), ...drawSupply(), ...drawLabels()]),
   callouts: [],
 };
