@@ -4,7 +4,7 @@ import { readModelBytes, readStationModel } from '@test/station-model';
 
 import { createStation } from './create-station';
 import { hashGeneratorSource } from './pipeline/create-glb';
-import { getTriangleUsage } from './pipeline/triangle-usage';
+import { getTriangleUsage, isOverBudget } from './pipeline/triangle-usage';
 
 test('the committed glb was built from the current source (if not, run `npm run build:model`)', async () => {
   const { sourceHash } = await readStationModel();
@@ -22,10 +22,7 @@ test('the glb is at most 8 MB', () => {
 
 test('every prototype is within its triangle budget at both levels', () => {
   const overBudgetNames = getTriangleUsage(createStation())
-    .filter(
-      ({ prototype: { triangleBudget }, coarse, detailed }) =>
-        coarse > triangleBudget.coarse || detailed > triangleBudget.detailed,
-    )
+    .filter(isOverBudget)
     .map(({ prototype }) => prototype.name);
   expect(overBudgetNames).toEqual([]);
 });

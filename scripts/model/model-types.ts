@@ -85,7 +85,7 @@ interface ConductorBase {
   /** One polyline per phase. */
   paths: readonly (readonly Vector[])[];
   /** Drawn as a ribbon. Omit it where a prototype already models the metal (blade, rigid bus), to carry flow only. */
-  wire?: { radius: number; material: Material; layer?: Layer };
+  wire?: { radius: number; material: Material };
 }
 
 /** The metal of one topology connection. Each path runs from a terminal or run of `fromTag` to one of `toTag`. */

@@ -11,7 +11,7 @@ import { getDevice, normallyOpenTags } from '@/features/station/devices';
 import { renderContactSheets } from '../contact-sheet';
 import { createStation } from '../model/create-station';
 import { createGlb } from '../model/pipeline/create-glb';
-import { getTriangleUsage } from '../model/pipeline/triangle-usage';
+import { getTriangleUsage, isOverBudget } from '../model/pipeline/triangle-usage';
 import type { RenderView } from './render-view';
 import { renderViews } from './render-views';
 
@@ -101,13 +101,11 @@ function createView(viewName: string): RenderView {
 
 function printTriangleUsage(): void {
   const usages = getTriangleUsage(createStation());
-  for (const { prototype, placementCount, coarse, detailed } of usages) {
+  for (const usage of options.counts ? usages : usages.filter(isOverBudget)) {
+    const { prototype, placementCount, coarse, detailed } = usage;
     const budget = prototype.triangleBudget;
-    const isOverBudget = coarse > budget.coarse || detailed > budget.detailed;
     const counts = `coarse ${coarse}/${budget.coarse}, detailed ${detailed}/${budget.detailed}`;
-    if (options.counts || isOverBudget) {
-      console.log(`${prototype.name} x${placementCount}: ${counts}${isOverBudget ? ' OVER BUDGET' : ''}`);
-    }
+    console.log(`${prototype.name} x${placementCount}: ${counts}${isOverBudget(usage) ? ' OVER BUDGET' : ''}`);
   }
   const coarseTotal = usages.reduce((sum, { coarse, placementCount }) => sum + coarse * placementCount, 0);
   const detailedTotal = usages.reduce((sum, { detailed }) => sum + detailed, 0);

@@ -8,7 +8,7 @@ import { getChromiumLaunchOptions } from '../chromium';
 import { MODEL_PATH } from '../model/model-path';
 import { serializeView, type RenderStatistics, type RenderView } from './render-view';
 
-export interface RenderedView extends RenderStatistics {
+interface RenderedView extends RenderStatistics {
   png: Buffer;
 }
 

@@ -25,6 +25,7 @@ const STEPS = [
   { y: 0.62, z: -0.17 },
 ];
 const END_CELL_X = ((CELLS_PER_STEP - 1) * CELL.pitch) / 2;
+const CELL_XS = getSpacedValues(-END_CELL_X, END_CELL_X, CELLS_PER_STEP);
 const RACK_LENGTH = CELLS_PER_STEP * CELL.pitch + 0.06;
 const RAIL_SIZE = 0.04;
 const RAIL_SPACING = 0.18;
@@ -66,30 +67,27 @@ function addCell(builder: ShapeBuilder): void {
   cover.addDisc({ ...VENT_CAP, sideCount: 6, material: interiorMaterials.orange });
 }
 
-/** Adds a row of cells in series. `positiveSide` is the X side of each cell's positive post. */
-function addCellRow(builder: ShapeBuilder, positiveSide: number): void {
-  const cellXs = getSpacedValues(-END_CELL_X, END_CELL_X, CELLS_PER_STEP);
-  for (const x of cellXs) addCell(builder.withTransform([x, 0, 0]));
-  if (!builder.isDetailed) return;
-  const covers = new FaceBuilder(builder.withTransform([0, CELL.height + CELL.coverHeight, 0], FACING_UP));
-  for (const x of cellXs) {
+/** Adds the posts of a row of cells, and the links between neighboring cells. `covers` faces up. */
+function addPostsAndLinks(covers: FaceBuilder, positiveSide: number): void {
+  const { offset, height, radius } = POST;
+  for (const x of CELL_XS) {
     for (const side of SIDES) {
       const material = side === positiveSide ? materials.red : materials.blue;
-      covers.addDisc({
-        center: [x + side * POST.offset, 0],
-        radius: POST.radius,
-        depth: POST.height,
-        sideCount: 4,
-        material,
-      });
+      covers.addDisc({ center: [x + side * offset, 0], radius, depth: height, sideCount: 4, material });
     }
   }
-  const linkLength = CELL.pitch - 2 * POST.offset + 0.02;
-  for (const x of cellXs.slice(1)) {
-    covers
-      .withOrigin([x - CELL.pitch / 2, 0], POST.height)
-      .addBlock({ size: [linkLength, 0.034, 0.008], material: materials.aluminum });
+  const linkSize: Vector = [CELL.pitch - 2 * offset + 0.02, 0.034, 0.008];
+  for (const x of CELL_XS.slice(1)) {
+    covers.withOrigin([x - CELL.pitch / 2, 0], height).addBlock({ size: linkSize, material: materials.aluminum });
   }
+}
+
+/** Adds a row of cells in series. `positiveSide` is the X side of each cell's positive post. */
+function addCellRow(builder: ShapeBuilder, positiveSide: number): void {
+  for (const x of CELL_XS) addCell(builder.withTransform([x, 0, 0]));
+  if (!builder.isDetailed) return;
+  const covers = new FaceBuilder(builder.withTransform([0, CELL.height + CELL.coverHeight, 0], FACING_UP));
+  addPostsAndLinks(covers, positiveSide);
 }
 
 function addStepFrame(builder: ShapeBuilder, { y, z }: { y: number; z: number }): void {

@@ -23,8 +23,8 @@ export function addPostInsulator(builder: ShapeBuilder, base: Vector): void {
 export function addPedestal(builder: ShapeBuilder, [x, topY, z]: Vector, plateWidth = 0.42): void {
   addSteelColumn(builder, { position: [x, 0, z], height: builder.isDetailed ? topY - CAP_PLATE_THICKNESS : topY });
   if (!builder.isDetailed) return;
-  builder.withPart({ layer: 'structure' }).addBox({
-    center: [x, topY - CAP_PLATE_THICKNESS / 2, z],
+  builder.withPart({ layer: 'structure' }).addStandingBox({
+    base: [x, topY - CAP_PLATE_THICKNESS, z],
     size: [plateWidth, CAP_PLATE_THICKNESS, plateWidth],
     material: materials.steel,
   });

@@ -21,7 +21,7 @@ const LEG_SPREAD = 0.8;
 const TEE_CONNECTOR: Rod = { from: [0, 0, -0.14], to: [0, 0, 0.14], radius: MAIN_BUS_RADIUS + 0.02 };
 
 /** The side of the bay, along Z, whose phase passes under the main bus to its far tube. */
-export type LongPhaseSide = (typeof SIDES)[number];
+type LongPhaseSide = (typeof SIDES)[number];
 
 /** Returns each phase's path from the switch terminal, along the low bus and up one leg to the main bus. */
 export function getBusTapPaths(longPhaseSide: LongPhaseSide, legSide = 1): [Vector, Vector, Vector][] {

@@ -7,8 +7,9 @@ import { addVectors, getDistance, normalizeVector, subtractVectors, type Vector 
 
 import { transformPoint } from '../geometry/shape-builder';
 import { getConsecutivePairs } from '../geometry/spacing';
-import type { Jumper, Ribbon, Run, Solid, Tube } from '../model-types';
+import type { Ribbon, Solid, Tube } from '../model-types';
 import { buildShapes, getPlacementMatrix, type Placement, type StationSection } from '../placement';
+import { getWires, type Wire } from '../wires';
 
 /** Splits a large device into groups of about this size in meters, so that a ray skips most of its volumes. */
 const CELL_SIZE = 8;
@@ -53,11 +54,10 @@ function createPlacementGroups(placement: Placement): PickGroup[] {
     );
 }
 
-function createWireGroups(tag: string, { paths, wire }: Jumper | Run): PickGroup[] {
-  if (!wire) return [];
+function createWireGroups({ ownerTag, layer, radius, paths }: Wire): PickGroup[] {
   return paths
-    .flatMap((points) => createTubeVolumes({ points, radius: wire.radius }, new Matrix4()))
-    .map((volumes) => ({ tag, layer: wire.layer ?? 'equipment', isOpenMesh: false, ...volumes }));
+    .flatMap((points) => createTubeVolumes({ points, radius }, new Matrix4()))
+    .map((volumes) => ({ tag: ownerTag, layer, isOpenMesh: false, ...volumes }));
 }
 
 function getGroupKey({ tag, layer, isOpenMesh, bounds }: PickGroup): string {
@@ -77,9 +77,9 @@ export function mergePickGroups(groups: readonly PickGroup[]): PickGroup[] {
 
 /** Returns one group for each volume of the devices themselves, without their jumpers. */
 export function createBodyGroups({ placements, runs }: StationSection): PickGroup[] {
-  return [...placements.flatMap(createPlacementGroups), ...runs.flatMap((run) => createWireGroups(run.tag, run))];
+  return [...placements.flatMap(createPlacementGroups), ...getWires(runs).flatMap(createWireGroups)];
 }
 
 export function createJumperGroups({ jumpers }: StationSection): PickGroup[] {
-  return jumpers.flatMap((jumper) => createWireGroups(jumper.ownerTag, jumper));
+  return getWires(jumpers).flatMap(createWireGroups);
 }

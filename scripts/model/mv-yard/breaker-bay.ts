@@ -11,7 +11,7 @@ import { vacuumBreaker } from './vacuum-breaker';
 
 export type BayName = keyof typeof BAY_Z;
 
-export interface BreakerBay extends StationSection {
+interface BreakerBay extends StationSection {
   /** Outer terminal of switch A. */
   input: JumperEnd;
   /** Outer terminal of switch B. */

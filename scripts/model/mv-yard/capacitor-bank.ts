@@ -1,6 +1,6 @@
 import type { Vector } from '@/utils/vector';
 
-import { FACING_POSITIVE_X } from '../geometry/rotations';
+import { FACING_NEGATIVE_Z, FACING_POSITIVE_X } from '../geometry/rotations';
 import type { Rod, ShapeBuilder } from '../geometry/shape-builder';
 import { CORNERS, getSpacedValues, SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
@@ -142,7 +142,8 @@ const capacitorRack: Prototype = {
   addShapes(builder) {
     addElevatingStand(builder);
     addRackFrame(builder);
-    for (const rotationDeg of [0, 180]) addSeriesGroup(builder.withTransform([0, 0, 0], [0, rotationDeg, 0]));
+    addSeriesGroup(builder);
+    addSeriesGroup(builder.withRotation(FACING_NEGATIVE_Z));
   },
   terminals: {
     line: { slot: 'main', points: [[-RACK.halfLength - FUSE_BUS.overhang, FUSE_BUS.y, -FUSE_BUS.z]] },

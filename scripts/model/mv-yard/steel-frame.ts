@@ -11,8 +11,14 @@ export const FRAME_COLUMN_Z = 1.6;
 export const FRAME_MEMBER_WIDTH = 0.2;
 
 const BEAM_OVERHANG = 0.18;
+const COLUMN_INNER_FACE_Z = FRAME_COLUMN_Z - FRAME_MEMBER_WIDTH / 2;
 const TRUSS_DEPTH = 0.45;
 const TRUSS_NODE_COUNT = 9;
+
+/** Returns the ends of a member between the two columns. */
+function getClearSpan(y: number): { from: Vector; to: Vector } {
+  return { from: [0, y, -COLUMN_INNER_FACE_Z], to: [0, y, COLUMN_INNER_FACE_Z] };
+}
 
 /** Adds two columns in the YZ plane, capped by a beam whose top is at `topY`. */
 export function addPortalFrame(builder: ShapeBuilder, topY: number): void {
@@ -30,8 +36,7 @@ export function addPortalFrame(builder: ShapeBuilder, topY: number): void {
 
 /** Adds a beam between the columns of a portal frame, centered on `y`. */
 export function addFrameRail(builder: ShapeBuilder, y: number): void {
-  const endZ = FRAME_COLUMN_Z - FRAME_MEMBER_WIDTH / 2;
-  addWideFlangeBeam(builder, { from: [0, y, -endZ], to: [0, y, endZ], width: FRAME_MEMBER_WIDTH, depth: 0.15 });
+  addWideFlangeBeam(builder, { ...getClearSpan(y), width: FRAME_MEMBER_WIDTH, depth: 0.15 });
 }
 
 /** Adds a portal frame with a Warren truss under its beam. */
@@ -40,9 +45,8 @@ export function addTrussedFrame(builder: ShapeBuilder, topY: number): void {
   const structure = builder.withPart({ layer: 'structure' });
   const upperY = topY - FRAME_MEMBER_WIDTH;
   const lowerY = upperY - TRUSS_DEPTH;
-  const endZ = FRAME_COLUMN_Z - FRAME_MEMBER_WIDTH / 2;
-  structure.addRod({ from: [0, lowerY, -endZ], to: [0, lowerY, endZ], radius: 0.045, material: materials.steel });
-  const nodes = getSpacedValues(-endZ, endZ, TRUSS_NODE_COUNT).map((z, index): Vector => [
+  structure.addRod({ ...getClearSpan(lowerY), radius: 0.045, material: materials.steel });
+  const nodes = getSpacedValues(-COLUMN_INNER_FACE_Z, COLUMN_INNER_FACE_Z, TRUSS_NODE_COUNT).map((z, index): Vector => [
     0,
     index % 2 === 0 ? lowerY : upperY,
     z,

@@ -16,7 +16,7 @@ export interface GaugeZone {
   material: Material;
 }
 
-export interface DialGaugeOptions {
+interface DialGaugeOptions {
   /** Center of the back of the case. */
   center: Vector;
   radius: number;

@@ -1,6 +1,6 @@
 import { getDistance, type Vector } from '@/utils/vector';
 
-import type { ShapeBuilder } from '../geometry/shape-builder';
+import type { Beam, ShapeBuilder } from '../geometry/shape-builder';
 import { SIDES } from '../geometry/spacing';
 import { materials } from '../materials';
 import { addFooting, FOOTING_HEIGHT } from './footing';
@@ -22,10 +22,7 @@ export function addSteelColumn(
 }
 
 /** Adds an I-beam in the `structure` layer: 36 triangles, or a plain box at the coarse level. */
-export function addWideFlangeBeam(
-  builder: ShapeBuilder,
-  { from, to, width, depth = width }: { from: Vector; to: Vector; width: number; depth?: number },
-): void {
+export function addWideFlangeBeam(builder: ShapeBuilder, { from, to, width, depth = width }: Beam): void {
   const structure = builder.withPart({ layer: 'structure' });
   const material = materials.steel;
   if (!builder.isDetailed) {

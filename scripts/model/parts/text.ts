@@ -12,7 +12,7 @@ const CHARACTER_PITCH = 6.4;
 const LINE_PITCH = 13;
 const STROKE_WIDTH = 1.2;
 
-export interface TextOptions {
+interface TextOptions {
   /** Capitals, digits, spaces and `k - + / . :`. A newline starts another centered line. */
   text: string;
   center: Vector;

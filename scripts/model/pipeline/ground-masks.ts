@@ -15,13 +15,13 @@ import { groupBy } from '@/utils/group-by';
 import { transformPoint } from '../geometry/shape-builder';
 import { getConsecutivePairs } from '../geometry/spacing';
 import { getPlacementMatrix } from '../placement';
+import type { Wire } from '../wires';
 import type { BakedPlacement } from './bake/bake-placements';
 import { getDeviceIndex } from './lookup-tables';
 import { rasterizeShadow, type ShadowCaster, type ShadowImage, type ShadowLight } from './rasterize-shadow';
 import { getConeDirection, getSunDirection, type BakeQuality } from './sampling';
 import { decodePartIndex } from './surface-word';
 import { ValueIndex } from './value-index';
-import type { Wire } from './wires';
 
 const CASTER_LAYERS: readonly Layer[] = ['equipment', 'structure', 'building', 'scenery'];
 const SAMPLE_COUNTS: Record<BakeQuality, { sun: number; sky: number }> = {

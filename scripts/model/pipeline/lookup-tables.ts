@@ -8,9 +8,9 @@ import { transformPoint } from '../geometry/shape-builder';
 import type { Finish, Material } from '../model-types';
 import { getPlacementMatrix } from '../placement';
 import { SLAB } from '../site-plan';
+import type { Wire } from '../wires';
 import { getQuarterTurnCount, type BakedPlacement } from './bake/bake-placements';
 import type { QuantizationFrame } from './pack-geometry';
-import type { Wire } from './wires';
 
 // TABLE_WIDTHS documents the columns of each table.
 

@@ -11,6 +11,7 @@ import { createSceneManifest } from '../manifest/create-scene-manifest';
 import type { Material } from '../model-types';
 import { getPlacementMatrix, type StationSection } from '../placement';
 import { SLAB } from '../site-plan';
+import { getWires, type Wire } from '../wires';
 import { bakePlacements, type BakedPlacement } from './bake/bake-placements';
 import type { BakedLevel } from './bake/bake-prototype';
 import { createFlowPaths } from './flow-paths';
@@ -31,7 +32,6 @@ import { createPatternTexels } from './pattern-texture';
 import type { BakeQuality } from './sampling';
 import { encodeSurfaceWord, FULL_LIGHTING } from './surface-word';
 import { ValueIndex } from './value-index';
-import { getWires, type Wire } from './wires';
 
 const SLAB_BOUNDS: Bounds = { min: [SLAB.minX, -SLAB.depth, -SLAB.halfWidth], max: [SLAB.maxX, 0, SLAB.halfWidth] };
 
@@ -104,7 +104,7 @@ function roundToCentimeters([x, y, z]: Vector): Vector {
 /** Bakes and quantizes `station`: the coarse level merged in world space, and each detailed prototype once. */
 export function packStation(station: StationSection, quality: BakeQuality): PackedStation {
   const placements = bakePlacements(station.placements, quality);
-  const wires = getWires(station);
+  const wires = getWires([...station.jumpers, ...station.runs]);
   const materialIndex = new ValueIndex<Material>(({ color, gloss, finish }) => [color, gloss, finish].join());
   const getMaterialIndices = (materials: Material[]): number[] => materials.map((item) => materialIndex.getIndex(item));
   const meshes: PackedMesh[] = [];

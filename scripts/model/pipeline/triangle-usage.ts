@@ -5,7 +5,7 @@ import { buildShapes, type DetailLevel, type Prototype, type StationSection } fr
 import { getIndexCount } from './triangles';
 
 /** The triangles of one placement at each level, before the bake subdivides any. */
-export interface TriangleUsage extends Record<DetailLevel, number> {
+interface TriangleUsage extends Record<DetailLevel, number> {
   prototype: Prototype;
   placementCount: number;
 }
@@ -26,4 +26,8 @@ export function getTriangleUsage({ placements }: StationSection): TriangleUsage[
     coarse: countTriangles(buildShapes(prototype, 'coarse')),
     detailed: countTriangles(buildShapes(prototype, 'detailed')),
   }));
+}
+
+export function isOverBudget({ prototype: { triangleBudget }, coarse, detailed }: TriangleUsage): boolean {
+  return coarse > triangleBudget.coarse || detailed > triangleBudget.detailed;
 }

@@ -4,6 +4,7 @@ import { interpolateLinear } from '@/utils/math';
 import type { Vector } from '@/utils/vector';
 
 import { createCirclePath } from '../geometry/curves';
+import { ShapeBuilder, type Rod } from '../geometry/shape-builder';
 import { getConsecutivePairs, getSpacedValues } from '../geometry/spacing';
 import { materials } from '../materials';
 import type { Material } from '../model-types';
@@ -15,6 +16,11 @@ const foliage = ['#2C5039', '#365E3F', '#456F46'].map((color): Material => ({ co
 const BRANCH_COUNT = 8;
 /** The golden angle, so that no two whorls line up. */
 const WHORL_TWIST_DEG = 137.5;
+
+// Fractions of the tree's height.
+const TRUNK = { height: 0.25, radius: 0.022 };
+const BOTTOM_WHORL = { y: 0.12, radius: 0.23, height: 0.3 };
+const TOP_WHORL = { y: 0.8, radius: 0.06, height: 0.2 };
 
 /** Returns a faceted cone whose rim alternates between drooping branch tips and notches. */
 function createWhorlGeometry(radius: number, height: number): BufferGeometry {
@@ -28,27 +34,26 @@ function createWhorlGeometry(radius: number, height: number): BufferGeometry {
   return geometry;
 }
 
+function addWhorls(tree: ShapeBuilder, treeHeight: number, whorlCount: number): void {
+  getSpacedValues(0, 1, whorlCount).forEach((fraction, index) => {
+    const getDimension = (name: keyof typeof TOP_WHORL): number =>
+      treeHeight * interpolateLinear(BOTTOM_WHORL[name], TOP_WHORL[name], fraction);
+    const geometry = createWhorlGeometry(getDimension('radius'), getDimension('height'));
+    tree
+      .withTransform([0, getDimension('y'), 0], [0, index * WHORL_TWIST_DEG, 0])
+      .addGeometry(geometry, foliage[Math.floor((index / whorlCount) * foliage.length)]);
+  });
+}
+
 function createConifer(name: string, height: number, whorlCount: number): Prototype {
   return {
     name: `conifer-${name}`,
     triangleBudget: { coarse: 150, detailed: 150 },
     addShapes(builder) {
       const tree = builder.withPart({ layer: 'scenery' });
-      tree.addCylinder({
-        from: [0, 0, 0],
-        to: [0, height * 0.25, 0],
-        radius: height * 0.022,
-        sideCount: 5,
-        isOpenEnded: true,
-        material: materials.wood,
-      });
-      getSpacedValues(0, 1, whorlCount).forEach((fraction, index) => {
-        const radius = height * interpolateLinear(0.23, 0.06, fraction);
-        const geometry = createWhorlGeometry(radius, height * interpolateLinear(0.3, 0.2, fraction));
-        tree
-          .withTransform([0, height * interpolateLinear(0.12, 0.8, fraction), 0], [0, index * WHORL_TWIST_DEG, 0])
-          .addGeometry(geometry, foliage[Math.floor((index / whorlCount) * foliage.length)]);
-      });
+      const trunk: Rod = { from: [0, 0, 0], to: [0, height * TRUNK.height, 0], radius: height * TRUNK.radius };
+      tree.addCylinder({ ...trunk, sideCount: 5, isOpenEnded: true, material: materials.wood });
+      addWhorls(tree, height, whorlCount);
     },
   };
 }

@@ -19,11 +19,12 @@ const MAST_POSITIONS: PlanPoint[] = [
 ];
 const GENERATOR_POSITION: Vector = [29.7, 0, 26.2];
 const TRUCK_POSITION: PlanPoint = [22.2, 23.6];
-const WORKER_POSITIONS: Record<string, PlanPoint> = {
-  lineBreaker: [-29, 23],
-  transformer: [18.6, 19.4],
-  building: [11, 29.6],
-};
+/** Beside 52-L1, T1 and the control building. */
+const WORKER_POSITIONS: PlanPoint[] = [
+  [-29, 23],
+  [18.6, 19.4],
+  [11, 29.6],
+];
 
 /** The tree of the feeder fault scenario, which stands beside F1-LOAD. */
 const HAZARD_TREE_POSITION: PlanPoint = [69, 20.4];
@@ -77,7 +78,7 @@ export function createSite(): StationSection {
       })),
       ...placeTrees(),
       ...placeScenery(bucketTruck, [TRUCK_POSITION]),
-      ...placeScenery(worker, Object.values(WORKER_POSITIONS), 90),
+      ...placeScenery(worker, WORKER_POSITIONS, 90),
     ],
     jumpers: [],
     runs: [],

@@ -1,8 +1,7 @@
 import type { Layer } from '@/features/scene/scene-manifest';
 import type { Vector } from '@/utils/vector';
 
-import type { Jumper, Material, Run } from '../model-types';
-import type { StationSection } from '../placement';
+import type { Jumper, Material, Run } from './model-types';
 
 /** A conductor that is drawn as a ribbon, in world coordinates. */
 export interface Wire {
@@ -17,10 +16,10 @@ function getOwnerTag(conductor: Jumper | Run): string {
   return 'ownerTag' in conductor ? conductor.ownerTag : conductor.tag;
 }
 
-export function getWires({ jumpers, runs }: StationSection): Wire[] {
-  return [...jumpers, ...runs].flatMap((conductor) => {
-    if (!conductor.wire) return [];
-    const { radius, material, layer = 'equipment' } = conductor.wire;
-    return { ownerTag: getOwnerTag(conductor), layer, material, radius, paths: conductor.paths };
+/** Omits the conductors that only carry flow. */
+export function getWires(conductors: readonly (Jumper | Run)[]): Wire[] {
+  return conductors.flatMap((conductor) => {
+    const { wire, paths } = conductor;
+    return wire ? { ...wire, paths, ownerTag: getOwnerTag(conductor), layer: 'equipment' } : [];
   });
 }
