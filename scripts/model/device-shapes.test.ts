@@ -30,6 +30,14 @@ test.each(['coarse', 'detailed'])('every tagged slot has shapes at the %s level'
   expect(emptySlots).toEqual([]);
 });
 
+test('a breaker is the main device of only one placement, so that no support is tinted with it', () => {
+  const breakerTags = onSiteDevices.filter(({ role }) => role === 'breaker').map(({ tag }) => tag);
+
+  const mainTags = placements.map(({ tags }) => tags.main);
+
+  expect(mainTags.filter((tag) => breakerTags.includes(tag)).sort()).toEqual(breakerTags.sort());
+});
+
 test('no two prototypes share a name', () => {
   const names = prototypes.map(({ name }) => name);
 

@@ -84,27 +84,28 @@ function placeTransformer(tag: 'T1' | 'T2'): Placement {
   };
 }
 
-/** Rises from the breaker to `roadSupport`, and spans the road from there to the transformer's bushings. */
-function createRoadSpan(breaker: Placement, roadSupport: Placement, transformer: Placement): Jumper {
-  const clamps = toWorldPoints(roadSupport, BUS_SUPPORT_CLAMP_POINTS);
-  return createJumper({
+/** Returns the transformer's 230 kV leads, which rise from the breaker to a support and span the road from there. */
+function createRoadSpan(breaker: Placement, transformer: Placement): Partial<StationSection> {
+  const support: Placement = {
+    prototype: busSupport,
+    position: [TRANSFORMER_BAY.roadSupportX, 0, breaker.position[2]],
+    tags: { main: transformer.tags.main },
+  };
+  const clamps = toWorldPoints(support, BUS_SUPPORT_CLAMP_POINTS);
+  const { sag, segmentCount } = ROAD_SPAN;
+  const leads = createJumper({
     from: getTerminal(breaker, 'output'),
     to: getTerminal(transformer, 'primary'),
-    ownerTag: breaker.tags.main,
     wire: STRANDED_WIRE,
     createPath(from, to, phaseIndex): Vector[] {
       const clamp = clamps[phaseIndex];
-      const { sag, segmentCount } = ROAD_SPAN;
-      const riser = createCubicPath({
-        from,
-        fromHandle: [0.3, 1.8, 0],
-        to: clamp,
-        toHandle: [-2, 0.1, 0],
-        segmentCount,
-      });
-      return joinPaths([riser, createSagPath(clamp, to, sag, segmentCount)]);
+      return joinPaths([
+        createCubicPath({ from, fromHandle: [0.3, 1.8, 0], to: clamp, toHandle: [-2, 0.1, 0], segmentCount }),
+        createSagPath(clamp, to, sag, segmentCount),
+      ]);
     },
   });
+  return { placements: [support], jumpers: [leads] };
 }
 
 function createArresterLeads(transformer: Placement): Jumper[] {
@@ -129,23 +130,15 @@ export function createTransformerBay(half: YardHalf): StationSection {
   const z = half.side * TRANSFORMER_BAY.z;
   const busSwitch = placeSwitch(`89-${tag}A`, { position: [TRANSFORMER_BAY.switchX, 0, z] });
   const breaker = placeBreaker(tag, { position: [TRANSFORMER_BAY.breakerX, 0, z] });
-  const roadSupport: Placement = {
-    prototype: busSupport,
-    position: [TRANSFORMER_BAY.roadSupportX, 0, z],
-    tags: { main: breaker.tags.main },
-  };
   const transformer = placeTransformer(tag);
   const pit: Placement = { prototype: oilPit, position: transformer.position, tags: { main: `PIT-${tag}` } };
   return mergeSections([
     createBusTap(half, busSwitch),
     {
-      placements: [busSwitch, breaker, roadSupport, transformer, pit],
+      placements: [busSwitch, breaker, transformer, pit],
       runs: [createSwitchRun(busSwitch), createBreakerRun(breaker)],
-      jumpers: [
-        createSeriesJumper(busSwitch, breaker),
-        createRoadSpan(breaker, roadSupport, transformer),
-        ...createArresterLeads(transformer),
-      ],
+      jumpers: [createSeriesJumper(busSwitch, breaker), ...createArresterLeads(transformer)],
     },
+    createRoadSpan(breaker, transformer),
   ]);
 }
