@@ -6,7 +6,7 @@ import { EVENT_DEFINITIONS, getEventKey, getStepEvents, type FaultEvent } from '
 import type { FaultScenario } from './fault-schema';
 import { getStandingEvents, getSwitchingState } from './fault-state';
 
-const MAX_PHONE_LABEL_COUNT = 5;
+const MAX_PHONE_LABEL_COUNT = 4;
 
 function createEventLabel(event: FaultEvent): SceneLabel {
   const { tag, type } = event;
@@ -32,15 +32,14 @@ function isStandingEventLabeled({ type, tag }: FaultEvent, framedTags: readonly 
 
 /**
  * Labels, in order of priority: what the step changes, what it highlights, and what earlier steps left abnormal. Where
- * they would crowd a phone, a breaker that tripped earlier and is not framed shows its state by color alone.
+ * they would crowd a phone, a breaker that tripped earlier shows its state by color alone.
  */
 export function getFaultLabels(scenario: FaultScenario, stepIndex: number, isTablet = false): SceneLabel[] {
   const step = scenario.steps[stepIndex];
-  const framedTags = step.cameraPreset.tags;
   const { openTags } = getSwitchingState(scenario, stepIndex);
   const stepEvents = getStepEvents(step);
   const standingEvents = getStandingEvents(scenario, stepIndex).filter((event) =>
-    isStandingEventLabeled(event, framedTags),
+    isStandingEventLabeled(event, step.cameraPreset.tags),
   );
   const eventTags = [...stepEvents, ...standingEvents].map(({ tag }) => tag);
   const stepLabels = [
@@ -48,8 +47,6 @@ export function getFaultLabels(scenario: FaultScenario, stepIndex: number, isTab
     ...step.highlightedTags.filter((tag) => !eventTags.includes(tag)).map((tag) => createNameLabel(tag, openTags)),
   ];
   const isCrowded = !isTablet && stepLabels.length + standingEvents.length > MAX_PHONE_LABEL_COUNT;
-  const labeledEvents = standingEvents.filter(
-    ({ type, tag }) => !isCrowded || type !== 'trip' || framedTags.includes(tag),
-  );
+  const labeledEvents = standingEvents.filter(({ type }) => !isCrowded || type !== 'trip');
   return [...stepLabels, ...labeledEvents.map(createEventLabel)];
 }
