@@ -1,27 +1,43 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { ListRow } from '@/components/list-row';
 import { ScrollContent } from '@/components/scroll-content';
 import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
-import { colors, radii, sizes, spacing } from '@/components/theme';
+import { colors, iconStrokeWidth, radii, sizes, spacing } from '@/components/theme';
 import { getDevice } from '@/features/station/devices';
 import { openDeviceCard } from '@/features/station/open-device-card';
 import { groupBy } from '@/utils/group-by';
 import { clamp } from '@/utils/math';
 
 import { createDiagramState, type DiagramState } from './diagram-state';
+import { drawPolyline } from './drawing/circuit-paths';
+import { getVoltageColor } from './drawing/diagram-colors';
 import { DiagramDrawing } from './drawing/diagram-drawing';
 import { createDiagramLayout, type DiagramSymbol } from './layout/diagram-layout';
-import { getBoxSize } from './layout/geometry';
-import { symbolShapes } from './layout/symbol-shapes';
+import { getBoxSize, movePoint } from './layout/geometry';
+import { symbolShapes, type SymbolKind } from './layout/symbol-shapes';
 
 const MIN_SAMPLE_SCALE = 1;
 const MAX_SAMPLE_SCALE = 2;
 const SAMPLE_SIZE = sizes.thumbnail;
+
+/** The symbols that are recognizable only on a conductor. */
+const KINDS_WITH_LEADS: readonly SymbolKind[] = ['switch', 'currentTransformer', 'lineTrap', 'capacitor', 'line'];
+/** In diagram units from the symbol's center. */
+const LEAD_END_DISTANCE = 11;
+
+function drawLeads({ kind, position, yAxis }: DiagramSymbol): string {
+  const startDistance = kind === 'currentTransformer' ? 0 : symbolShapes[kind].box.bottom;
+  return [-1, 1]
+    .map((sign) =>
+      drawPolyline([startDistance, LEAD_END_DISTANCE].map((distance) => movePoint(position, yAxis, sign * distance))),
+    )
+    .join('');
+}
 
 function getEntryName({ kind, tag }: DiagramSymbol, { openTags }: DiagramState): string {
   const { name, openPaths } = symbolShapes[kind];
@@ -49,6 +65,14 @@ function SymbolSample({ symbol, state }: { symbol: DiagramSymbol; state: Diagram
   return (
     <View aria-hidden style={styles.sample}>
       <Svg width={SAMPLE_SIZE} height={SAMPLE_SIZE} viewBox={`${left} ${top} ${SAMPLE_SIZE} ${SAMPLE_SIZE}`}>
+        {KINDS_WITH_LEADS.includes(symbol.kind) && (
+          <Path
+            d={drawLeads(symbol)}
+            transform={`scale(${scale})`}
+            stroke={getVoltageColor(getDevice(symbol.tag).voltageKv)}
+            strokeWidth={iconStrokeWidth / scale}
+          />
+        )}
         <DiagramDrawing content={content} state={state} />
       </Svg>
     </View>

@@ -16,7 +16,7 @@ const JUNCTION_RADIUS = 1.9;
 const DE_ENERGIZED_DASHES = [3, 2];
 const CONTROL_DASHES = [1.6, 1.2];
 
-function drawPolyline(points: readonly Point[]): string {
+export function drawPolyline(points: readonly Point[]): string {
   return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
 }
 
