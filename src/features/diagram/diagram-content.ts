@@ -1,6 +1,6 @@
 import { normallyOpenTags } from '@/features/station/devices';
 
-import { isOutlined, type DiagramState } from './diagram-state';
+import { getDeviceStatus, isOutlined, type DiagramState } from './diagram-state';
 import { getLabelTexts } from './label-texts';
 import { isProtectionSymbol, type DiagramLayout, type DiagramSymbol } from './layout/diagram-layout';
 import { expandBox, getBoundingBox, getDistanceToBox, type Box, type Point } from './layout/geometry';
@@ -56,30 +56,46 @@ function getLabelTiers(symbols: readonly DiagramSymbol[], state: DiagramState, s
   );
 }
 
-/** Labels grow far more slowly than symbols, so more of them fit as `scale` grows. */
+function selectVisibleLayout(layout: DiagramLayout, state: DiagramState, scale: number): DiagramLayout {
+  const hasProtection = scale >= MIN_PROTECTION_SCALE;
+  const symbols = layout.symbols.flatMap((symbol) => {
+    if (isOutlined(symbol.tag, state)) return { ...symbol, box: expandBox(symbol.box, OUTLINE_MARGIN) };
+    return hasProtection || !isProtectionSymbol(symbol) ? symbol : [];
+  });
+  return { ...layout, symbols, wires: hasProtection ? layout.wires : [] };
+}
+
+/** Labels grow far more slowly than symbols, so more of them fit as `scale` grows. `tierCount` limits the labels. */
 export function selectDiagramContent(
   layout: DiagramLayout,
   state: DiagramState,
   scale: number,
   systemFontScale = 1,
+  tierCount = Infinity,
 ): DiagramContent {
   const fontScale = systemFontScale * Math.max(scale, 1) ** TEXT_GROWTH_EXPONENT;
-  const hasProtection = scale >= MIN_PROTECTION_SCALE;
-  const visibleLayout = {
-    ...layout,
-    symbols: layout.symbols
-      .filter((symbol) => hasProtection || !isProtectionSymbol(symbol) || isOutlined(symbol.tag, state))
-      .map((symbol) =>
-        isOutlined(symbol.tag, state) ? { ...symbol, box: expandBox(symbol.box, OUTLINE_MARGIN) } : symbol,
-      ),
-    wires: hasProtection ? layout.wires : [],
-  };
-
-  const requestTiers = getLabelTiers(visibleLayout.symbols, state, scale).map((symbols) =>
-    symbols.map((symbol) => ({ symbol, texts: getLabelTexts(symbol, state, scale) })),
-  );
+  const visibleLayout = selectVisibleLayout(layout, state, scale);
+  const requestTiers = getLabelTiers(visibleLayout.symbols, state, scale)
+    .slice(0, tierCount)
+    .map((symbols) => symbols.map((symbol) => ({ symbol, texts: getLabelTexts(symbol, state, scale) })));
   const labels = placeLabels(requestTiers, getObstacles(visibleLayout), fontScale / scale);
   return { ...visibleLayout, labels, scale, fontScale };
+}
+
+/** Whether `scale` leaves room for the tag of each highlighted symbol, and for "open" under an open one. */
+export function canLabelHighlights(
+  layout: DiagramLayout,
+  state: DiagramState,
+  scale: number,
+  systemFontScale = 1,
+): boolean {
+  const { symbols, labels } = selectDiagramContent(layout, state, scale, systemFontScale, 1);
+  return symbols
+    .filter(({ tag }) => state.highlightedTags.includes(tag))
+    .every(({ tag }) => {
+      const requiredLine = getDeviceStatus(tag, state) === 'open' ? 'open' : tag;
+      return labels.some(({ symbol, lines }) => symbol.tag === tag && lines.includes(requiredLine));
+    });
 }
 
 /** Returns the symbol whose shape or label is nearest to `point`, and within `margin` diagram units on both axes. */

@@ -1,10 +1,12 @@
 import { monoAdvanceRatio, typography } from '@/components/theme';
 
 import type { DiagramSymbol } from './layout/diagram-layout';
-import { expandBox, type Box, type Point } from './layout/geometry';
+import { DOWN, expandBox, UP, type Box, type Point } from './layout/geometry';
 
 const SYMBOL_GAP_POINTS = 4;
 const CLEARANCE_POINTS = 1.5;
+/** How far a label above or below its symbol moves sideways when no centered position has room. */
+const SHIFT_POINTS = 4;
 
 export interface LabelRequest {
   symbol: DiagramSymbol;
@@ -12,21 +14,31 @@ export interface LabelRequest {
   texts: string[][];
 }
 
-export interface DiagramLabel {
+interface LabelAlignment {
+  /** The side of the symbol on which the label lies. */
+  direction: Point;
+  /** To the right of the centered position. */
+  shiftPoints: number;
+}
+
+export interface DiagramLabel extends LabelAlignment {
   symbol: DiagramSymbol;
   lines: string[];
   box: Box;
-  /** The side of the symbol on which the label lies. */
-  direction: Point;
 }
 
-function getCandidateDirections({ x, y }: Point): Point[] {
-  return [
+const SHIFTED_ALIGNMENTS = [UP, DOWN].flatMap((direction) =>
+  [-SHIFT_POINTS, SHIFT_POINTS].map((shiftPoints) => ({ direction, shiftPoints })),
+);
+
+function getCandidateAlignments({ x, y }: Point): LabelAlignment[] {
+  const directions = [
     { x, y },
     { x: -x, y: -y },
     { x: y, y: x },
     { x: -y, y: -x },
   ];
+  return [...directions.map((direction) => ({ direction, shiftPoints: 0 })), ...SHIFTED_ALIGNMENTS];
 }
 
 /** Returns where a label of `length` starts on one axis: before `min`, around `center` or after `max`. */
@@ -35,14 +47,20 @@ function alignLabel(direction: number, length: number, [min, center, max]: numbe
   return direction > 0 ? max : min - length;
 }
 
-function createLabel(symbol: DiagramSymbol, lines: string[], direction: Point, unitsPerPoint: number): DiagramLabel {
+function createLabel(
+  symbol: DiagramSymbol,
+  lines: string[],
+  { direction, shiftPoints }: LabelAlignment,
+  unitsPerPoint: number,
+): DiagramLabel {
   const { fontSize, lineHeight } = typography.monoDiagram;
   const width = Math.max(...lines.map((line) => line.length)) * monoAdvanceRatio * fontSize * unitsPerPoint;
   const height = lines.length * lineHeight * unitsPerPoint;
   const anchor = expandBox(symbol.box, SYMBOL_GAP_POINTS * unitsPerPoint);
-  const left = alignLabel(direction.x, width, [anchor.left, symbol.position.x, anchor.right]);
+  const left =
+    alignLabel(direction.x, width, [anchor.left, symbol.position.x, anchor.right]) + shiftPoints * unitsPerPoint;
   const top = alignLabel(direction.y, height, [anchor.top, symbol.position.y, anchor.bottom]);
-  return { symbol, lines, direction, box: { left, top, right: left + width, bottom: top + height } };
+  return { symbol, lines, direction, shiftPoints, box: { left, top, right: left + width, bottom: top + height } };
 }
 
 /** One layout makes about 15,000 comparisons. Without a JIT, a call of `hasOverlap` for each would dominate its time. */
@@ -67,11 +85,11 @@ export function placeLabels(
   const labelsByTag = new Map<string, DiagramLabel>();
   const occupiedBoxes = [...obstacles];
 
-  /** Adds or replaces the symbol's label, on the first side in `directions` that has room. */
-  function placeLabel(symbol: DiagramSymbol, lines: string[], directions: Point[]): void {
+  /** Adds or replaces the symbol's label, with the first of `alignments` that has room. */
+  function placeLabel(symbol: DiagramSymbol, lines: string[], alignments: LabelAlignment[]): void {
     const previousBox = labelsByTag.get(symbol.tag)?.box;
-    for (const direction of directions) {
-      const label = createLabel(symbol, lines, direction, unitsPerPoint);
+    for (const alignment of alignments) {
+      const label = createLabel(symbol, lines, alignment, unitsPerPoint);
       if (isObstructed(expandBox(label.box, CLEARANCE_POINTS * unitsPerPoint), occupiedBoxes, previousBox)) continue;
       if (previousBox) occupiedBoxes.splice(occupiedBoxes.indexOf(previousBox), 1);
       occupiedBoxes.push(label.box);
@@ -82,12 +100,12 @@ export function placeLabels(
 
   for (const requests of requestTiers) {
     for (const { symbol, texts } of requests) {
-      if (!labelsByTag.has(symbol.tag)) placeLabel(symbol, texts[0], getCandidateDirections(symbol.labelDirection));
+      if (!labelsByTag.has(symbol.tag)) placeLabel(symbol, texts[0], getCandidateAlignments(symbol.labelDirection));
     }
     for (const { symbol, texts } of requests) {
       const label = labelsByTag.get(symbol.tag);
       if (label?.symbol !== symbol) continue;
-      for (const lines of texts.slice(1)) placeLabel(symbol, lines, [label.direction]);
+      for (const lines of texts.slice(1)) placeLabel(symbol, lines, [label]);
     }
   }
   return [...labelsByTag.values()];

@@ -18,7 +18,9 @@ interface SingleLineDiagramProps extends DiagramProps {
 /** The station's single-line diagram, filling its parent. It redraws when a tag array changes its identity. */
 export function SingleLineDiagram({ insets = NO_INSETS, ...diagramProps }: SingleLineDiagramProps): ReactElement {
   const [viewport, handleLayout] = useViewport(insets);
-  const orientation = useBreakpoints().isLandscape ? 'landscape' : 'portrait';
+  const { isLandscape, isTablet } = useBreakpoints();
+  // Above a lesson's panel, a portrait tablet's view is wider than it is tall.
+  const orientation = isLandscape || (isTablet && viewport.width > viewport.height) ? 'landscape' : 'portrait';
   const layout = useMemo(() => createDiagramLayout(orientation), [orientation]);
 
   return (

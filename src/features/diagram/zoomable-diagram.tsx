@@ -9,7 +9,7 @@ import { DRAG_THRESHOLD_POINTS } from '@/features/scene/camera/create-camera-ges
 import { getUncoveredRect, type ScreenPoint, type Viewport } from '@/features/scene/camera/viewport';
 
 import { DeviceTargets, PressedMarker } from './device-targets';
-import { findNearestSymbol, selectDiagramContent } from './diagram-content';
+import { canLabelHighlights, findNearestSymbol, selectDiagramContent } from './diagram-content';
 import { createDiagramState, type DiagramTags } from './diagram-state';
 import { DiagramDrawing } from './drawing/diagram-drawing';
 import type { DiagramLayout, DiagramSymbol } from './layout/diagram-layout';
@@ -52,16 +52,22 @@ export function ZoomableDiagram({
     () => ({ diagram: { width, height }, frame: getUncoveredRect(viewport) }),
     [width, height, viewport],
   );
-  const framing = getFramingTransform(layout, limits.frame, framedTags);
-  const { gesture, animatedStyle, drawnTransform, getTransform, animateTo } = usePanZoom(framing, limits);
-  const [pressedSymbol, setPressedSymbol] = useState<DiagramSymbol>();
-
-  const { scale } = drawnTransform;
   const fontScale = Math.min(useWindowDimensions().fontScale, maxBarFontScale);
   const state = useMemo(
     () => createDiagramState({ openTags, faultedTags, failedBreakerTags, highlightedTags }),
     [openTags, faultedTags, failedBreakerTags, highlightedTags],
   );
+  const framing = useMemo(
+    () =>
+      getFramingTransform(layout, limits.frame, framedTags, (scale) =>
+        canLabelHighlights(layout, state, scale, fontScale),
+      ),
+    [layout, limits, framedTags, state, fontScale],
+  );
+  const { gesture, animatedStyle, drawnTransform, getTransform, animateTo } = usePanZoom(framing, limits);
+  const [pressedSymbol, setPressedSymbol] = useState<DiagramSymbol>();
+
+  const { scale } = drawnTransform;
   const content = useMemo(
     () => selectDiagramContent(layout, state, scale, fontScale),
     [layout, state, scale, fontScale],

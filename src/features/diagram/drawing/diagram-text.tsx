@@ -64,7 +64,7 @@ export function LabelText({
   fontScale,
 }: TextProps & { label: DiagramLabel; fontScale: number }): ReactElement[] {
   const { symbol, lines, box, direction } = label;
-  const anchorX = [box.right, symbol.position.x, box.left][direction.x + 1];
+  const anchorX = [box.right, (box.left + box.right) / 2, box.left][direction.x + 1];
   return lines.map((line, index) => (
     <TextLine
       key={line}

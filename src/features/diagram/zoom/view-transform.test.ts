@@ -44,6 +44,12 @@ describe('getFramingTransform', () => {
     expect(scale * layout.width).toBeCloseTo(frame.width);
   });
 
+  test('zooms in further when the full width is not legible', () => {
+    expect(getFramingTransform(layout, frame, ['52-F4'], () => false).scale * layout.width).toBeGreaterThan(
+      frame.width,
+    );
+  });
+
   test('ignores a device that has no symbol', () => {
     expect(getFramingTransform(layout, frame, ['FENCE-1'])).toEqual(fitted);
   });

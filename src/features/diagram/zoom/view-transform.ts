@@ -15,7 +15,8 @@ export const TILE_OVERSCAN = 160;
 const MAX_TILE_STRETCH = 1.25;
 
 const MAX_FRAMING_SCALE = 1.4;
-const FRAMING_MARGIN = 32;
+/** In diagram units around the framed symbols. */
+const FRAMING_MARGINS = { overview: 32, closeUp: 12 };
 
 /** Maps a diagram point to the view point (`x`, `y`) + `scale` × point. */
 export interface ViewTransform {
@@ -73,21 +74,26 @@ export function zoomTransform(
   return clampOffset({ x, y, scale }, limits);
 }
 
-/** Centers the symbols of `tags` in `frame`, or fits the whole diagram if it has none of them. */
+/**
+ * Centers the symbols of `tags` in `frame`, or fits the whole diagram if it has none of them. Both halves of a portrait
+ * diagram stay in view unless `isLegible` rejects that scale, so most framings differ only by a pan.
+ */
 export function getFramingTransform(
   layout: DiagramLayout,
   frame: ScreenRect,
   tags: readonly string[] = [],
+  isLegible: (scale: number) => boolean = () => true,
 ): ViewTransform {
   const limits = { diagram: layout, frame };
   const fittedScale = getFittedScale(layout, frame);
   const corners = layout.symbols.filter(({ tag }) => tags.includes(tag)).flatMap(({ box }) => getBoxCorners(box));
   if (corners.length === 0) return clampOffset({ x: 0, y: 0, scale: fittedScale }, limits);
 
-  const box = expandBox(getBoundingBox(corners), FRAMING_MARGIN);
-  // Both halves of a portrait diagram stay in view. Most framings then share one scale, and differ only by a pan.
-  const maxScale = Math.min(frame.width / DIAGRAM_WIDTH, MAX_FRAMING_SCALE);
-  const scale = Math.max(Math.min(getFittedScale(getBoxSize(box), frame), maxScale), fittedScale);
+  const box = getBoundingBox(corners);
+  const getBoxScale = (margin: number): number =>
+    Math.min(getFittedScale(getBoxSize(expandBox(box, margin)), frame), MAX_FRAMING_SCALE);
+  const overviewScale = Math.min(frame.width / DIAGRAM_WIDTH, getBoxScale(FRAMING_MARGINS.overview));
+  const scale = Math.max(isLegible(overviewScale) ? overviewScale : getBoxScale(FRAMING_MARGINS.closeUp), fittedScale);
   const x = frame.x + (frame.width - (box.left + box.right) * scale) / 2;
   const y = frame.y + (frame.height - (box.top + box.bottom) * scale) / 2;
   return clampOffset({ x, y, scale }, limits);
