@@ -45,6 +45,8 @@ function DialogPanel({
     >
       <ScrollView
         alwaysBounceVertical={false}
+        indicatorStyle="white"
+        persistentScrollbar
         keyboardShouldPersistTaps="handled"
         style={isSideBySide && styles.fill}
         contentContainerStyle={isSideBySide ? styles.sideBySideContent : styles.content}

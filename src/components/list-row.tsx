@@ -9,14 +9,16 @@ import { PressableSurface, type PressableSurfaceProps } from './pressable-surfac
 import { RowThumbnail } from './row-thumbnail';
 import { colors, radii, sizes, spacing } from './theme';
 import { TitleBlock } from './title-block';
+import { useIsTextLarge } from './use-is-text-large';
 
 const CHEVRON = <Icon icon={ChevronRight} size="sm" color={colors.textTertiary} />;
 
 interface ListRowProps extends Omit<PressableSurfaceProps, 'children'> {
   title: string;
   subtitle?: string;
-  /** Defaults to 2. */
+  /** Defaults to 2, and doubles with large text. */
   subtitleLineCount?: number;
+  /** Like `icon`, it gives its room to large text. */
   image?: ImageProps['source'];
   icon?: IconComponent;
   iconColor?: string;
@@ -42,6 +44,7 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <PressableSurface
       // A native button can be selected, but ARIA does not allow `aria-selected` on one.
@@ -49,10 +52,15 @@ export function ListRow({
       style={[styles.row, isSelected && styles.selected, style]}
       {...props}
     >
-      {image !== undefined && <RowThumbnail source={image} />}
-      {icon && <IconTile icon={icon} color={iconColor} />}
+      {image !== undefined && !isTextLarge && <RowThumbnail source={image} />}
+      {icon && !isTextLarge && <IconTile icon={icon} color={iconColor} />}
       {leading}
-      <TitleBlock title={title} subtitle={subtitle} subtitleLineCount={subtitleLineCount} style={styles.text} />
+      <TitleBlock
+        title={title}
+        subtitle={subtitle}
+        subtitleLineCount={isTextLarge ? 2 * subtitleLineCount : subtitleLineCount}
+        style={styles.text}
+      />
       {trailing}
     </PressableSurface>
   );

@@ -5,7 +5,7 @@ import { useBreakpoints } from '@/components/breakpoints';
 import { ColorDot } from '@/components/color-dot';
 import { TagChip } from '@/components/tag-chip';
 import { Text } from '@/components/text';
-import { colors, sizes, spacing } from '@/components/theme';
+import { colors, maxBarFontScale, sizes, spacing } from '@/components/theme';
 import { useScreenReaderFocus } from '@/components/use-screen-reader-focus';
 import { getCategory } from '@/features/catalog/categories';
 import { getComponent } from '@/features/catalog/components';
@@ -47,7 +47,7 @@ interface CardHeadingProps extends DeviceSelection {
 }
 
 export function CardHeading({ shouldTakeFocus, trailing, ...selection }: CardHeadingProps): ReactElement {
-  const { isNarrow } = useBreakpoints();
+  const { isNarrow, isShort } = useBreakpoints();
   const { componentId, tag } = selection.device;
   const { name, categoryId } = getComponent(componentId);
   const nameRef = useScreenReaderFocus(shouldTakeFocus ? componentId : undefined);
@@ -67,7 +67,13 @@ export function CardHeading({ shouldTakeFocus, trailing, ...selection }: CardHea
         </View>
         {trailing}
       </View>
-      <Text ref={nameRef} role="heading" variant="title">
+      <Text
+        ref={nameRef}
+        role="heading"
+        variant="title"
+        // The sheet does not scroll its heading, which at full scale would leave a small screen no room for the card.
+        maxFontSizeMultiplier={isNarrow || isShort ? maxBarFontScale : undefined}
+      >
         {name}
       </Text>
     </View>

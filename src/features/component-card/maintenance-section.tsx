@@ -9,6 +9,7 @@ import { Icon } from '@/components/icon';
 import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { colors, hues, spacing } from '@/components/theme';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import type { MaintenanceTask } from '@/features/catalog/catalog-schema';
 
 const BASES = {
@@ -19,11 +20,12 @@ const BASES = {
 
 function TaskRow({ task }: { task: MaintenanceTask }): ReactElement {
   const { label, icon, color } = BASES[task.basis];
+  const hasColumns = !useIsTextLarge();
   return (
     <View accessible style={styles.row}>
-      <View style={styles.titleLine}>
-        <Text style={styles.fill}>{task.task}</Text>
-        <Text variant="monoCaption" style={styles.interval}>
+      <View style={hasColumns && styles.titleLine}>
+        <Text style={hasColumns && styles.fill}>{task.task}</Text>
+        <Text variant="monoCaption" style={hasColumns && styles.interval}>
           {task.interval}
         </Text>
       </View>
