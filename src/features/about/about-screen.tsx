@@ -57,7 +57,8 @@ export function AboutScreen(): ReactElement {
             <SectionHeading title="Your data" />
             <ListGroup>
               <Statement icon={Database} color={hues.cyan} title="What is stored">
-                Your bookmarks, notes and their drafts, calculator scenarios, quiz attempts and 3D view settings.
+                Your bookmarks, notes and their drafts, calculator scenarios, quiz attempts, tour progress and 3D view
+                settings.
               </Statement>
               <Statement icon={Smartphone} color={hues.cyan} title="Where it is stored">
                 On this device, and in its backup if you have that turned on. Switchyard has no account or ads, and

@@ -11,6 +11,14 @@ import { colors, sizes, spacing } from '@/components/theme';
 
 import licenses from './content/licenses.json';
 
+const MAX_NAMED_PROJECT_COUNT = 2;
+
+function summarizeProjects(projects: readonly { name: string }[]): string {
+  const names = projects.slice(0, MAX_NAMED_PROJECT_COUNT).map(({ name }) => name);
+  const omittedCount = projects.length - names.length;
+  return omittedCount > 0 ? `${names.join(', ')} and ${omittedCount} more` : names.join(', ');
+}
+
 /** The bundled fonts and libraries, grouped by license. A group expands to its attributions and license text. */
 export function Credits(): ReactElement {
   return (
@@ -28,7 +36,7 @@ function LicenseGroup({ name, projects, paragraphs }: (typeof licenses)[number])
     <View>
       <ListRow
         title={name}
-        subtitle={projects.map((project) => project.name).join(', ')}
+        subtitle={summarizeProjects(projects)}
         aria-expanded={isExpanded}
         trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} size="sm" color={colors.textTertiary} />}
         onPress={() => setIsExpanded(!isExpanded)}

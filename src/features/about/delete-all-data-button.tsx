@@ -45,7 +45,7 @@ export function DeleteAllDataButton(): ReactElement {
       <Dialog
         isOpen={status === 'confirming'}
         title="Delete all your data?"
-        message="This removes every bookmark, note, scenario and quiz attempt, and resets the 3D view. It can't be undone."
+        message="This can't be undone. It removes every bookmark, note, scenario and quiz attempt, and resets the tour and the 3D view."
         confirmLabel="Delete all"
         isDestructive
         onConfirm={confirmDeletion}

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import { ListGroup } from '@/components/list-group';
-import { ScrollContent } from '@/components/scroll-content';
+import { RetainedScrollContent } from '@/components/navigation/retained-scroll-content';
 import { SectionHeading } from '@/components/section-heading';
 import { SplitLayout } from '@/components/split-layout';
 import { useDeferredItems } from '@/components/use-deferred-items';
@@ -20,7 +20,7 @@ export function ComponentBrowser({ header }: { header?: ReactNode }): ReactEleme
   const mountedCategories = useDeferredItems(categories, 1);
 
   const list = (
-    <ScrollContent>
+    <RetainedScrollContent name="components">
       {header}
       {mountedCategories.map((category) => (
         <Fragment key={category.id}>
@@ -32,7 +32,7 @@ export function ComponentBrowser({ header }: { header?: ReactNode }): ReactEleme
           </ListGroup>
         </Fragment>
       ))}
-    </ScrollContent>
+    </RetainedScrollContent>
   );
   return (
     <SplitLayout

@@ -32,7 +32,10 @@ export function DeviceNumbersScreen(): ReactElement {
         </View>
       )}
       {isWide || section === 'numbers' ? (
-        <SplitLayout list={<DeviceNumberList query={query} onChangeQuery={setQuery} />} detail={<GroundingSection />} />
+        <SplitLayout
+          list={<DeviceNumberList query={query} onChangeQuery={setQuery} />}
+          detail={<GroundingSection hasTitle />}
+        />
       ) : (
         <GroundingSection />
       )}

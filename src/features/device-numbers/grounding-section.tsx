@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LinkButton } from '@/components/link-button';
-import { ScrollContent } from '@/components/scroll-content';
+import { RetainedScrollContent } from '@/components/navigation/retained-scroll-content';
 import { TagChip } from '@/components/tag-chip';
 import { Text } from '@/components/text';
 import { colors, hues, sizes, spacing } from '@/components/theme';
@@ -45,9 +45,14 @@ function TopicSection({ title, text, steps, citation, componentId, calculatorId 
   );
 }
 
-export const GroundingSection = memo(function GroundingSection(): ReactElement {
+export const GroundingSection = memo(function GroundingSection({ hasTitle }: { hasTitle?: boolean }): ReactElement {
   return (
-    <ScrollContent>
+    <RetainedScrollContent name="grounding">
+      {hasTitle && (
+        <Text role="heading" variant="title">
+          Grounding
+        </Text>
+      )}
       <View style={styles.figure}>
         <IllustrationFigure illustrationId="step-touch-voltage" />
       </View>
@@ -59,7 +64,7 @@ export const GroundingSection = memo(function GroundingSection(): ReactElement {
         <TopicSection key={topic.title} {...topic} />
       ))}
       <DisclaimerNote caveat="Follow your employer’s grounding procedure." style={styles.disclaimer} />
-    </ScrollContent>
+    </RetainedScrollContent>
   );
 });
 

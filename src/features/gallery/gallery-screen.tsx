@@ -1,16 +1,17 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { Grid } from '@/components/grid';
+import { RetainedScrollContent } from '@/components/navigation/retained-scroll-content';
 import { PressableSurface } from '@/components/pressable-surface';
-import { ScrollContent } from '@/components/scroll-content';
 import { SectionHeading } from '@/components/section-heading';
 import { StackScreen } from '@/components/stack-screen';
 import { Text } from '@/components/text';
 import { colors, radii, sizes, spacing } from '@/components/theme';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 
 import { getIllustrationImages } from './gallery-images';
 import type { Illustration } from './illustration-schema';
@@ -20,9 +21,6 @@ const SECTIONS: readonly { kind: Illustration['kind']; title: string }[] = [
   { kind: 'render', title: 'Around the station' },
   { kind: 'drawing', title: 'How it works' },
 ];
-
-/** Above this text scale the grid drops a column, so that no word of a title breaks. */
-const MAX_DENSE_FONT_SCALE = 1.5;
 
 function IllustrationTile({ illustration }: { illustration: Illustration }): ReactElement {
   return (
@@ -39,12 +37,12 @@ function IllustrationTile({ illustration }: { illustration: Illustration }): Rea
 
 export function GalleryScreen(): ReactElement {
   const { isWide } = useBreakpoints();
-  const { fontScale } = useWindowDimensions();
-  const columnCount = (isWide ? 3 : 2) - (fontScale > MAX_DENSE_FONT_SCALE ? 1 : 0);
+  const isTextLarge = useIsTextLarge();
+  const columnCount = (isWide ? 3 : 2) - (isTextLarge ? 1 : 0);
 
   return (
     <StackScreen title="Gallery">
-      <ScrollContent isWide>
+      <RetainedScrollContent name="gallery" isWide>
         {SECTIONS.map(({ kind, title }) => (
           <Fragment key={kind}>
             <SectionHeading title={title} />
@@ -57,7 +55,7 @@ export function GalleryScreen(): ReactElement {
             </Grid>
           </Fragment>
         ))}
-      </ScrollContent>
+      </RetainedScrollContent>
     </StackScreen>
   );
 }

@@ -8,7 +8,7 @@ test.each(['Single-line diagram', 'Equipment schedule', 'C37.2 quick reference',
   async (title) => {
     await renderRoute('/library');
 
-    await pressButton(new RegExp(`^${title},`));
+    await pressButton(new RegExp(`^${title}`));
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
   },

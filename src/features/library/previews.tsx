@@ -63,7 +63,7 @@ export function GalleryPreview(): ReactElement {
 
 const styles = StyleSheet.create({
   table: { paddingTop: spacing.sm, marginHorizontal: spacing.lg },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.lg },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg, paddingTop: spacing.lg },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

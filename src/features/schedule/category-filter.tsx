@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useBreakpoints } from '@/components/breakpoints';
 import { FilterChip } from '@/components/filter-chip';
 import { spacing } from '@/components/theme';
 import { categories } from '@/features/catalog/categories';
@@ -12,18 +13,21 @@ interface CategoryFilterProps {
   onChange: (categoryId: string | undefined) => void;
 }
 
+/** One scrolling row on a phone. A tablet has the height to wrap the chips, so that all are in view. */
 export const CategoryFilter = memo(function CategoryFilter({
   categoryId,
   onChange,
 }: CategoryFilterProps): ReactElement {
+  const { isTablet } = useBreakpoints();
   return (
     <ScrollView
-      horizontal
+      horizontal={!isTablet}
+      scrollEnabled={!isTablet}
       role="radiogroup"
       aria-label="Category"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, isTablet && styles.wrappedChips]}
     >
       <FilterChip label="All" isSelected={categoryId === undefined} onPress={() => onChange(undefined)} />
       {categories.map(({ id, name }) => (
@@ -40,5 +44,6 @@ export const CategoryFilter = memo(function CategoryFilter({
 });
 
 const styles = StyleSheet.create({
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  chips: { columnGap: spacing.sm, paddingHorizontal: spacing.screen },
+  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap' },
 });
