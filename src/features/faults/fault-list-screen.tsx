@@ -26,7 +26,7 @@ function ScenarioCard({ id, title, location, protection, steps }: FaultScenario)
       onPress={() => router.navigate(`/learn/faults/${id}`)}
       style={styles.card}
     >
-      <Image source={imagesByScenarioId[id]} alt="" style={styles.picture} />
+      <Image source={imagesByScenarioId[id]} accessibilityLabel="" style={styles.picture} />
       <View style={styles.body}>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" color={colors.textSecondary} style={styles.location}>
