@@ -26,7 +26,7 @@ export interface FrameInputs {
 export interface FrameLoopProps {
   model: StationModel;
   camera: CameraController;
-  /** As props, these would render the Canvas again, and with it a copy of every context provider in the app. */
+  /** As props, these would render the Canvas again. */
   inputs: StoreApi<FrameInputs>;
   /** Called once the surface shows the station. */
   onDrawn: () => void;

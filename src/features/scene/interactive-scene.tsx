@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -30,7 +30,9 @@ export interface SceneProps {
   labels: readonly SceneLabel[];
   /** The margins that labels stay out of, where they differ from `insets`. */
   labelInsets?: ViewportInsets;
-  /** Frames again when the view or its insets change size. By default the camera keeps its pose. */
+  /** Lies over the picture and beneath the labels. */
+  scrim?: ReactNode;
+  /** Frames again when the view or its insets change size, unless the user has moved the camera since `framing`. */
   shouldRefitOnResize?: boolean;
   /** `tappedPoint` is absent when the tap was on the device's label. */
   onPressDevice?: (tag: string, tappedPoint?: Vector) => void;
@@ -45,6 +47,7 @@ export function InteractiveScene({
   framing,
   labels,
   labelInsets,
+  scrim,
   shouldRefitOnResize = false,
   onPressDevice,
   onPressBackground,
@@ -57,13 +60,7 @@ export function InteractiveScene({
   const { renderState, updateDistance } = useInteriorView({ manifest, framing, camera, renderState: requestedState });
   const visibleGroups = useMemo(() => getVisibleGroups(manifest, renderState), [manifest, renderState]);
   const labelArea = getUncoveredRect({ ...viewport, insets: labelInsets ?? viewport.insets });
-  const { selectedLabels, labelPositions, updateLabels } = useLabels(
-    labels,
-    manifest,
-    visibleGroups,
-    camera,
-    labelArea,
-  );
+  const { mountedLabels, labelPositions, updateLabels } = useLabels(labels, manifest, visibleGroups, camera, labelArea);
   const cameraGesture = useMemo(
     () => createCameraGesture(camera, visibleGroups.opaqueGroups, isMotionReduced),
     [camera, visibleGroups, isMotionReduced],
@@ -103,7 +100,8 @@ export function InteractiveScene({
             onFrame={handleFrame}
             loadingView={<SceneLoading insets={viewport.insets} />}
           >
-            {selectedLabels.map((candidate) => (
+            {scrim}
+            {mountedLabels.map((candidate) => (
               <LabelView
                 key={candidate.label.id}
                 candidate={candidate}

@@ -1,5 +1,6 @@
 import { Canvas } from '@react-three/fiber/native';
-import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand';
 
 import { useIsScreenActive } from '@/components/use-is-screen-active';
@@ -8,7 +9,32 @@ import { createGlRenderer } from './create-gl-renderer';
 import { FrameLoop, type FrameInputs, type FrameLoopProps } from './frame-loop';
 import { SceneErrorBoundary } from './scene-error-boundary';
 import { useSceneStatus } from './scene-status-store';
-import { useSurfaceStart } from './use-surface-start';
+import { useSurfaceStart, type StartPhase } from './use-surface-start';
+
+interface SceneCanvasProps extends Omit<FrameLoopProps, 'onDrawn'> {
+  isActive: boolean;
+  onPhaseChange: (phase: StartPhase) => void;
+}
+
+/** Memoized, because each render of the Canvas also renders a copy of every context provider in the app. */
+const SceneCanvas = memo(function SceneCanvas({
+  isActive,
+  onPhaseChange,
+  ...loopProps
+}: SceneCanvasProps): ReactElement {
+  return (
+    <Canvas
+      gl={createGlRenderer}
+      frameloop={isActive ? 'demand' : 'never'}
+      onCreated={() => onPhaseChange('contextCreated')}
+      pointerEvents="none"
+      // On iOS, view flattening would reparent the GL view and so destroy its context.
+      collapsable={false}
+    >
+      <FrameLoop {...loopProps} onDrawn={() => onPhaseChange('drawn')} />
+    </Canvas>
+  );
+});
 
 interface SceneSurfaceProps extends Pick<FrameLoopProps, 'model' | 'camera'>, FrameInputs {
   /** Covers the surface until it has drawn. */
@@ -34,27 +60,24 @@ export function SceneSurface({
 
   return (
     <SceneErrorBoundary onError={reportFailure}>
-      {phase !== 'waiting' && (
-        <Canvas
-          gl={createGlRenderer}
-          frameloop={isActive ? 'demand' : 'never'}
-          onCreated={() => setPhase('contextCreated')}
-          pointerEvents="none"
-          // On iOS, view flattening would reparent the GL view and so destroy its context.
-          collapsable={false}
-          accessible={phase === 'drawn'}
-          role={phase === 'drawn' ? 'img' : undefined}
-          aria-label="3D view of the substation"
-        >
-          <FrameLoop
+      <View
+        collapsable={false}
+        accessible={phase === 'drawn'}
+        role={phase === 'drawn' ? 'img' : undefined}
+        aria-label="3D view of the substation"
+        style={StyleSheet.absoluteFill}
+      >
+        {phase !== 'waiting' && (
+          <SceneCanvas
             model={model}
             camera={camera}
             inputs={inputs}
-            onDrawn={() => setPhase('drawn')}
+            isActive={isActive}
+            onPhaseChange={setPhase}
             onError={reportFailure}
           />
-        </Canvas>
-      )}
+        )}
+      </View>
       {phase === 'drawn' ? children : loadingView}
     </SceneErrorBoundary>
   );

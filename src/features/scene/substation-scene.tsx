@@ -10,7 +10,7 @@ import type { StationModel } from './model/parse-station-model';
 import { SceneLoading } from './scene-loading';
 import { useSceneStatus } from './scene-status-store';
 
-interface SubstationSceneProps extends SceneProps {
+export interface SubstationSceneProps extends SceneProps {
   /** The margins that the screen covers. The camera frames its subject, and labels stay, inside the rest. */
   insets?: ViewportInsets;
 }

@@ -31,9 +31,8 @@ export function useInteriorView({ manifest, framing, camera, renderState }: Inte
 
   return {
     renderState: useMemo(() => (needsXray ? { ...renderState, isXray: true } : renderState), [needsXray, renderState]),
-    updateDistance: useCallback(
-      () => setIsCameraNear(camera.getView().pose.distance < MAX_INTERIOR_DISTANCE),
-      [camera],
-    ),
+    updateDistance: useCallback(() => {
+      if (isInteriorFramed) setIsCameraNear(camera.getView().pose.distance < MAX_INTERIOR_DISTANCE);
+    }, [camera, isInteriorFramed]),
   };
 }

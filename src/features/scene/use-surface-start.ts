@@ -6,7 +6,7 @@ import { useSceneStatus } from './scene-status-store';
 /** expo-gl reports nothing when it cannot create a context, so only a timeout detects that. */
 export const CONTEXT_TIMEOUT_MS = 10_000;
 
-type StartPhase = 'waiting' | 'mounted' | 'contextCreated' | 'drawn';
+export type StartPhase = 'waiting' | 'mounted' | 'contextCreated' | 'drawn';
 
 interface SurfaceStart {
   phase: StartPhase;

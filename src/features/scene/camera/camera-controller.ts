@@ -52,11 +52,23 @@ export class CameraController {
   private view: CameraView;
   private dampers: Damper[];
   private decaySeconds = FLIGHT_DECAY_SECONDS;
+  private isDragActive = false;
+  private isPoseFromGesture = false;
   private readonly listeners = new Set<() => void>();
 
   constructor(private targetView: CameraView) {
     this.view = targetView;
     this.dampers = createRestingDampers(targetView);
+  }
+
+  /** True from the start of a drag until its release, also while the finger pauses. */
+  isDragged(): boolean {
+    return this.isDragActive;
+  }
+
+  /** Whether a gesture has moved the camera since its last flight began. */
+  hasUserPose(): boolean {
+    return this.isPoseFromGesture;
   }
 
   /** Calls `listener` whenever the camera needs a frame. Returns the function that unsubscribes. */
@@ -77,13 +89,20 @@ export class CameraController {
 
   /** Flies along the shorter arc. */
   flyToPose(pose: CameraPose): void {
+    this.isPoseFromGesture = false;
     const turnCount = Math.round((this.getView().pose.azimuthDeg - pose.azimuthDeg) / 360);
     const nearestPose = { ...pose, azimuthDeg: pose.azimuthDeg + turnCount * 360 };
     this.setTargetView({ ...this.targetView, pose: nearestPose }, FLIGHT_DECAY_SECONDS);
   }
 
+  setDragged(isDragged: boolean): void {
+    this.isDragActive = isDragged;
+    this.requestFrame();
+  }
+
   /** Applies one increment of a gesture. It takes over from a flight or from inertia where the camera is. */
   applyGesture(getNextPose: (view: CameraView) => CameraPose): void {
+    this.isPoseFromGesture = true;
     const isFollowingGesture = this.decaySeconds === GESTURE_DECAY_SECONDS;
     const pose = getNextPose(isFollowingGesture ? this.targetView : this.getView());
     this.setTargetView({ ...this.targetView, pose }, GESTURE_DECAY_SECONDS);
@@ -117,6 +136,10 @@ export class CameraController {
   private setTargetView(view: CameraView, decaySeconds: number): void {
     this.targetView = view;
     this.decaySeconds = decaySeconds;
+    this.requestFrame();
+  }
+
+  private requestFrame(): void {
     this.listeners.forEach((listener) => listener());
   }
 }

@@ -20,7 +20,9 @@ function createGestureDriver() {
   }
 
   return {
+    camera,
     pressFingers,
+    startDrag: () => panHandlers.onStart?.({} as never),
     pinchFingers(spans: number[]) {
       pressFingers(2);
       for (const span of spans) {
@@ -59,4 +61,12 @@ test('a new one-finger drag orbits after a pinch', () => {
   driver.pressFingers(1);
   driver.flingFinger();
   expect(driver.getSettledPose().azimuthDeg).toBeGreaterThan(POSE.azimuthDeg);
+});
+
+test('the camera counts as dragged until the finger lifts', () => {
+  const driver = createGestureDriver();
+  driver.startDrag();
+  expect(driver.camera.isDragged()).toBe(true);
+  driver.flingFinger();
+  expect(driver.camera.isDragged()).toBe(false);
 });

@@ -32,11 +32,13 @@ export function createCameraGesture(
       state.isMultiTouch = numberOfTouches > 1;
       state.lastPinch = undefined;
     })
+    .onStart(() => camera.setDragged(true))
     .onChange(({ changeX: x, changeY: y, numberOfPointers }) => {
       if (numberOfPointers > 1) camera.applyGesture(({ pose, viewport }) => panPose(pose, { x, y }, viewport));
       else if (!state.isMultiTouch) camera.applyGesture(({ pose }) => orbitPose(pose, { x, y }));
     })
     .onEnd(({ velocityX: x, velocityY: y }) => {
+      camera.setDragged(false);
       if (!state.isMultiTouch && !isMotionReduced) camera.applyInertia({ x, y });
     });
 

@@ -30,9 +30,13 @@ export function useCamera({ manifest, framing, viewport, shouldRefitOnResize }: 
     );
   });
 
-  const fittedViewport = shouldRefitOnResize ? viewport : undefined;
-  useLayoutEffect(() => camera.setViewport(viewport), [camera, viewport]);
-  useLayoutEffect(() => flyToFraming(), [framing, fittedViewport]);
+  const handleResize = useEffectEvent(() => {
+    camera.setViewport(viewport);
+    if (shouldRefitOnResize && !camera.hasUserPose()) flyToFraming();
+  });
+
+  useLayoutEffect(() => handleResize(), [viewport]);
+  useLayoutEffect(() => flyToFraming(), [framing]);
   useLayoutEffect(() => {
     if (isMotionReduced) camera.finishMotion();
   }, [camera, isMotionReduced, framing, viewport]);

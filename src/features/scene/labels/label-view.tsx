@@ -36,25 +36,21 @@ export const LabelView = memo(function LabelView({
   });
   // Unlike the position, these numbers rarely change during an orbit, so most frames restyle only the box.
   const anchorX = useDerivedValue(() => position.get()?.anchorOffset.x ?? 0);
-  const anchorY = useDerivedValue(() => position.get()?.anchorOffset.y ?? 0);
+  const anchorY = useDerivedValue(() => position.get()?.anchorOffset.y ?? height);
   const leaderStyle = useAnimatedStyle(() => {
-    const edgeY = anchorY.get() < 0 ? 0 : height;
+    const isAnchorAbove = anchorY.get() < 0;
     return {
-      transform: [
-        { translateX: anchorX.get() },
-        { translateY: (anchorY.get() + edgeY) / 2 },
-        { scaleY: Math.abs(anchorY.get() - edgeY) },
-      ],
+      height: isAnchorAbove ? -anchorY.get() : anchorY.get() - height,
+      justifyContent: isAnchorAbove ? 'flex-start' : 'flex-end',
+      transform: [{ translateX: anchorX.get() }, { translateY: isAnchorAbove ? anchorY.get() : height }],
     };
   });
-  const dotStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: anchorX.get() }, { translateY: anchorY.get() }],
-  }));
 
   return (
     <Animated.View style={[styles.box, { width }, boxStyle]}>
-      <Animated.View style={[styles.leader, { backgroundColor: color }, leaderStyle]} />
-      <Animated.View style={[styles.dot, { backgroundColor: color }, dotStyle]} />
+      <Animated.View style={[styles.leader, { backgroundColor: color }, leaderStyle]}>
+        <View style={[styles.dot, { backgroundColor: color }]} />
+      </Animated.View>
       <View
         accessible
         role="button"
@@ -78,11 +74,9 @@ export const LabelView = memo(function LabelView({
 
 const styles = StyleSheet.create({
   box: { position: 'absolute', top: 0, left: 0, alignItems: 'center' },
-  leader: { position: 'absolute', top: 0, left: -sizes.border, width: 2 * sizes.border, height: sizes.border },
+  leader: { position: 'absolute', top: 0, left: -sizes.border, width: 2 * sizes.border, alignItems: 'center' },
   dot: {
-    position: 'absolute',
-    top: -sizes.dot / 2,
-    left: -sizes.dot / 2,
+    marginVertical: -sizes.dot / 2,
     width: sizes.dot,
     height: sizes.dot,
     borderRadius: radii.pill,

@@ -1,7 +1,6 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { shallow } from 'zustand/shallow';
 
 import type { CameraController, CameraView } from '../camera/camera-controller';
 import type { ScreenRect } from '../camera/viewport';
@@ -13,7 +12,8 @@ import type { SceneLabel } from './scene-label';
 import { selectLabels } from './select-labels';
 
 interface Labels {
-  selectedLabels: readonly LabelCandidate[];
+  /** A mounted label is hidden while it has no position. */
+  mountedLabels: readonly LabelCandidate[];
   labelPositions: SharedValue<LabelPosition[]>;
   /** Call after each frame. */
   updateLabels: (isCameraMoving: boolean) => void;
@@ -26,7 +26,12 @@ interface LabelSelection {
   selectedLabels: readonly LabelCandidate[];
 }
 
-/** Moves the labels with the camera through a shared value. React renders only when the set of labels changes. */
+/** A pinned label mounts with the render that brings it, without waiting for a frame to select it. */
+function isMounted({ id, kind }: SceneLabel, mountedIds: ReadonlySet<string>): boolean {
+  return kind === 'pinned' || mountedIds.has(id);
+}
+
+/** Moves and hides the labels through a shared value. React renders only when a selected label is not mounted. */
 export function useLabels(
   labels: readonly SceneLabel[],
   manifest: SceneManifest,
@@ -35,8 +40,10 @@ export function useLabels(
   { x, y, width, height }: ScreenRect,
 ): Labels {
   const { fontScale } = useWindowDimensions();
-  const [selectedLabels, setSelectedLabels] = useState<readonly LabelCandidate[]>([]);
+  const [mountedIds, setMountedIds] = useState<ReadonlySet<string>>(new Set());
   const labelPositions = useSharedValue<LabelPosition[]>([]);
+  // A copy of `mountedIds`, on which `updateLabels` must not depend: a new callback draws another frame.
+  const requestedIds = useRef(mountedIds);
   const lastSelection = useRef<LabelSelection>(null);
   const area = useMemo(() => ({ x, y, width, height }), [x, y, width, height]);
   const allCandidates = useMemo(
@@ -44,22 +51,32 @@ export function useLabels(
     [labels, manifest, fontScale],
   );
   const candidates = useMemo(() => getVisibleCandidates(allCandidates, visibleGroups), [allCandidates, visibleGroups]);
+  const mountedLabels = useMemo(
+    () => allCandidates.filter(({ label }) => isMounted(label, mountedIds)),
+    [allCandidates, mountedIds],
+  );
 
   const updateLabels = useCallback(
     (isCameraMoving: boolean) => {
       const view = camera.getView();
       let selection = lastSelection.current?.candidates === candidates ? lastSelection.current : null;
       if (selection?.view === view && selection.area === area) return;
-      if (!selection || !isCameraMoving) {
+      if (!selection || !(isCameraMoving || camera.isDragged())) {
         const nextLabels = selectLabels(candidates, view, area, visibleGroups);
-        if (!shallow(nextLabels, lastSelection.current?.selectedLabels)) setSelectedLabels(nextLabels);
+        const hasUnmountedLabel = nextLabels.some(({ label }) => !isMounted(label, requestedIds.current));
+        // Otherwise the labels of an earlier view would mount again as soon as there are candidates.
+        const hasStaleIds = allCandidates.length === 0 && requestedIds.current.size > 0;
+        if (hasUnmountedLabel || hasStaleIds) {
+          requestedIds.current = new Set(nextLabels.map(({ label }) => label.id));
+          setMountedIds(requestedIds.current);
+        }
         selection = { view, area, candidates, selectedLabels: nextLabels };
         lastSelection.current = selection;
       }
       labelPositions.set(positionLabels(selection.selectedLabels, view, area));
     },
-    [camera, area, candidates, visibleGroups, labelPositions],
+    [camera, area, allCandidates, candidates, visibleGroups, labelPositions],
   );
 
-  return { selectedLabels, labelPositions, updateLabels };
+  return { mountedLabels, labelPositions, updateLabels };
 }

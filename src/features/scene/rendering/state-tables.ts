@@ -35,6 +35,7 @@ const DEVICE_COLUMN_NAMES = Object.keys(DEVICE_COLUMNS);
 
 /** Adds what is mounted on `parentTags` and reads as part of them: bushings, CTs, monitors and arresters. */
 function includeAccessories({ devicesByTag }: SceneManifest, parentTags: readonly string[]): string[] {
+  if (parentTags.length === 0) return [];
   const accessoryTags = Object.keys(devicesByTag).filter((tag) => {
     const { parentTag } = devicesByTag[tag];
     return parentTag && parentTags.includes(parentTag) && [undefined, 'tap'].includes(getDevice(tag).role);
