@@ -39,7 +39,8 @@ const EXPLORE_LABELS: readonly SceneLabel[] = [
 /** An isolated system also has its components named from afar, where small ones could not be found otherwise. */
 export function getExploreLabels(hiddenComponentIds: readonly string[]): readonly SceneLabel[] {
   const visibleComponents = components.filter(({ id }) => !hiddenComponentIds.includes(id));
-  if (visibleComponents.length > MAX_ISOLATED_COMPONENT_COUNT) return EXPLORE_LABELS;
+  const isSystemIsolated = visibleComponents.length > 0 && visibleComponents.length <= MAX_ISOLATED_COMPONENT_COUNT;
+  if (!isSystemIsolated) return EXPLORE_LABELS;
   return [
     ...visibleComponents.map(({ id, tag, name }): SceneLabel => ({ id, tag, text: name, kind: 'area' })),
     ...EXPLORE_LABELS.filter(({ kind }) => kind === 'device'),

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
@@ -8,21 +8,16 @@ import { EmptyState } from '@/components/empty-state';
 import { GradientScrim } from '@/components/gradient-scrim';
 import { colors, opacities, sizes, spacing } from '@/components/theme';
 import { components } from '@/features/catalog/components';
-import type { SceneLabel } from '@/features/scene/labels/scene-label';
-import { NORMAL_RENDER_STATE, type SceneRenderState } from '@/features/scene/scene-render-state';
-import { SubstationScene } from '@/features/scene/substation-scene';
-import { NORMAL_FLOW } from '@/features/station/compute-power-flow';
 import { VoltageLegend } from '@/features/station/voltage-legend';
 
 import { ExploreHeader } from './explore-header';
-import { getExploreLabels } from './explore-labels';
 import type { ExploreLayout } from './explore-layout';
 import { GestureHint } from './gesture-hint';
+import { StationView } from './station-view';
 import { Toolbar, type ToolbarProps } from './toolbar';
 import type { Selection } from './use-selection';
 import { useViewState } from './view-store';
 
-const NO_LABELS: readonly SceneLabel[] = [];
 const HEADER_MARGIN = sizes.header + spacing.md;
 const TOOLBAR_MARGIN = sizes.listRow + spacing.screen;
 
@@ -33,27 +28,18 @@ interface ExploreSceneProps extends Omit<ToolbarProps, 'onResetCamera'> {
 
 /** The 3D view with the controls that float over it. */
 export function ExploreScene({ selection, layout, ...filterProps }: ExploreSceneProps): ReactElement {
-  const { device, framing, selectDevice, clearSelection, resetCamera } = selection;
+  const { device, resetCamera } = selection;
   const { coveredInsets, hasToolbar } = layout;
-  const { hiddenComponentIds, xray, energized, isHintDismissed, setAllVisible } = useViewState((state) => state);
-  const { isTablet, isShort } = useBreakpoints();
+  const isEverythingHidden = useViewState((state) => state.hiddenComponentIds.length === components.length);
+  const energized = useViewState((state) => state.energized);
+  const isHintDismissed = useViewState((state) => state.isHintDismissed);
+  const setAllVisible = useViewState((state) => state.setAllVisible);
+  const { isTablet, isShort, isWide } = useBreakpoints();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(0);
-  const isEverythingHidden = hiddenComponentIds.length === components.length;
   const hasHeader = isTablet || !device;
   const isCoveredByCard = !isTablet && !hasToolbar && selection.isCardExpanded;
-
-  const labels = useMemo(() => getExploreLabels(hiddenComponentIds), [hiddenComponentIds]);
-  const renderState = useMemo(
-    (): SceneRenderState => ({
-      ...NORMAL_RENDER_STATE,
-      hiddenComponentIds,
-      highlightedTags: device ? [device.tag] : [],
-      isXray: xray,
-      flow: energized ? NORMAL_FLOW : null,
-    }),
-    [hiddenComponentIds, device, xray, energized],
-  );
+  const isCoveredByDrawer = filterProps.areFiltersOpen && !isWide;
 
   // The camera allows a fixed margin for the controls, so that the legend and the hint do not shift the station.
   const { top, right, bottom } = coveredInsets;
@@ -66,23 +52,19 @@ export function ExploreScene({ selection, layout, ...filterProps }: ExploreScene
 
   return (
     <View aria-hidden={isCoveredByCard} style={styles.fill}>
-      <SubstationScene
-        renderState={renderState}
-        framing={framing}
+      <StationView
+        selection={selection}
         insets={cameraInsets}
-        labels={device ? NO_LABELS : labels}
         labelInsets={{ ...cameraInsets, top: top + headerHeight, bottom: bottom + controlsHeight }}
-        onPressDevice={selectDevice}
-        onPressBackground={clearSelection}
+        scrim={<GradientScrim edge="top" height={top + 2 * headerMargin + spacing.xl} maxOpacity={opacities.scrim} />}
       />
       {isEverythingHidden && <View style={[StyleSheet.absoluteFill, styles.backdrop]} />}
-      <GradientScrim edge="top" height={top + 2 * headerMargin + spacing.xl} maxOpacity={opacities.scrim} />
       <View style={[styles.overlay, coveredInsets]}>
         <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.header}>
           <ExploreHeader hasTitle={hasHeader} />
         </View>
         <View style={styles.fill}>
-          {isEverythingHidden && (
+          {isEverythingHidden && !isCoveredByDrawer && (
             <EmptyState
               icon={EyeOff}
               title="Everything is hidden"

@@ -29,38 +29,64 @@ function ComponentSwitch({ component: { id, name } }: { component: CatalogCompon
   );
 }
 
+function useCategoryVisibility(category: Category): { memberIds: string[]; visibleCount: number } {
+  const memberIds = getCategoryComponents(category.id).map((component) => component.id);
+  const visibleCount = useViewState((state) => memberIds.filter((id) => !state.hiddenComponentIds.includes(id)).length);
+  return { memberIds, visibleCount };
+}
+
+function CategorySwitch({ category }: { category: Category }): ReactElement {
+  const { memberIds, visibleCount } = useCategoryVisibility(category);
+  const setComponentsVisible = useViewState((state) => state.setComponentsVisible);
+  const isMixed = visibleCount > 0 && visibleCount < memberIds.length;
+  return (
+    <ToggleSwitch
+      label={category.name}
+      value={isMixed ? 'mixed' : visibleCount > 0}
+      onChange={(value) => setComponentsVisible(memberIds, value)}
+    />
+  );
+}
+
+interface CategoryDisclosureProps {
+  category: Category;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+function CategoryDisclosure({ category, isExpanded, onPress }: CategoryDisclosureProps): ReactElement {
+  const { memberIds, visibleCount } = useCategoryVisibility(category);
+  return (
+    <PressableSurface
+      aria-label={`${category.name}, ${visibleCount} of ${memberIds.length} shown`}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={[styles.row, styles.disclosure]}
+    >
+      <Icon icon={isExpanded ? ChevronDown : ChevronRight} size="sm" color={colors.textTertiary} />
+      <ColorDot color={getCategoryColor(category.id)} />
+      <Text variant="bodyMedium" style={styles.name}>
+        {category.name}
+      </Text>
+      <Text variant="monoCaption" color={colors.textTertiary} maxFontSizeMultiplier={maxBarFontScale}>
+        {`${visibleCount}/${memberIds.length}`}
+      </Text>
+    </PressableSurface>
+  );
+}
+
 export function FilterCategory({ category }: { category: Category }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const members = getCategoryComponents(category.id);
-  const memberIds = members.map((component) => component.id);
-  const visibleCount = useViewState((state) => memberIds.filter((id) => !state.hiddenComponentIds.includes(id)).length);
-  const setComponentsVisible = useViewState((state) => state.setComponentsVisible);
-  const isMixed = visibleCount > 0 && visibleCount < members.length;
   return (
     <View>
       <View style={[styles.row, styles.categoryRow]}>
-        <PressableSurface
-          aria-label={`${category.name}, ${visibleCount} of ${members.length} shown`}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={[styles.row, styles.disclosure]}
-        >
-          <Icon icon={isExpanded ? ChevronDown : ChevronRight} size="sm" color={colors.textTertiary} />
-          <ColorDot color={getCategoryColor(category.id)} />
-          <Text variant="bodyMedium" style={styles.name}>
-            {category.name}
-          </Text>
-          <Text variant="monoCaption" color={colors.textTertiary} maxFontSizeMultiplier={maxBarFontScale}>
-            {`${visibleCount}/${members.length}`}
-          </Text>
-        </PressableSurface>
-        <ToggleSwitch
-          label={category.name}
-          value={isMixed ? 'mixed' : visibleCount > 0}
-          onChange={(value) => setComponentsVisible(memberIds, value)}
-        />
+        <CategoryDisclosure category={category} isExpanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} />
+        <CategorySwitch category={category} />
       </View>
-      {isExpanded && members.map((component) => <ComponentSwitch key={component.id} component={component} />)}
+      {isExpanded &&
+        getCategoryComponents(category.id).map((component) => (
+          <ComponentSwitch key={component.id} component={component} />
+        ))}
       <Divider />
     </View>
   );

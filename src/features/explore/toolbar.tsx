@@ -37,8 +37,42 @@ function ToolButton({ label, icon, isActive, ...props }: ToolButtonProps): React
   );
 }
 
-function ModeButton(props: ToolButtonProps): ReactElement {
-  return <ToolButton role="switch" aria-checked={props.isActive} {...props} />;
+function XrayButton(): ReactElement {
+  const xray = useViewState((state) => state.xray);
+  const toggleXray = useViewState((state) => state.toggleXray);
+  return (
+    <ToolButton role="switch" aria-checked={xray} label="X-Ray" icon={ScanEye} isActive={xray} onPress={toggleXray} />
+  );
+}
+
+function EnergizeButton(): ReactElement {
+  const energized = useViewState((state) => state.energized);
+  const toggleEnergized = useViewState((state) => state.toggleEnergized);
+  return (
+    <ToolButton
+      role="switch"
+      aria-checked={energized}
+      label="Energize"
+      icon={Zap}
+      isActive={energized}
+      onPress={toggleEnergized}
+    />
+  );
+}
+
+function FiltersButton({ isOpen, onPress }: { isOpen: boolean; onPress: () => void }): ReactElement {
+  // The open panel states the count itself.
+  const hiddenCount = useViewState((state) => (isOpen ? 0 : state.hiddenComponentIds.length));
+  return (
+    <ToolButton
+      label={hiddenCount > 0 ? `${hiddenCount} hidden` : 'Filters'}
+      aria-label={hiddenCount > 0 ? `Filters, ${hiddenCount} hidden` : 'Filters'}
+      aria-expanded={isOpen}
+      icon={Layers}
+      isActive={isOpen}
+      onPress={onPress}
+    />
+  );
 }
 
 export interface ToolbarProps {
@@ -49,26 +83,17 @@ export interface ToolbarProps {
 
 /** A row, or a column where height is scarce. */
 export function Toolbar({ areFiltersOpen, onToggleFilters, onResetCamera }: ToolbarProps): ReactElement {
-  const { xray, energized, hiddenComponentIds, toggleXray, toggleEnergized } = useViewState((state) => state);
   const { isShort } = useBreakpoints();
-  const hiddenCount = hiddenComponentIds.length;
   return (
     <FloatingPanel
       role="toolbar"
       aria-label="View controls"
       style={[styles.toolbar, isShort ? styles.column : styles.row]}
     >
-      <ModeButton label="X-Ray" icon={ScanEye} isActive={xray} onPress={toggleXray} />
-      <ModeButton label="Energize" icon={Zap} isActive={energized} onPress={toggleEnergized} />
+      <XrayButton />
+      <EnergizeButton />
       <ToolButton label="Reset" aria-label="Reset camera" icon={RotateCcw} onPress={onResetCamera} />
-      <ToolButton
-        label={hiddenCount > 0 && !areFiltersOpen ? `${hiddenCount} hidden` : 'Filters'}
-        aria-label={hiddenCount > 0 ? `Filters, ${hiddenCount} hidden` : 'Filters'}
-        aria-expanded={areFiltersOpen}
-        icon={Layers}
-        isActive={areFiltersOpen}
-        onPress={onToggleFilters}
-      />
+      <FiltersButton isOpen={areFiltersOpen} onPress={onToggleFilters} />
     </FloatingPanel>
   );
 }
