@@ -15,6 +15,7 @@ import { colors, spacing } from '../theme';
 import { CollectionNotice } from './collection-notice';
 import { DeleteDialog, type DeleteConfirmation } from './delete-dialog';
 import { SavedRow, type SavedRowContent } from './saved-row';
+import { useScrollAnchor } from './use-scroll-anchor';
 import { useUndoableDeletion } from './use-undoable-deletion';
 
 /** In viewport heights. Each mounted row holds gesture handlers and animated styles, so the default of 21 is costly. */
@@ -38,7 +39,7 @@ interface SavedListProps<Item extends StoredRecord> {
 
 /**
  * A virtualized list of a collection's records, newest first. A tablet shows the selected record beside the list, and
- * a phone opens it as a screen. Rotation does not remount the list, so it keeps its scroll offset.
+ * a phone opens it as a screen.
  */
 export function SavedList<Item extends StoredRecord>({
   collection,
@@ -53,6 +54,7 @@ export function SavedList<Item extends StoredRecord>({
   const [isEditing, setIsEditing] = useState(false);
   const [recordToConfirm, setRecordToConfirm] = useState<Item>();
   const scrollProps = useScrollProps({ isWide: true });
+  const anchorProps = useScrollAnchor<Item>();
   const [pressedId, setPressedId] = useState<string>();
   const { isTablet, isWide } = useBreakpoints();
   const hasDetail = isTablet && isWide;
@@ -103,6 +105,7 @@ export function SavedList<Item extends StoredRecord>({
   const list = (
     <FlatList
       {...scrollProps}
+      {...anchorProps}
       data={records}
       renderItem={({ item }) => (
         <View style={styles.cell}>

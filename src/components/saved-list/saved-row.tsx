@@ -180,7 +180,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   text: { flexGrow: 1, flexBasis: '62%' },
-  description: { flex: 1 },
+  description: { flex: 1.2 },
   deleteButton: { alignSelf: 'center', marginRight: spacing.xs },
   underlay: {
     flex: 1,
