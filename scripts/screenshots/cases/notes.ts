@@ -19,6 +19,14 @@ export const cases: ScreenshotCase[] = [
   { name: 'editor-empty', route, runSteps: (page) => writeNote(page, '') },
   { name: 'editor-too-long', route, runSteps: (page) => writeNote(page, NOTE_BODY.repeat(33)) },
   {
+    name: 'draft-on-card',
+    route,
+    runSteps: async (page) => {
+      await writeNote(page, NOTE_BODY);
+      await page.getByRole('button', { name: 'Cancel' }).click();
+    },
+  },
+  {
     name: 'editor-resumed',
     route,
     runSteps: async (page) => {

@@ -14,10 +14,10 @@ import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
 import { useRecords } from '@/utils/storage/use-records';
 
-import { formatNoteDate } from './format-note-date';
+import { formatNoteCaption } from './format-note-caption';
 import { NOTE_DELETE_CONFIRMATION, NOTE_DELETED_MESSAGE } from './note-deletion';
 import { NoteDraftList } from './note-draft-list';
-import { createNoteDraft, useNoteDraftActions } from './note-draft-store';
+import { useNoteDraftActions } from './note-draft-store';
 import { useNoteStore, type Note } from './note-store';
 
 /** The card's scroll view is not virtualized, so notes are mounted a page at a time. */
@@ -76,14 +76,9 @@ function NoteCard({ note, onDelete }: { note: Note; onDelete: () => void }): Rea
       <Text selectable>{note.body}</Text>
       <View style={styles.footer}>
         <Text variant="caption" color={colors.textTertiary} style={styles.date}>
-          {formatNoteDate(note)}
+          {formatNoteCaption(note)}
         </Text>
-        <IconButton
-          icon={Pencil}
-          label="Edit note"
-          variant="compact"
-          onPress={() => openEditor(createNoteDraft(note.componentId, note))}
-        />
+        <IconButton icon={Pencil} label="Edit note" variant="compact" onPress={() => openEditor(note)} />
         <IconButton icon={Trash} label="Delete note" variant="compact" onPress={onDelete} />
       </View>
     </Card>

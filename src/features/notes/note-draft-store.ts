@@ -1,26 +1,20 @@
 import { z } from 'zod/v3';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { createId } from '@/utils/create-id';
 import { createStoreContext } from '@/utils/create-store-context';
 import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 import { createPersistedCollection } from '@/utils/storage/persisted-collection';
 import type { SaveResult } from '@/utils/storage/save-result';
 
-import type { Note } from './note-store';
+import { noteSchema } from './note-store';
 
-const noteDraftSchema = z.object({
-  /** The note's id. A new note gets it before its first save, so that a repeated save cannot create a second note. */
-  id: z.string().min(1),
-  componentId: z.string().min(1),
-  body: z.string(),
-  createdAt: z.string().datetime(),
-});
+/** `id` is that of the note. A new note gets it before its first save, so a repeated save creates no second note. */
+const noteDraftSchema = noteSchema.omit({ updatedAt: true }).extend({ body: z.string() });
 
 export type NoteDraft = z.infer<typeof noteDraftSchema>;
 
 interface NoteDraftActions {
-  /** Opens the editor on `draft`, or on the earlier draft with the same `id`. */
+  /** Opens the editor on `draft`, which may be a saved note, or on an earlier draft with the same `id`. */
   openEditor: (draft: NoteDraft) => void;
   closeEditor: () => void;
   /** Changes the state at once, so that the draft stays in memory when the write fails. */
@@ -36,12 +30,6 @@ export type NoteDraftStore = StoreApi<{
   openedDraft?: NoteDraft;
   actions: NoteDraftActions;
 }>;
-
-/** Returns an unchanged draft of `savedNote`, or a blank draft of a new note. */
-export function createNoteDraft(componentId: string, savedNote?: Note): NoteDraft {
-  const { id = createId(), body = '' } = savedNote ?? {};
-  return { id, componentId, body, createdAt: new Date().toISOString() };
-}
 
 export async function createNoteDraftStore(storage: KeyValueStorage): Promise<NoteDraftStore> {
   const collection = await createPersistedCollection(storage, {

@@ -23,7 +23,7 @@ export function NoteEditorHost(): ReactElement | null {
 }
 
 function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }): ReactElement {
-  const { id, componentId } = initialDraft;
+  const { id, componentId, deviceTag } = initialDraft;
   const store = useNoteStore();
   const savedNote = useRecords(store).find((note) => note.id === id);
   const { closeEditor, saveDraft, deleteDraft } = useNoteDraftActions();
@@ -84,7 +84,7 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }): ReactElement
       onCancel={dismissEditor}
     >
       <TextField
-        label={`Note on ${getComponent(componentId).name}`}
+        label={`Note on ${getComponent(componentId).name}${deviceTag ? ` ${deviceTag}` : ''}`}
         placeholder="Readings, reminders, questions"
         value={body}
         onChangeText={changeBody}
@@ -106,9 +106,9 @@ function NoteEditor({ initialDraft }: { initialDraft: NoteDraft }): ReactElement
   );
 }
 
-function createNote({ id, componentId, body }: NoteDraft, savedNote: Note | undefined): Note {
+function createNote(draft: NoteDraft, savedNote: Note | undefined): Note {
   const timestamp = new Date().toISOString();
-  return { id, componentId, createdAt: timestamp, ...savedNote, body: body.trim(), updatedAt: timestamp };
+  return { ...draft, createdAt: timestamp, ...savedNote, body: draft.body.trim(), updatedAt: timestamp };
 }
 
 const styles = StyleSheet.create({

@@ -16,9 +16,11 @@ export function getNoteBodyError(body: string): string | undefined {
   return `Too long. Remove ${excessLength} ${excessLength === 1 ? 'character' : 'characters'} to save.`;
 }
 
-const noteSchema = z.object({
+export const noteSchema = z.object({
   id: z.string().min(1),
   componentId: z.string().min(1),
+  /** The device that the card showed when the note was written. */
+  deviceTag: z.string().optional(),
   body: z.string().refine((body) => getNoteBodyError(body) === undefined),
   createdAt: z.string().datetime(),
   updatedAt: z.string().datetime(),

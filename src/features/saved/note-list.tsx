@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { SavedList } from '@/components/saved-list/saved-list';
 import type { SavedRowContent } from '@/components/saved-list/saved-row';
-import { getCardHref } from '@/features/catalog/get-card-href';
 import { NOTE_DELETE_CONFIRMATION, NOTE_DELETED_MESSAGE } from '@/features/notes/note-deletion';
 import { NoteDetail } from '@/features/notes/note-detail';
 import { NoteDraftList } from '@/features/notes/note-draft-list';
@@ -14,10 +13,15 @@ import { getComponentSource } from './row-sources';
 import { UnknownContent } from './unknown-content';
 
 function getNoteRowContent(note: Note): SavedRowContent {
-  const { id, componentId, body, createdAt } = note;
+  const { id: noteId, componentId, deviceTag, body, createdAt } = note;
   const content = { ...getComponentSource(componentId), body, timestamp: createdAt };
   if (content.href === undefined) return { ...content, detail: <UnknownContent /> };
-  return { ...content, href: `${getCardHref(componentId)}?noteId=${id}`, detail: <NoteDetail note={note} /> };
+  return {
+    ...content,
+    subtitle: deviceTag ? `${deviceTag} · ${content.subtitle}` : content.subtitle,
+    href: { pathname: '/components/[id]', params: { id: componentId, deviceTag, noteId } },
+    detail: <NoteDetail note={note} />,
+  };
 }
 
 export function NoteList(): ReactElement {

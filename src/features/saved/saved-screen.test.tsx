@@ -54,6 +54,12 @@ test('the segment stays selected across a rotation and a tab switch', async () =
   expect(screen.getByRole('tab', { name: 'Notes' })).toBeSelected();
 });
 
+test('Saved opens on the first segment that has records', async () => {
+  await renderRoute('/saved', new InMemoryStorage(createCollectionItem(NOTES_KEY, createNotes(1))));
+
+  expect(screen.getByRole('tab', { name: 'Notes' })).toBeSelected();
+});
+
 describe('the version 1 fixture', () => {
   test('every record is valid, and opening it changes nothing', async () => {
     const { storage } = await renderSaved('bookmarks');
@@ -104,6 +110,14 @@ test('the row of an old note opens a card that shows that note', async () => {
   await pressButton('Note 0');
 
   expect(screen.getAllByText(/^Note \d$/)[0]).toHaveTextContent('Note 0');
+});
+
+test('the row of a note opens the card at the device on which it was written', async () => {
+  const app = await renderSaved('notes', createCollectionItem(NOTES_KEY, [{ ...createNotes(1)[0], deviceTag: 'T2' }]));
+
+  await pressButton(/T2 · Primary Equipment/);
+
+  expect(app.getSearchParams()).toMatchObject({ id: 'power-transformer', deviceTag: 'T2' });
 });
 
 describe('on a tablet', () => {

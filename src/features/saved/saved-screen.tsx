@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,11 @@ import { IconButton } from '@/components/icon-button';
 import { SegmentedControl } from '@/components/segmented-control';
 import { TabScreen } from '@/components/tab-screen';
 import { sizes, spacing } from '@/components/theme';
+import { useBookmarkStore } from '@/features/bookmarks/bookmark-store';
+import { useScenarioStore } from '@/features/calculators/scenarios/scenario-store';
+import { useNoteStore } from '@/features/notes/note-store';
+import { useQuizAttemptStore } from '@/features/quiz/quiz-attempt-store';
+import { useRecords } from '@/utils/storage/use-records';
 
 import { BookmarkList } from './bookmark-list';
 import { NoteList } from './note-list';
@@ -19,16 +24,42 @@ const SEGMENTS = [
   { value: 'notes', label: 'Notes', List: NoteList },
   { value: 'scenarios', label: 'Scenarios', List: ScenarioList },
   { value: 'quiz-history', label: 'Quiz history', List: QuizHistoryList },
-];
+] as const;
 
-/** Shows the segment named by the `segment` parameter. The tab bar passes none, which keeps the last segment. */
-export function SavedScreen(): ReactElement {
+type Segment = (typeof SEGMENTS)[number];
+
+function useNonEmptySegments(): Segment[] {
+  const recordsBySegment = {
+    bookmarks: useRecords(useBookmarkStore()),
+    notes: useRecords(useNoteStore()),
+    scenarios: useRecords(useScenarioStore()),
+    'quiz-history': useRecords(useQuizAttemptStore()),
+  };
+  return SEGMENTS.filter(({ value }) => recordsBySegment[value].length > 0);
+}
+
+/**
+ * Returns the segment named by the `segment` parameter. The tab bar passes none, which keeps the last segment, unless
+ * that one is empty and another is not: opening on "Nothing saved yet" would look like data loss.
+ */
+function useSelectedSegment(): Segment {
   const params = useLocalSearchParams<{ segment?: string }>();
-  const [segment, setSegment] = useState(SEGMENTS[0]);
-  const { isWide } = useBreakpoints();
+  const nonEmptySegments = useNonEmptySegments();
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(false);
+  const [segment, setSegment] = useState<Segment>(SEGMENTS[0]);
 
+  if (isFocused !== wasFocused) setWasFocused(isFocused);
+  const isOpeningEmpty = isFocused && !wasFocused && !nonEmptySegments.includes(segment);
   const requestedSegment = SEGMENTS.find(({ value }) => value === params.segment);
-  if (requestedSegment && requestedSegment !== segment) setSegment(requestedSegment);
+  const nextSegment = requestedSegment ?? (isOpeningEmpty ? nonEmptySegments.at(0) : undefined);
+  if (nextSegment && nextSegment !== segment) setSegment(nextSegment);
+  return segment;
+}
+
+export function SavedScreen(): ReactElement {
+  const segment = useSelectedSegment();
+  const { isWide } = useBreakpoints();
 
   const segmentedControl = (
     <View style={isWide ? styles.controlInHeader : styles.controlBelowHeader}>
