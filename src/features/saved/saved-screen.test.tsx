@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { InMemoryStorage } from '@test/in-memory-storage';
 import { advanceTime, renderRoute, setScreenSize } from '@test/render';
-import { createCollectionItem, createNotes, NOTES_KEY, VERSION_1_ITEMS } from '@test/stored-items';
+import { createCollectionItem, createNotes, NOTE_DRAFTS_KEY, NOTES_KEY, VERSION_1_ITEMS } from '@test/stored-items';
 import { pressButton } from '@test/user-actions';
 
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/double-tap-guard';
@@ -182,6 +182,16 @@ describe('deleting', () => {
     await pressButton(buttonName);
 
     expect(getListedComponentNames()).toEqual(expectedNames);
+  });
+
+  test('all data removes the note drafts too', async () => {
+    const { storage } = await renderSaved('notes', createCollectionItem(NOTE_DRAFTS_KEY, createNotes(1)));
+    const draftRow = screen.getByRole('button', { name: /^Draft on/ });
+
+    for (const buttonName of ['About', 'Delete all my data', 'Delete all']) await pressButton(buttonName);
+
+    expect(draftRow).not.toBeOnTheScreen();
+    expect(storage.items.size).toBe(0);
   });
 
   test('a failed deletion is reported and keeps the row', async () => {

@@ -14,6 +14,7 @@ import { ComponentRow } from '@/features/catalog/component-row';
 import { StepButton } from '@/features/lesson/step-button';
 import { StepPanel } from '@/features/lesson/step-panel';
 import type { StepState } from '@/features/lesson/step-store';
+import { joinTags } from '@/features/station/join-tags';
 
 import { StagePicker } from './stage-picker';
 import { StageReadings } from './stage-readings';
@@ -75,7 +76,7 @@ export function TourPanel({ stage, stepIndex, goToStep }: TourPanelProps): React
       stepCount={tourStages.length}
       progressLabel={stage ? `Stage ${stage.order} of ${tourStages.length}` : 'Tour complete'}
       title={title}
-      text={caption}
+      text={joinTags(caption)}
       aside={
         hasAside && (
           <ScrollView key={stepIndex} indicatorStyle="white" contentContainerStyle={styles.aside}>

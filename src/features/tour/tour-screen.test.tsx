@@ -5,6 +5,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createSceneCrashStorage } from '@test/scene-crash';
 import { pressButton } from '@test/user-actions';
 
+import { joinTags } from '@/features/station/join-tags';
+
 import { tourStages } from './tour-stages';
 
 const ROUTE = '/learn/tour';
@@ -17,7 +19,7 @@ test('Next visits every stage in order', async () => {
   await renderRoute(ROUTE);
   expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled();
   for (const { caption } of tourStages) {
-    expect(screen.getByText(caption)).toBeOnTheScreen();
+    expect(screen.getByText(joinTags(caption))).toBeOnTheScreen();
     await pressButton('Next');
   }
   expect(screen.getByText('Tour complete')).toBeOnTheScreen();
