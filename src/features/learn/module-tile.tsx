@@ -1,6 +1,6 @@
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { PressableCard } from '@/components/card';
