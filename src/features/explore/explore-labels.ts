@@ -5,9 +5,10 @@ import { onSiteDevices } from '@/features/station/devices';
 const AREAS: Pick<SceneLabel, 'tag' | 'text' | 'position'>[] = [
   { tag: 'T2', text: 'Transformers', position: [23.5, 8, -12] },
   { tag: 'BLDG-1', text: 'Control building' },
-  { tag: 'BUS-A', text: '230 kV bus', position: [-9, 9, 9] },
-  { tag: 'L1', text: 'Line 1', position: [-62, 23, 19.2] },
-  { tag: 'L2', text: 'Line 2', position: [-62, 23, -19.2] },
+  { tag: 'BUS-B', text: '230 kV bus', position: [-9, 9, -9] },
+  // Line 2 lies nearer the header, with fewer positions for its label, so it goes first.
+  { tag: 'L2', text: 'Line 2', position: [-62, 21, -19.2] },
+  { tag: 'L1', text: 'Line 1', position: [-62, 21, 19.2] },
   { tag: 'F3', text: 'Feeders' },
 ];
 

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { EmptyState } from '@/components/empty-state';
-import { GradientScrim } from '@/components/gradient-scrim';
-import { colors, opacities, sizes, spacing } from '@/components/theme';
+import { colors, sizes, spacing } from '@/components/theme';
 import { components } from '@/features/catalog/components';
 import { VoltageLegend } from '@/features/station/voltage-legend';
 
 import { ExploreHeader } from './explore-header';
 import type { ExploreLayout } from './explore-layout';
 import { GestureHint } from './gesture-hint';
+import { HeaderScrim } from './header-scrim';
 import { StationView } from './station-view';
 import { Toolbar, type ToolbarProps } from './toolbar';
 import type { Selection } from './use-selection';
@@ -56,7 +56,7 @@ export function ExploreScene({ selection, layout, ...filterProps }: ExploreScene
         selection={selection}
         insets={cameraInsets}
         labelInsets={{ ...cameraInsets, top: top + headerHeight, bottom: bottom + controlsHeight }}
-        scrim={<GradientScrim edge="top" height={top + 2 * headerMargin + spacing.xl} maxOpacity={opacities.scrim} />}
+        scrim={<HeaderScrim hasTitle={hasHeader} />}
       />
       {isEverythingHidden && <View style={[StyleSheet.absoluteFill, styles.backdrop]} />}
       <View style={[styles.overlay, coveredInsets]}>

@@ -106,6 +106,7 @@ export function InteractiveScene({
                 key={candidate.label.id}
                 candidate={candidate}
                 positions={labelPositions}
+                zIndex={labels.length - labels.indexOf(candidate.label)}
                 isPressed={candidate.label.id === pressedLabelId}
                 onActivate={onPressDevice}
               />

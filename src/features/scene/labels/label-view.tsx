@@ -13,6 +13,8 @@ import { LABEL_TONE_COLORS } from './scene-label';
 interface LabelViewProps {
   candidate: LabelCandidate;
   positions: SharedValue<LabelPosition[]>;
+  /** A label that makes way for an earlier one needs the lower value, so that its leader passes behind. */
+  zIndex: number;
   isPressed: boolean;
   /** Called by a screen reader. The scene's tap gesture handles touches, so that a drag can start on a label. */
   onActivate?: (tag: string) => void;
@@ -21,6 +23,7 @@ interface LabelViewProps {
 export const LabelView = memo(function LabelView({
   candidate,
   positions,
+  zIndex,
   isPressed,
   onActivate,
 }: LabelViewProps): ReactElement {
@@ -47,7 +50,7 @@ export const LabelView = memo(function LabelView({
   });
 
   return (
-    <Animated.View style={[styles.box, { width }, boxStyle]}>
+    <Animated.View style={[styles.box, { width, zIndex }, boxStyle]}>
       <Animated.View style={[styles.leader, { backgroundColor: color }, leaderStyle]}>
         <View style={[styles.dot, { backgroundColor: color }]} />
       </Animated.View>
@@ -92,7 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: sizes.border,
     borderColor: colors.border,
-    backgroundColor: colors.surfaceTranslucent,
+    backgroundColor: colors.surface,
   },
   pressed: { opacity: opacities.pressed },
 });
