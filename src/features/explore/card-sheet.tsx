@@ -1,16 +1,16 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, useBottomSheetGestureHandlers } from '@gorhom/bottom-sheet';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/icon-button';
 import { colors, radii, sizes, spacing } from '@/components/theme';
 import { useAndroidBack } from '@/components/use-android-back';
-import { useAnnouncement } from '@/components/use-announcement';
 import { getComponent } from '@/features/catalog/components';
 import { CardHeading } from '@/features/component-card/card-heading';
 import { ComponentCard } from '@/features/component-card/component-card';
@@ -27,15 +27,25 @@ interface CardSheetProps {
   animatedIndex: SharedValue<number>;
 }
 
-const HeadingContext = createContext<ReactNode>(null);
-
-/** Includes the heading, because a drag anywhere else does not move the sheet while the card is scrolled. */
-function SheetHandle(): ReactElement {
+/**
+ * Drags the sheet even while the card is scrolled. It is not the library's `handleComponent`, which follows the content
+ * in reading order.
+ */
+function SheetHandle({ children }: { children: ReactNode }): ReactElement {
+  const { handleOnStart, handleOnChange, handleOnEnd, handleOnFinalize } =
+    useBottomSheetGestureHandlers().handlePanGestureHandler;
+  const pan = Gesture.Pan()
+    .onStart(handleOnStart)
+    .onChange(handleOnChange)
+    .onEnd(handleOnEnd)
+    .onFinalize(handleOnFinalize);
   return (
-    <View style={styles.heading}>
-      <View style={styles.handle} />
-      {use(HeadingContext)}
-    </View>
+    <GestureDetector gesture={pan}>
+      <View collapsable={false} style={styles.heading}>
+        <View style={styles.handle} />
+        {children}
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -56,7 +66,6 @@ export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps):
 
   const positionProps = useSheetPosition({ selection, collapsedHeight: collapsedHeight + bottom, animatedIndex });
   useAndroidBack(isOpen, clearSelection);
-  useAnnouncement(selection.device && `${getComponent(selection.device.componentId).name} card`);
 
   if (!device) return null;
 
@@ -73,34 +82,34 @@ export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps):
   );
 
   return (
-    <View style={[styles.frame, frame]}>
-      <HeadingContext value={<CardHeading device={device} onSelectDevice={selectDevice} trailing={buttons} />}>
-        <BottomSheet
-          {...positionProps}
-          onClose={handleClose}
-          animatedIndex={animatedIndex}
-
-          enableDynamicSizing={false}
-          enableOverDrag={false}
-          enablePanDownToClose
-          // An accessible container would hide the card's contents from VoiceOver.
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel="Component card"
-          handleComponent={SheetHandle}
-          backgroundComponent={null}
-          style={styles.sheet}
-        >
-          <ComponentCard
-            device={device}
-            onSelectDevice={selectDevice}
-            onLocate={() => selectDevice(device.tag)}
-            onOpenComponent={(componentId) => selectDevice(getComponent(componentId).tag)}
-            scrollComponent={BottomSheetScrollView as ScrollComponent}
-            bottomInset={Math.max(safeArea.bottom, bottom)}
-          />
-        </BottomSheet>
-      </HeadingContext>
+    <View collapsable={false} onAccessibilityEscape={clearSelection} style={[styles.frame, frame]}>
+      <BottomSheet
+        {...positionProps}
+        onClose={handleClose}
+        animatedIndex={animatedIndex}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        enablePanDownToClose
+        // An accessible container would hide the card's contents from VoiceOver.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel="Component card"
+        handleComponent={null}
+        backgroundComponent={null}
+        style={styles.sheet}
+      >
+        <SheetHandle>
+          <CardHeading device={device} onSelectDevice={selectDevice} shouldTakeFocus trailing={buttons} />
+        </SheetHandle>
+        <ComponentCard
+          device={device}
+          onSelectDevice={selectDevice}
+          onLocate={() => selectDevice(device.tag)}
+          onOpenComponent={(componentId) => selectDevice(getComponent(componentId).tag)}
+          scrollComponent={BottomSheetScrollView as ScrollComponent}
+          bottomInset={Math.max(safeArea.bottom, bottom)}
+        />
+      </BottomSheet>
     </View>
   );
 }

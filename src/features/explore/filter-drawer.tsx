@@ -27,7 +27,7 @@ export function FilterDrawer({ isOpen, setIsOpen, children }: FilterDrawerProps)
   const width = Math.min(sizes.filterPanelWidth + useSafeAreaInsets().left, windowWidth - spacing.xl);
   const closePanel = useCallback(() => setIsOpen(false), [setIsOpen]);
   useAndroidBack(isOpen, closePanel);
-  const panel = <FilterPanel onClose={closePanel} />;
+  const panel = <FilterPanel isOpen={isOpen} onClose={closePanel} />;
 
   return (
     <Drawer

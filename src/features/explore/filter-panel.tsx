@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
+import { useScreenReaderFocus } from '@/components/use-screen-reader-focus';
 import { categories } from '@/features/catalog/categories';
 import { components } from '@/features/catalog/components';
 
@@ -22,19 +23,26 @@ function VisibleCount(): ReactElement {
   );
 }
 
+interface FilterPanelProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
 /** Memoized, with each row subscribed to its own count, so that a toggle renders only what it changes. */
-export const FilterPanel = memo(function FilterPanel({ onClose }: { onClose: () => void }): ReactElement {
+export const FilterPanel = memo(function FilterPanel({ isOpen, onClose }: FilterPanelProps): ReactElement {
   const { top, left, bottom } = useSafeAreaInsets();
   const setAllVisible = useViewState((state) => state.setAllVisible);
+  const titleRef = useScreenReaderFocus(isOpen ? 'filters' : undefined);
   return (
     <ScrollView
       indicatorStyle="white"
+      onAccessibilityEscape={onClose}
       style={{ marginTop: top, marginLeft: left }}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}
     >
       <View style={styles.row}>
         <View style={styles.fill}>
-          <Text role="heading" variant="title">
+          <Text ref={titleRef} role="heading" variant="title">
             Filters
           </Text>
           <VisibleCount />
