@@ -97,13 +97,11 @@ test('scrolling the search results reaches the last group', async ({ page }) => 
   await page.getByRole('searchbox').fill('ground');
   await expect(page.getByRole('heading', { name: 'Components' })).toBeVisible();
 
-  await expect(async () => {
-    await page
-      .getByRole('button')
-      .last()
-      .evaluate((button) => button.scrollIntoView());
-    await expect(page.getByRole('heading', { name: 'Violations' })).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [100] });
+  // Groups are added until the last one ends below the screen.
+  await expect(page.getByRole('button').last()).not.toBeInViewport({ ratio: 1 });
+  await page.getByRole('button').last().scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('heading', { name: 'Violations' })).toBeVisible();
 });
 
 test('a search from the Library opens the card, and Back returns to the results', async ({ page }) => {

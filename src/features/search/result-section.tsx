@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -45,14 +45,11 @@ function ResultRow({
   return <ListRow {...{ title, subtitle, image, icon, iconColor, leading }} trailing={null} onPress={openResult} />;
 }
 
-interface ResultSectionProps {
-  group: ResultGroup;
-  isExpanded: boolean;
-  onExpand: () => void;
-}
-
-export function ResultSection({ group: { title, results }, isExpanded, onExpand }: ResultSectionProps): ReactElement {
-  const visibleResults = isExpanded ? results : results.slice(0, COLLAPSED_ROW_COUNT);
+export function ResultSection({ group }: { group: ResultGroup }): ReactElement {
+  const { title, results } = group;
+  // Groups are compared by identity, so a new query starts collapsed.
+  const [expandedGroup, setExpandedGroup] = useState<ResultGroup>();
+  const visibleResults = expandedGroup === group ? results : results.slice(0, COLLAPSED_ROW_COUNT);
   const hiddenCount = results.length - visibleResults.length;
   return (
     <View style={styles.section}>
@@ -74,7 +71,7 @@ export function ResultSection({ group: { title, results }, isExpanded, onExpand 
             aria-label={`Show ${hiddenCount} more in ${title}`}
             variant="ghost"
             trailingIcon={ChevronDown}
-            onPress={onExpand}
+            onPress={() => setExpandedGroup(group)}
           />
         )}
       </ListGroup>
@@ -83,6 +80,6 @@ export function ResultSection({ group: { title, results }, isExpanded, onExpand 
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, paddingBottom: spacing.md },
+  section: { gap: spacing.sm },
   tag: { minWidth: sizes.thumbnail, alignItems: 'flex-start' },
 });
