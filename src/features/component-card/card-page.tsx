@@ -8,7 +8,6 @@ import { useRetainedState, useSuspendStack } from '@/components/navigation/suspe
 import { spacing } from '@/components/theme';
 import { useLayoutSize } from '@/components/use-layout-size';
 import { ComponentPicture } from '@/features/catalog/component-picture';
-import { getComponent } from '@/features/catalog/components';
 import { getCardHref } from '@/features/catalog/get-card-href';
 import { getDevice } from '@/features/station/devices';
 
@@ -53,7 +52,7 @@ export function CardPage({ initialTag, hasPicturePane, onNameHiddenChange }: Car
       <CardHeading device={device} onSelectDevice={setTag} />
       {hasSummaryPane && (
         <View style={styles.summary}>
-          <CardSummary component={getComponent(device.componentId)} onLocate={locateDevice} />
+          <CardSummary device={device} onLocate={locateDevice} />
         </View>
       )}
     </View>

@@ -4,6 +4,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { components } from '@/features/catalog/components';
 import { DISCLAIMER } from '@/features/catalog/disclaimer';
+import { pressButton } from '@test/user-actions';
 
 test('the list has every component', async () => {
   await renderRoute('/components');
@@ -34,6 +35,12 @@ test('a tag shows the rating of its device', async () => {
   await renderRoute('/components/surge-arrester');
   await userEvent.press(screen.getByRole('radio', { name: 'SA-T2X' }));
   expect(screen.getByText('24.4 kV MCOV, station class')).toBeOnTheScreen();
+});
+
+test('a new note belongs to the selected device', async () => {
+  await renderRoute('/components/surge-arrester?deviceTag=SA-T1X');
+  await pressButton('Add note');
+  expect(screen.getByLabelText('Note on Surge Arrester SA-T1X')).toBeOnTheScreen();
 });
 
 test('an unknown id shows the not-found screen', async () => {

@@ -7,21 +7,18 @@ import { Divider } from '@/components/divider';
 import { Text } from '@/components/text';
 import { colors, radii, sizes, spacing } from '@/components/theme';
 import { BookmarkButton } from '@/features/bookmarks/bookmark-button';
-import type { CatalogComponent } from '@/features/catalog/catalog-schema';
+import { getComponent } from '@/features/catalog/components';
 import { AddNoteButton } from '@/features/notes/add-note-button';
 import { useSceneStatus } from '@/features/scene/scene-status-store';
+import { getComponentDevices, type Device } from '@/features/station/devices';
 
 /** In a narrower window, three labeled actions do not fit one row. */
 const MIN_LABELED_ACTIONS_WIDTH = 370;
 
 /** The card's actions, voltage level and classification. */
-export function CardSummary({
-  component,
-  onLocate,
-}: {
-  component: CatalogComponent;
-  onLocate: () => void;
-}): ReactElement {
+export function CardSummary({ device, onLocate }: { device: Device; onLocate: () => void }): ReactElement {
+  const component = getComponent(device.componentId);
+  const noteDeviceTag = getComponentDevices(component.id).length > 1 ? device.tag : undefined;
   const isSceneAvailable = useSceneStatus().isAvailable;
   const isIconOnly = useWindowDimensions().width < MIN_LABELED_ACTIONS_WIDTH;
   const recordProps = { isIconOnly, style: isIconOnly ? styles.iconAction : styles.action };
@@ -32,7 +29,7 @@ export function CardSummary({
           <Button label="Locate in 3D" icon={LocateFixed} onPress={onLocate} style={styles.action} />
         )}
         <BookmarkButton targetType="component" targetId={component.id} {...recordProps} />
-        <AddNoteButton componentId={component.id} {...recordProps} />
+        <AddNoteButton componentId={component.id} deviceTag={noteDeviceTag} {...recordProps} />
       </View>
       <Divider />
       <View style={styles.factClip}>

@@ -41,7 +41,7 @@ export function ComponentCard({
       header={
         <>
           {header}
-          {hasSummary && <CardSummary component={component} onLocate={onLocate} />}
+          {hasSummary && <CardSummary device={device} onLocate={onLocate} />}
           <ComponentNotes componentId={component.id} />
         </>
       }
