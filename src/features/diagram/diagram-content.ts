@@ -34,7 +34,7 @@ function getObstacles({ width, height, symbols, conductors, wires }: DiagramLayo
   ];
   return [
     ...symbols.map(({ box }) => box),
-    ...conductors.map(({ start, end }) => getBoundingBox([start, end])),
+    ...conductors.map(({ box }) => box),
     ...wires.flatMap(({ points }) => points.slice(1).map((point, index) => getBoundingBox([points[index], point]))),
     ...outsideBoxes,
   ];

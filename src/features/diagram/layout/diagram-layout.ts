@@ -31,6 +31,7 @@ export interface Conductor {
   connection: Connection;
   start: Point;
   end: Point;
+  box: Box;
   /** Whether `start` is a junction with another conductor. */
   hasJunction: boolean;
 }
@@ -108,7 +109,8 @@ function routeConductor(connection: Connection, guide: DiagramSymbol, target: Di
   const terminal = projectOntoAxis(clampToBox(guide.position, target.box), guide);
   const hasJunction = getDistanceToBox(terminal, target.box) > 0;
   const start = hasJunction ? projectOntoAxis(target.position, guide) : terminal;
-  return { connection, start, end: clampToBox(start, guide.box), hasJunction };
+  const end = clampToBox(start, guide.box);
+  return { connection, start, end, box: getBoundingBox([start, end]), hasJunction };
 }
 
 /** Positions are fixed, and each conductor is derived from one of the station's connections. */
