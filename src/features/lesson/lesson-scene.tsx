@@ -51,15 +51,12 @@ export function LessonScene({ title, view, isDiagramShown, controls }: LessonSce
           {...view.scene}
           insets={cameraInsets}
           labelInsets={insets}
+          scrim={<GradientScrim edge="top" height={SCRIM_HEIGHT_RATIO * insets.top} />}
           shouldRefitOnResize
           onPressDevice={openDeviceCard}
         />
       )}
-      {isDiagramShown ? (
-        <GradientScrim edge="bottom" height={insets.bottom} />
-      ) : (
-        <GradientScrim edge="top" height={SCRIM_HEIGHT_RATIO * insets.top} />
-      )}
+      {isDiagramShown && <GradientScrim edge="bottom" height={insets.bottom} />}
       <View style={[styles.overlay, safeArea]}>
         <View onLayout={handleHeaderLayout} style={styles.header}>
           <ScreenHeader title={title} />
