@@ -1,11 +1,8 @@
 import { useRef, type ComponentProps, type ReactElement } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
-import { createStore } from 'zustand';
+import type { ScrollView } from 'react-native';
 
 import { ScrollContent } from '../scroll-content';
-import { useRetainedState } from './suspended-stack';
-
-const SCROLL_EVENT_INTERVAL_MS = 16;
+import { useRetainedScroll } from './use-retained-scroll';
 
 interface RetainedScrollContentProps extends Omit<ComponentProps<typeof ScrollContent>, 'ref' | 'onScroll'> {
   /** Unique within the screen. */
@@ -14,27 +11,7 @@ interface RetainedScrollContentProps extends Omit<ComponentProps<typeof ScrollCo
 
 /** A `ScrollContent` whose offset survives the suspension of its screen. */
 export function RetainedScrollContent({ name, ...props }: RetainedScrollContentProps): ReactElement {
-  const [offsetStore] = useRetainedState(`scrollOffset/${name}`, () => createStore(() => 0));
   const scrollViewRef = useRef<ScrollView>(null);
-  // Content can mount in several renders, so the offset is restored after each until the user touches the view.
-  const pendingOffsetRef = useRef(offsetStore.getState());
-
-  function restoreOffset(): void {
-    if (pendingOffsetRef.current > 0) scrollViewRef.current?.scrollTo({ y: pendingOffsetRef.current, animated: false });
-  }
-
-  function recordOffset({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    offsetStore.setState(nativeEvent.contentOffset.y);
-  }
-
-  return (
-    <ScrollContent
-      {...props}
-      ref={scrollViewRef}
-      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      onScroll={recordOffset}
-      onContentSizeChange={restoreOffset}
-      onTouchStart={() => (pendingOffsetRef.current = 0)}
-    />
-  );
+  const retainedScrollProps = useRetainedScroll(name, (y) => scrollViewRef.current?.scrollTo({ y, animated: false }));
+  return <ScrollContent {...props} {...retainedScrollProps} ref={scrollViewRef} />;
 }
