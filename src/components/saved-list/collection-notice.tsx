@@ -1,5 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { StoredRecord } from '@/utils/storage/collection-format';
@@ -28,7 +29,7 @@ export function CollectionNotice<Item extends StoredRecord>({
   if (status === 'unread') {
     return (
       <Callout tone="warning" title={`Couldn't load your ${pluralName}`} message="Nothing has been deleted.">
-        <Button label="Try again" icon={RotateCcw} onPress={collection.retryRead} />
+        <Button label="Try again" icon={RotateCcw} onPress={collection.retryRead} style={styles.button} />
       </Callout>
     );
   }
@@ -42,7 +43,7 @@ export function CollectionNotice<Item extends StoredRecord>({
         title={`Your earlier ${pluralName} can't be opened`}
         message={`Their data on this device was damaged, so this list has started over. The damaged data has not been erased, and new ${pluralName} save as usual.`}
       >
-        <Button label="Got it" onPress={dismissNotice} />
+        <Button label="Got it" onPress={dismissNotice} style={styles.button} />
       </Callout>
     );
   }
@@ -57,3 +58,7 @@ export function CollectionNotice<Item extends StoredRecord>({
   }
   return null;
 }
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start' },
+});

@@ -14,8 +14,8 @@ test('orders terms alphabetically', () => {
   expect(names).toEqual([...names].sort(new Intl.Collator('en-US').compare));
 });
 
-test('getTermComponents returns the components that link to the term', () => {
-  expect(getTermComponents('recloser').map(({ id }) => id)).toEqual(['overhead-feeder', 'recloser']);
+test('getTermComponents returns the components that link to the term, the one with its id first', () => {
+  expect(getTermComponents('recloser').map(({ id }) => id)).toEqual(['recloser', 'overhead-feeder']);
 });
 
 test('getTermSummary returns the first sentence of the definition', () => {

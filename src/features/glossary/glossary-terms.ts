@@ -10,9 +10,11 @@ export const glossaryTerms: readonly GlossaryTerm[] = termRecords;
 
 export const { find: findTerm, get: getTerm } = createLookup(glossaryTerms, (term) => term.id, 'glossary term id');
 
-/** Returns the components whose cards link to the term. */
+/** Returns the components whose cards link to the term. A component with the term's own id comes first. */
 export function getTermComponents(termId: string): CatalogComponent[] {
-  return components.filter((component) => component.glossaryIds.includes(termId));
+  return components
+    .filter((component) => component.glossaryIds.includes(termId))
+    .sort((a, b) => Number(b.id === termId) - Number(a.id === termId));
 }
 
 /** Returns the first sentence of the definition. */

@@ -9,6 +9,7 @@ import { Text } from '@/components/text';
 import { colors, hues, spacing } from '@/components/theme';
 import { ComponentPicture } from '@/features/catalog/component-picture';
 import { ComponentList } from '@/features/catalog/component-row';
+import { joinTags } from '@/features/station/join-tags';
 
 import type { GlossaryTerm } from './glossary-schema';
 import { getTermComponents } from './glossary-terms';
@@ -28,7 +29,7 @@ export function TermDetail({ term }: { term: GlossaryTerm }): ReactElement {
         <Text variant="captionMedium" color={hues.blue}>
           At Cedar Ridge
         </Text>
-        <Text color={colors.textSecondary}>{term.example}</Text>
+        <Text color={colors.textSecondary}>{joinTags(term.example)}</Text>
       </Card>
       <SectionHeading title="Related components" />
       <ComponentList componentIds={componentIds} />

@@ -12,10 +12,10 @@ import { useNoteDraftStore } from './note-draft-store';
 
 /** Rows that reopen the drafts of `componentId`, or of every component if it is omitted. */
 export function NoteDraftList({ componentId }: { componentId?: string }): ReactElement | null {
-  const { drafts, actions } = useStore(useNoteDraftStore());
-  const listedDrafts = drafts.filter((draft) =>
-    componentId ? draft.componentId === componentId : findComponent(draft.componentId),
-  );
+  const { drafts, openedDraft, actions } = useStore(useNoteDraftStore());
+  const listedDrafts = drafts
+    .filter(({ id }) => id !== openedDraft?.id)
+    .filter((draft) => (componentId ? draft.componentId === componentId : findComponent(draft.componentId)));
 
   if (listedDrafts.length === 0) return null;
   return (

@@ -34,9 +34,14 @@ const questionsByTopic = groupBy(quizQuestions, (question) => question.topic);
 
 function TopicRow({ topic, questionCount }: { topic: QuizTopic; questionCount: number }): ReactElement {
   const { name, summary, color, icon } = QUIZ_TOPICS[topic];
+  const { isTablet } = useBreakpoints();
   return (
-    <View accessible aria-label={`${name}, ${questionCount} questions. ${summary}`} style={styles.topicRow}>
-      <IconTile icon={icon} color={color} />
+    <View
+      accessible
+      aria-label={`${name}, ${questionCount} questions. ${summary}`}
+      style={[styles.topicRow, isTablet && styles.tabletTopicRow]}
+    >
+      <IconTile icon={icon} color={color} isLarge={isTablet} />
       <TitleBlock title={name} subtitle={summary} style={styles.fill} />
       <Text variant="monoCaption" color={colors.textSecondary}>
         {questionCount}
@@ -128,4 +133,5 @@ const styles = StyleSheet.create({
   title: { marginTop: spacing.sm },
   fill: { flex: 1 },
   topicRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  tabletTopicRow: { gap: spacing.lg, paddingVertical: spacing.xl },
 });
