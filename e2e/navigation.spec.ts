@@ -31,3 +31,13 @@ test('the second tap of a double tap does not reach the next screen', async ({ p
   await waitUntilTouchable(page.getByRole('searchbox'));
   await expect(page).toHaveURL('/learn/glossary');
 });
+
+test("the browser's Back button returns from Locate in 3D to the card", async ({ page }) => {
+  await page.goto('/components/recloser');
+  await page.getByRole('button', { name: 'Locate in 3D' }).tap();
+  await expect(page).toHaveURL('/');
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'Reference card' })).toBeVisible();
+});

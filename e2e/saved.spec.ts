@@ -1,7 +1,7 @@
 import { VERSION_1_ITEMS } from '@test/stored-items';
 
 import { expect, test } from './support/fixtures';
-import { swipeRow, writeNote } from './support/saved';
+import { disableToastTimeout, swipeRow, writeNote } from './support/saved';
 import { emulateScreen } from './support/screen';
 import { seedStorage } from './support/storage';
 
@@ -12,7 +12,7 @@ test('a bookmark and a note survive a relaunch, until all data is deleted', asyn
   await writeNote(page, noteBody);
   await emulateScreen(page, 'phoneLandscape');
   await page.getByRole('button', { name: 'Save' }).tap();
-  await expect(page.getByText('Note saved')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Edit note' })).toBeVisible();
 
   await page.goto('/saved?segment=notes');
   await page.getByRole('button', { name: noteBody }).tap();
@@ -28,6 +28,7 @@ test('a bookmark and a note survive a relaunch, until all data is deleted', asyn
 });
 
 test('a long swipe deletes a bookmark, a short one does not, and Undo restores its position', async ({ page }) => {
+  await disableToastTimeout(page);
   await seedStorage(page, VERSION_1_ITEMS);
   await page.goto('/saved');
   const rows = page.getByRole('button', { name: /2026/ });

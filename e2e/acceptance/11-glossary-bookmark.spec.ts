@@ -1,7 +1,8 @@
 import { expect, test } from '../support/fixtures';
-import { swipeRow } from '../support/saved';
+import { disableToastTimeout, swipeRow } from '../support/saved';
 
 test('a term found in mixed case is bookmarked, deleted by a swipe and restored by undo', async ({ page }) => {
+  await disableToastTimeout(page);
   await page.goto('/learn');
   await page.getByRole('button', { name: /^Glossary/ }).tap();
   await page.getByRole('searchbox').fill('ReCLosEr');
