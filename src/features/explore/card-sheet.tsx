@@ -51,7 +51,7 @@ function SheetHandle({ children }: { children: ReactNode }): ReactElement {
 
 export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps): ReactElement | null {
   const { isCardExpanded, setIsCardExpanded, selectDevice, clearSelection } = selection;
-  const { collapsedHeight, bottom, ...frame } = layout;
+  const { collapsedRatio, bottom, ...frame } = layout;
   const safeArea = useSafeAreaInsets();
   const isOpen = selection.device !== undefined;
 
@@ -64,7 +64,7 @@ export function CardSheet({ selection, layout, animatedIndex }: CardSheetProps):
     setDevice(undefined);
   }
 
-  const positionProps = useSheetPosition({ selection, collapsedHeight: collapsedHeight + bottom, animatedIndex });
+  const positionProps = useSheetPosition({ selection, collapsedRatio, animatedIndex });
   useAndroidBack(isOpen, clearSelection);
 
   if (!device) return null;

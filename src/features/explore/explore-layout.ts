@@ -16,9 +16,10 @@ export interface LayoutInput {
   isCardOpen: boolean;
 }
 
-/** In points, relative to the window. */
+/** The insets are in points, relative to the window. */
 export interface SheetLayout extends ViewportInsets {
-  collapsedHeight: number;
+  /** The height of the collapsed sheet over that of the expanded one, both measured to the window's bottom edge. */
+  collapsedRatio: number;
 }
 
 export interface ExploreLayout {
@@ -39,22 +40,22 @@ export function getExploreLayout(input: LayoutInput): ExploreLayout {
     : Math.min(sizes.maxTextWidth, sceneWidth);
   const sheetRight = isLandscape ? Math.max(safeArea.right, spacing.md) : (sceneWidth - sheetWidth) / 2;
   const sheetType = isLandscape ? 'side' : isTablet ? 'tablet' : 'phone';
-  const sheet: SheetLayout = {
+  const collapsedHeight = Math.round(windowSize.height * COLLAPSED_HEIGHT_RATIOS[sheetType]);
+  const sheet: ViewportInsets = {
     // A tablet's sheet is narrower than the header, and would cut through its title.
     top: safeArea.top + (sheetType === 'tablet' ? sizes.header + spacing.screen : spacing.sm),
     right: sheetRight,
     // On a phone the sheet needs the tab bar's room as well.
     bottom: isTablet ? tabBarHeight : 0,
     left: windowSize.width - sheetRight - sheetWidth,
-    collapsedHeight: Math.round(windowSize.height * COLLAPSED_HEIGHT_RATIOS[sheetType]),
   };
   const coversBottom = isCardOpen && !isLandscape;
   return {
-    sheet,
+    sheet: { ...sheet, collapsedRatio: (sheet.bottom + collapsedHeight) / (windowSize.height - sheet.top) },
     coveredInsets: {
       top: safeArea.top,
       right: isCardOpen && isLandscape ? sheetRight + sheetWidth : safeArea.right,
-      bottom: coversBottom ? sheet.bottom + sheet.collapsedHeight : tabBarHeight,
+      bottom: coversBottom ? sheet.bottom + collapsedHeight : tabBarHeight,
       left: sceneLeft,
     },
     hasToolbar: !coversBottom,

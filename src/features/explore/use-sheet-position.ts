@@ -10,7 +10,7 @@ export const SHEET_INDICES = { closed: -1, collapsed: 0, expanded: 1 };
 
 interface SheetPositionOptions {
   selection: Selection;
-  collapsedHeight: number;
+  collapsedRatio: number;
   animatedIndex: SharedValue<number>;
 }
 
@@ -29,7 +29,7 @@ interface SheetPositionProps {
  */
 export function useSheetPosition({
   selection,
-  collapsedHeight,
+  collapsedRatio,
   animatedIndex,
 }: SheetPositionOptions): SheetPositionProps {
   const { device, framing, isCardExpanded, setIsCardExpanded } = selection;
@@ -37,7 +37,9 @@ export function useSheetPosition({
   const sheet = useRef<BottomSheet>(null);
   const recordedIndex = useRef(SHEET_INDICES.closed);
   const shouldRevertCollapse = useRef(false);
-  const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+  // The library measures its container after a rotation has changed the snap points. A height in points could exceed
+  // the stale container and read as expanded, after which the sheet and `selection` would toggle each other forever.
+  const snapPoints = useMemo(() => [`${100 * collapsedRatio}%`, '100%'], [collapsedRatio]);
   const isOpen = device !== undefined;
   const openIndex = isCardExpanded ? SHEET_INDICES.expanded : SHEET_INDICES.collapsed;
 
@@ -51,7 +53,7 @@ export function useSheetPosition({
   const handleResize = useEffectEvent(() => {
     shouldRevertCollapse.current = isCardExpanded && recordedIndex.current === SHEET_INDICES.collapsed;
   });
-  useLayoutEffect(() => handleResize(), [collapsedHeight]);
+  useLayoutEffect(() => handleResize(), [collapsedRatio]);
 
   function handleSnapPoint(index: number): void {
     // A change of layout passes through other indices, and a hidden screen has no layout.
