@@ -19,6 +19,7 @@ interface RetainedValues {
  * forward although it closes screens, and a browser's Back button undoes it too.
  */
 interface HistoryEntry {
+  /** Without its own `history`, which would double the size of the serialized state with each entry. */
   suspendedState?: NavigationState;
 }
 
@@ -30,8 +31,10 @@ export function createSuspendedStackStore(): StoreApi<RetainedValues> {
 }
 
 /** The first entry stands for the launch. */
+const INITIAL_HISTORY: HistoryEntry[] = [{}];
+
 function getHistory(rootState: NavigationState | undefined): HistoryEntry[] {
-  return (rootState?.history as HistoryEntry[] | undefined) ?? [{}];
+  return (rootState?.history as HistoryEntry[] | undefined) ?? INITIAL_HISTORY;
 }
 
 /** Like `useOpenTab`, but records the stacked screens that it closes, for `useResumeStack`. */
@@ -41,11 +44,11 @@ export function useSuspendStack(): (tabHref: Href) => void {
   const openTab = useOpenTab();
 
   return function suspendStack(tabHref) {
-    const suspendedState = container.getRootState();
+    const { history = INITIAL_HISTORY, ...suspendedState } = container.getRootState();
     store.setState(({ mountedValues, suspendedValues }) => ({
-      suspendedValues: new Map(suspendedState.history ? [...suspendedValues, ...mountedValues] : mountedValues),
+      suspendedValues: new Map(history.length > 1 ? [...suspendedValues, ...mountedValues] : mountedValues),
     }));
-    container.resetRoot({ ...suspendedState, history: [...getHistory(suspendedState), { suspendedState }] });
+    container.resetRoot({ ...suspendedState, history: [...history, { suspendedState }] });
     openTab(tabHref);
   };
 }
@@ -57,7 +60,8 @@ export function useResumeStack(): (() => void) | undefined {
     (onChange) => container.addListener('state', onChange),
     () => getHistory(container.current?.getRootState()).at(-1)?.suspendedState,
   );
-  return suspendedState && (() => container.resetRoot(suspendedState));
+  if (!suspendedState) return undefined;
+  return () => container.resetRoot({ ...suspendedState, history: getHistory(container.getRootState()).slice(0, -1) });
 }
 
 /** Returns a function that makes every suspension final. */
