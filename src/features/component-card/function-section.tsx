@@ -6,6 +6,7 @@ import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
 import { getComponent } from '@/features/catalog/components';
 import { getComponentDevices, STATION_NAME } from '@/features/station/devices';
+import { joinTags } from '@/features/station/join-tags';
 
 import { DeviceTags, type DeviceSelection } from './card-heading';
 import { OutlinedCard } from './outlined-card';
@@ -17,7 +18,7 @@ export function FunctionSection(selection: DeviceSelection): ReactElement {
   return (
     <>
       <SectionHeading title="Function" />
-      <Text color={colors.textSecondary}>{getComponent(componentId).function}</Text>
+      <Text color={colors.textSecondary}>{joinTags(getComponent(componentId).function)}</Text>
       <OutlinedCard>
         <View accessible style={styles.nameplate}>
           <Text variant="caption" color={colors.textTertiary}>
