@@ -26,12 +26,15 @@ function createProject(platform, options) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     transform: {
+      '/node_modules/three/': '<rootDir>/test/esbuild-transformer.js',
       [SOURCE_PATTERN]: babelTransform,
       '\\.mjs$': babelTransform,
       '\\.glb$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     modulePathIgnorePatterns: ['<rootDir>/artifacts/', '<rootDir>/dist/'],
+    // Jest's sandbox makes each read of a global slow, and the geometry code reads these in its inner loops.
+    sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object'],
     ...options,
   };
 }

@@ -1,7 +1,10 @@
 const resolveWithWorklets = require('react-native-worklets/jest/resolver');
 
-/** The worklets in these modules' CommonJS builds do not compile correctly. Metro uses their `react-native` entry. */
-const SOURCE_MODULES = ['@gorhom/bottom-sheet', 'react-native-gesture-handler'];
+/**
+ * These resolve to their `react-native` entry, as in Metro. The worklets in the CommonJS builds of the first two do not
+ * compile correctly. Reanimated would load twice, because expo-router's testing library loads its source.
+ */
+const SOURCE_MODULES = ['@gorhom/bottom-sheet', 'react-native-gesture-handler', 'react-native-reanimated'];
 
 function selectReactNativeEntry(packageJson) {
   return { ...packageJson, main: packageJson['react-native'] };
