@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { colors, spacing } from '@/components/theme';
+import { TitleBlock } from '@/components/title-block';
 import { ComponentLink } from '@/features/catalog/component-link';
 import { DisclaimerNote } from '@/features/catalog/disclaimer-note';
 
@@ -29,12 +30,7 @@ export function MethodNotes({ calculator }: { calculator: Calculator }): ReactEl
       <View style={styles.section}>
         <SectionHeading title={references.length > 1 ? 'Standards' : 'Standard'} />
         {references.map(({ citation, scope }) => (
-          <View key={citation} accessible>
-            <Text variant="monoCaption">{citation}</Text>
-            <Text variant="caption" color={colors.textTertiary}>
-              {scope}
-            </Text>
-          </View>
+          <TitleBlock key={citation} accessible title={citation} titleVariant="monoCaption" subtitle={scope} />
         ))}
       </View>
       <View style={styles.section}>
