@@ -19,6 +19,10 @@ jest.mock('@/features/scene/model/load-station-model', () => ({
 
 AppState.currentState = 'active';
 
+// React Native sets this at launch, and its Jest preset does not. Without it, expo-router applies a nested navigation
+// after the screen's effects instead of before them, and so undoes their `setParams`.
+Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' }, configurable: true });
+
 // A test that expects an error log replaces the implementation: jest.spyOn(console, 'error').mockImplementation().
 let errorMessages: string[] = [];
 

@@ -1,4 +1,3 @@
-import '@test/navigator-product';
 import { advanceTime, renderRoute } from '@test/render';
 
 import { act, screen, userEvent } from '@testing-library/react-native';
