@@ -7,12 +7,13 @@ import { seedStorage } from './support/storage';
 
 test('a bookmark and a note survive a relaunch, until all data is deleted', async ({ page }) => {
   const noteBody = 'Fan bank 2 is noisy';
+  await disableToastTimeout(page);
   await page.goto('/components/power-transformer');
   await page.getByRole('button', { name: 'Bookmark' }).tap();
   await writeNote(page, noteBody);
   await emulateScreen(page, 'phoneLandscape');
   await page.getByRole('button', { name: 'Save' }).tap();
-  await expect(page.getByRole('button', { name: 'Edit note' })).toBeVisible();
+  await expect(page.getByText('Note saved')).toBeVisible();
 
   await page.goto('/saved?segment=notes');
   await page.getByRole('button', { name: noteBody }).tap();
