@@ -9,6 +9,7 @@ import { Icon } from '@/components/icon';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { colors, maxBarFontScale, sizes, spacing } from '@/components/theme';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 
 import {
   describeAttempt,
@@ -64,17 +65,18 @@ function RingLabel({ attempt, isLarge }: ScoreSummaryProps): ReactElement {
 export function ScoreSummary({ attempt, isLarge }: ScoreSummaryProps): ReactElement {
   const topicScores = getTopicScores(attempt);
   const isPerfect = isPerfectScore(attempt);
+  const isStacked = useIsTextLarge() || isLarge;
   return (
     <Card style={styles.card}>
-      <View style={isLarge ? styles.largeScore : styles.score}>
+      <View style={isStacked ? styles.stackedScore : styles.score}>
         <ScoreRing attempt={attempt} diameter={isLarge ? sizes.largeScoreRing : sizes.scoreRing}>
           <RingLabel attempt={attempt} isLarge={isLarge} />
         </ScoreRing>
-        <View style={[styles.scoreText, !isLarge && styles.fill]}>
-          <Text role="heading" variant="title" style={isLarge && styles.centeredText}>
+        <View style={[styles.scoreText, !isStacked && styles.fill]}>
+          <Text role="heading" variant="title" style={isStacked && styles.centeredText}>
             {describeAttempt(attempt).title}
           </Text>
-          <Text color={isPerfect ? colors.success : colors.textSecondary} style={isLarge && styles.centeredText}>
+          <Text color={isPerfect ? colors.success : colors.textSecondary} style={isStacked && styles.centeredText}>
             {getScoreComment(attempt)}
           </Text>
         </View>
@@ -90,7 +92,7 @@ export function ScoreSummary({ attempt, isLarge }: ScoreSummaryProps): ReactElem
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, paddingBottom: spacing.screen },
   score: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  largeScore: { alignItems: 'center', gap: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  stackedScore: { alignItems: 'center', gap: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.sm },
   scoreText: { gap: spacing.xs },
   centeredText: { textAlign: 'center' },
   topic: { gap: spacing.sm },

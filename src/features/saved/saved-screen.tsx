@@ -8,6 +8,7 @@ import { IconButton } from '@/components/icon-button';
 import { SegmentedControl } from '@/components/segmented-control';
 import { TabScreen } from '@/components/tab-screen';
 import { sizes, spacing } from '@/components/theme';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import { useBookmarkStore } from '@/features/bookmarks/bookmark-store';
 import { useScenarioStore } from '@/features/calculators/scenarios/scenario-store';
 import { useNoteStore } from '@/features/notes/note-store';
@@ -60,9 +61,10 @@ function useSelectedSegment(): Segment {
 export function SavedScreen(): ReactElement {
   const segment = useSelectedSegment();
   const { isWide } = useBreakpoints();
+  const isControlInHeader = !useIsTextLarge() && isWide;
 
   const segmentedControl = (
-    <View style={isWide ? styles.controlInHeader : styles.controlBelowHeader}>
+    <View style={isControlInHeader ? styles.controlInHeader : styles.controlBelowHeader}>
       <SegmentedControl
         label="Saved items"
         segments={SEGMENTS}
@@ -78,12 +80,12 @@ export function SavedScreen(): ReactElement {
       title="Saved"
       action={
         <>
-          {isWide && segmentedControl}
+          {isControlInHeader && segmentedControl}
           <IconButton icon={Info} label="About" variant="filled" onPress={() => router.navigate('/about')} />
         </>
       }
     >
-      {!isWide && segmentedControl}
+      {!isControlInHeader && segmentedControl}
       <segment.List />
     </TabScreen>
   );
