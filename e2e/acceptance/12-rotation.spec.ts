@@ -3,7 +3,7 @@ import { openExplore } from '../support/explore';
 import { expect, test } from '../support/fixtures';
 import { emulateScreen } from '../support/screen';
 import { getCenter } from '../support/touch';
-import { waitForIdleScene } from '../support/webgl';
+import { getGlStatistics, waitForIdleScene } from '../support/webgl';
 
 test.use({ reducedMotion: 'reduce' });
 
@@ -20,3 +20,21 @@ test('rotating a tablet moves the open card to the side and keeps the camera', a
   await expect(cardTitle).toBeInViewport();
   expect(await getCameraPosition(page)).toEqual(expectedPosition);
 });
+
+for (const [viewName, route] of [
+  ['the overview', '/'],
+  ['a lesson', '/learn/tour'],
+]) {
+  test(`rotating a tablet keeps the camera of ${viewName}`, async ({ page }) => {
+    await emulateScreen(page, 'tablet');
+    await openExplore(page, route);
+    const expectedPosition = await getCameraPosition(page);
+    const { frameCount } = await getGlStatistics(page);
+
+    await emulateScreen(page, 'tabletLandscape');
+
+    await expect.poll(async () => (await getGlStatistics(page)).frameCount).toBeGreaterThan(frameCount);
+    await waitForIdleScene(page);
+    expect(await getCameraPosition(page)).toEqual(expectedPosition);
+  });
+}

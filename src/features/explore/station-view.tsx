@@ -36,8 +36,6 @@ export function StationView({ selection, ...layoutProps }: StationViewProps): Re
       {...layoutProps}
       renderState={renderState}
       framing={framing}
-      // The overview is composed for one shape of the view, and any other shape would crop it.
-      shouldRefitOnResize={framing.tags.length === 0}
       labels={device ? NO_LABELS : labels}
       onPressDevice={selectDevice}
       onPressBackground={clearSelection}

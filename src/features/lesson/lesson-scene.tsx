@@ -52,7 +52,6 @@ export function LessonScene({ title, view, isDiagramShown, controls }: LessonSce
           insets={cameraInsets}
           labelInsets={insets}
           scrim={<GradientScrim edge="top" height={SCRIM_HEIGHT_RATIO * insets.top} />}
-          shouldRefitOnResize
           onPressDevice={openDeviceCard}
         />
       )}

@@ -32,8 +32,6 @@ export interface SceneProps {
   labelInsets?: ViewportInsets;
   /** Lies over the picture and beneath the labels. */
   scrim?: ReactNode;
-  /** Frames again when the view or its insets change size, unless the user has moved the camera since `framing`. */
-  shouldRefitOnResize?: boolean;
   /** `tappedPoint` is absent when the tap was on the device's label. */
   onPressDevice?: (tag: string, tappedPoint?: Vector) => void;
   onPressBackground?: () => void;
@@ -48,7 +46,6 @@ export function InteractiveScene({
   labels,
   labelInsets,
   scrim,
-  shouldRefitOnResize = false,
   onPressDevice,
   onPressBackground,
 }: SceneProps & { model: StationModel; viewport: Viewport }): ReactElement {
@@ -56,7 +53,7 @@ export function InteractiveScene({
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [pressedLabelId, setPressedLabelId] = useState<string>();
-  const camera = useCamera({ manifest, framing, viewport, shouldRefitOnResize });
+  const camera = useCamera({ manifest, framing, viewport });
   const { renderState, updateDistance } = useInteriorView({ manifest, framing, camera, renderState: requestedState });
   const visibleGroups = useMemo(() => getVisibleGroups(manifest, renderState), [manifest, renderState]);
   const labelArea = getUncoveredRect({ ...viewport, insets: labelInsets ?? viewport.insets });

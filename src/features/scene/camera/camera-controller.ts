@@ -53,7 +53,6 @@ export class CameraController {
   private dampers: Damper[];
   private decaySeconds = FLIGHT_DECAY_SECONDS;
   private isDragActive = false;
-  private isPoseFromGesture = false;
   private readonly listeners = new Set<() => void>();
 
   constructor(private targetView: CameraView) {
@@ -64,11 +63,6 @@ export class CameraController {
   /** True from the start of a drag until its release, also while the finger pauses. */
   isDragged(): boolean {
     return this.isDragActive;
-  }
-
-  /** Whether a gesture has moved the camera since its last flight began. */
-  hasUserPose(): boolean {
-    return this.isPoseFromGesture;
   }
 
   /** Calls `listener` whenever the camera needs a frame. Returns the function that unsubscribes. */
@@ -89,7 +83,6 @@ export class CameraController {
 
   /** Flies along the shorter arc. */
   flyToPose(pose: CameraPose): void {
-    this.isPoseFromGesture = false;
     const turnCount = Math.round((this.getView().pose.azimuthDeg - pose.azimuthDeg) / 360);
     const nearestPose = { ...pose, azimuthDeg: pose.azimuthDeg + turnCount * 360 };
     this.setTargetView({ ...this.targetView, pose: nearestPose }, FLIGHT_DECAY_SECONDS);
@@ -102,7 +95,6 @@ export class CameraController {
 
   /** Applies one increment of a gesture. It takes over from a flight or from inertia where the camera is. */
   applyGesture(getNextPose: (view: CameraView) => CameraPose): void {
-    this.isPoseFromGesture = true;
     const isFollowingGesture = this.decaySeconds === GESTURE_DECAY_SECONDS;
     const pose = getNextPose(isFollowingGesture ? this.targetView : this.getView());
     this.setTargetView({ ...this.targetView, pose }, GESTURE_DECAY_SECONDS);

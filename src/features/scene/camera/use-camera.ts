@@ -11,11 +11,10 @@ interface CameraOptions {
   manifest: SceneManifest;
   framing: Framing;
   viewport: Viewport;
-  shouldRefitOnResize: boolean;
 }
 
-/** Creates a screen's camera, and flies it to each new `framing`. */
-export function useCamera({ manifest, framing, viewport, shouldRefitOnResize }: CameraOptions): CameraController {
+/** Creates a screen's camera, and flies it to each new `framing`. A new `viewport` keeps the pose. */
+export function useCamera({ manifest, framing, viewport }: CameraOptions): CameraController {
   const isMotionReduced = useReducedMotion();
   const [camera] = useState(
     () => new CameraController({ pose: getFramingPose(manifest, framing, viewport), viewport }),
@@ -30,12 +29,7 @@ export function useCamera({ manifest, framing, viewport, shouldRefitOnResize }: 
     );
   });
 
-  const handleResize = useEffectEvent(() => {
-    camera.setViewport(viewport);
-    if (shouldRefitOnResize && !camera.hasUserPose()) flyToFraming();
-  });
-
-  useLayoutEffect(() => handleResize(), [viewport]);
+  useLayoutEffect(() => camera.setViewport(viewport), [camera, viewport]);
   useLayoutEffect(() => flyToFraming(), [framing]);
   useLayoutEffect(() => {
     if (isMotionReduced) camera.finishMotion();
