@@ -21,6 +21,15 @@ async function hideGenerator() {
   await userEvent.press(screen.getByRole('switch', { name: 'Standby Generator' }));
 }
 
+test('beneath a linked screen, Explore renders only once it is focused', async () => {
+  await renderRoute('/about');
+  expect(screen.queryByText('X-Ray', { includeHiddenElements: true })).not.toBeOnTheScreen();
+
+  await pressButton('Go back');
+
+  expect(screen.getByRole('switch', { name: 'X-Ray' })).toBeOnTheScreen();
+});
+
 test('hiding one component puts its category in the mixed state', async () => {
   await hideGenerator();
   expect(screen.getByRole('checkbox', { name: 'Auxiliary Power' })).toBePartiallyChecked();

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -69,8 +70,15 @@ function ListExplorer(): ReactElement {
   );
 }
 
-export function ExploreScreen(): ReactElement {
-  return useSceneStatus().isAvailable ? <SceneExplorer /> : <ListExplorer />;
+/** A link to another screen mounts Explore beneath it, where it stays empty until its first focus. */
+export function ExploreScreen(): ReactElement | null {
+  const { isAvailable } = useSceneStatus();
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  if (!hasBeenFocused) return null;
+  return isAvailable ? <SceneExplorer /> : <ListExplorer />;
 }
 
 const styles = StyleSheet.create({

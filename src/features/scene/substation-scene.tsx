@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,15 +16,13 @@ export interface SubstationSceneProps extends SceneProps {
 
 /** The 3D station, filling its parent. Render it only while `useSceneStatus().isAvailable`, which a failure clears. */
 export function SubstationScene({ insets = NO_INSETS, ...sceneProps }: SubstationSceneProps): ReactElement {
-  const isFocused = useIsFocused();
   const { reportFailure } = useSceneStatus();
   const [model, setModel] = useState<StationModel>();
   const [viewport, handleLayout] = useViewport(insets);
 
   useEffect(() => {
-    // A link to another screen mounts Explore beneath it, which need not load the model.
-    if (isFocused) loadStationModel().then(setModel, reportFailure);
-  }, [isFocused, reportFailure]);
+    loadStationModel().then(setModel, reportFailure);
+  }, [reportFailure]);
 
   return (
     <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.scene]}>
