@@ -9,8 +9,8 @@ export default defineConfig({
   outputDir: 'artifacts/e2e',
   reporter: 'list',
   forbidOnly: true,
-  // Software WebGL already uses every core.
-  workers: 1,
+  // Software WebGL uses every core. A second worker fills the time in which the first runs scripts or waits.
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {

@@ -1,12 +1,14 @@
 import { spawn } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { setTimeout } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 500;
 
 /** Exports the web build and serves it at `url`. */
 export const PREVIEW_SERVER = {
+  // On two cores, Metro's default is one worker.
   command:
-    'npx expo export --platform web --output-dir artifacts/web && ' +
+    `npx expo export --platform web --output-dir artifacts/web --max-workers ${availableParallelism()} && ` +
     'npx serve --single artifacts/web --listen tcp://127.0.0.1:4173 --no-clipboard --no-request-logging --no-port-switching',
   url: 'http://127.0.0.1:4173',
   env: { EXPO_OFFLINE: '1', NO_UPDATE_CHECK: '1' },

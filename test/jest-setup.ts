@@ -23,6 +23,11 @@ AppState.currentState = 'active';
 // after the screen's effects instead of before them, and so undoes their `setParams`.
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' }, configurable: true });
 
+// React reads the clock and captures a stack for each element. The preset's mock would record every read, and Jest
+// raises the stack limit to 100 frames.
+performance.now = Date.now;
+Error.stackTraceLimit = 10;
+
 // A test that expects an error log replaces the implementation: jest.spyOn(console, 'error').mockImplementation().
 let errorMessages: string[] = [];
 
