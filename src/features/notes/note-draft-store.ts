@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
 import { createPersistedCollection } from '@/utils/storage/persisted-collection';
 import type { SaveResult } from '@/utils/storage/save-result';
 
-import { noteSchema } from './note-store';
+import { noteSchema, type NoteStore } from './note-store';
 
 /** `id` is that of the note. A new note gets it before its first save, so a repeated save creates no second note. */
 const noteDraftSchema = noteSchema.omit({ updatedAt: true }).extend({ body: z.string() });
@@ -31,7 +31,8 @@ export type NoteDraftStore = StoreApi<{
   actions: NoteDraftActions;
 }>;
 
-export async function createNoteDraftStore(storage: KeyValueStorage): Promise<NoteDraftStore> {
+/** Deleting a note from `noteStore` also deletes the draft of its edit. */
+export async function createNoteDraftStore(storage: KeyValueStorage, noteStore: NoteStore): Promise<NoteDraftStore> {
   const collection = await createPersistedCollection(storage, {
     storageKey: 'switchyard.note-drafts',
     pluralName: 'drafts',
@@ -39,7 +40,7 @@ export async function createNoteDraftStore(storage: KeyValueStorage): Promise<No
     getTimestamp: (draft) => draft.createdAt,
   });
 
-  return createStore((set, get) => {
+  const draftStore: NoteDraftStore = createStore((set, get) => {
     const findDraft = (id: string): NoteDraft | undefined => get().drafts.find((draft) => draft.id === id);
     const omitDraft = (id: string): NoteDraft[] => get().drafts.filter((draft) => draft.id !== id);
     return {
@@ -59,6 +60,15 @@ export async function createNoteDraftStore(storage: KeyValueStorage): Promise<No
       },
     };
   });
+
+  noteStore.subscribe(({ records }, { records: previousRecords }) => {
+    const { drafts, actions } = draftStore.getState();
+    for (const { id } of drafts) {
+      const wasSaved = previousRecords.some((note) => note.id === id);
+      if (wasSaved && !records.some((note) => note.id === id)) actions.deleteDraft(id);
+    }
+  });
+  return draftStore;
 }
 
 export const [useNoteDraftStore, provideNoteDraftStore] = createStoreContext<NoteDraftStore>('note drafts');

@@ -179,6 +179,29 @@ describe('a draft', () => {
     expect(queryInput()).toHaveDisplayValue('');
   });
 
+  test('of an edit is deleted with its note', async () => {
+    const { storage } = await renderCard(createNotes(1));
+    await pressButton('Edit note');
+    await userEvent.paste(queryInput(), 'Corrected');
+    await pressButton('Cancel');
+
+    await pressButton('Delete note');
+    await pressButton('Delete');
+
+    expect(getStoredRecords(storage, NOTE_DRAFTS_KEY)).toEqual([]);
+  });
+
+  test('of a new note survives the deletion of another note', async () => {
+    const { storage } = await renderCard(createNotes(1));
+    await writeNote('Half a thought');
+    await pressButton('Cancel');
+
+    await pressButton('Delete note');
+    await pressButton('Delete');
+
+    expect(getStoredRecords(storage, NOTE_DRAFTS_KEY)).toMatchObject([{ body: 'Half a thought' }]);
+  });
+
   test.each(['Save', 'Discard'])('is removed from storage by %s', async (buttonName) => {
     const { storage } = await renderCard();
     await writeNote('Half a thought');

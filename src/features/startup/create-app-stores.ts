@@ -16,6 +16,7 @@ import type { KeyValueStorage } from '@/utils/storage/key-value-storage';
  * user deletes all data, so a store keeps no module-level state, uses no other storage and writes nothing on creation.
  */
 export function createAppStores(storage: KeyValueStorage): Promise<StoreProvider[]> {
+  const noteStorePromise = createNoteStore(storage);
   return Promise.all([
     provideToastStore(createToastStore()),
     provideSuspendedStackStore(createSuspendedStackStore()),
@@ -24,8 +25,8 @@ export function createAppStores(storage: KeyValueStorage): Promise<StoreProvider
     provideBookmarkStore(createBookmarkStore(storage)),
     provideScenarioStore(createScenarioStore(storage)),
     provideQuizAttemptStore(createQuizAttemptStore(storage)),
-    provideNoteStore(createNoteStore(storage)),
-    provideNoteDraftStore(createNoteDraftStore(storage)),
+    provideNoteStore(noteStorePromise),
+    provideNoteDraftStore(noteStorePromise.then((noteStore) => createNoteDraftStore(storage, noteStore))),
     provideTourProgressStore(createTourProgressStore(storage)),
   ]);
 }
