@@ -11,7 +11,7 @@ const MIN_OVERFLOW = spacing.xl;
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
 interface IncrementalGridProps {
-  /** A change returns to the top, and to the cells that fill the view. */
+  /** A change returns to the top, and to the most rows that have been needed to fill the view. */
   contentKey: string;
   columnCount: number;
   /** Rendered before the first layout. */
