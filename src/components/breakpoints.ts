@@ -26,6 +26,12 @@ export function getBreakpoints({ width, height }: { width: number; height: numbe
   };
 }
 
+/** Whether two panes fit in both orientations, so that a rotation never removes the second. */
+export function useIsAlwaysWide(): boolean {
+  const { width, height } = useWindowDimensions();
+  return Math.min(width, height) >= MIN_WIDE_WIDTH;
+}
+
 export function useBreakpoints(): Breakpoints {
   return getBreakpoints(useWindowDimensions());
 }

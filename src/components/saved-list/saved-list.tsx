@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
-import { Fragment, memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { StoredRecord } from '@/utils/storage/collection-format';
 import type { PersistedCollection } from '@/utils/storage/persisted-collection';
 import { useRecords } from '@/utils/storage/use-records';
 
-import { useBreakpoints } from '../breakpoints';
+import { useIsAlwaysWide } from '../breakpoints';
 import { Button } from '../button';
+import { DoubleTapGuard } from '../double-tap-guard';
 import { useScrollProps } from '../scroll-content';
 import { SplitLayout } from '../split-layout';
 import { Text } from '../text';
@@ -56,8 +57,7 @@ export function SavedList<Item extends StoredRecord>({
   const scrollProps = useScrollProps({ isWide: true });
   const anchorProps = useScrollAnchor<Item>();
   const [pressedId, setPressedId] = useState<string>();
-  const { isTablet, isWide } = useBreakpoints();
-  const hasDetail = isTablet && isWide;
+  const hasDetail = useIsAlwaysWide();
   const selectedRecord = hasDetail ? (records.find(({ id }) => id === pressedId) ?? records.at(0)) : undefined;
 
   if (isEditing && records.length === 0) setIsEditing(false);
@@ -130,7 +130,11 @@ export function SavedList<Item extends StoredRecord>({
       {selectedRecord ? (
         <SplitLayout
           list={list}
-          detail={<Fragment key={selectedRecord.id}>{getRowContent(selectedRecord).detail}</Fragment>}
+          detail={
+            <DoubleTapGuard key={selectedRecord.id} style={styles.detail}>
+              {getRowContent(selectedRecord).detail}
+            </DoubleTapGuard>
+          }
         />
       ) : (
         list
@@ -151,6 +155,7 @@ const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1 },
   editButton: { marginRight: -spacing.md },
+  detail: { flex: 1 },
   cell: { paddingBottom: spacing.sm },
   // The empty state brings its own padding.
   emptyState: { flexGrow: 1, marginHorizontal: -spacing.screen, marginBottom: -spacing.screen },

@@ -26,7 +26,7 @@ export interface SavedRowContent {
   subtitle?: string;
   /** The user's own text. It is shortened to an excerpt when `href` leads to the whole. */
   body?: string;
-  /** Fills the spare width of a row on a landscape phone, if the row has no `body`. */
+  /** Fills the spare width of a row in a wide list, if the row has no `body`. */
   description?: string;
   image?: ImageProps['source'];
   /** For a row without an `image`. The narrowest phones omit it to make room for `trailing`. */
@@ -66,10 +66,10 @@ export function SavedRow<Item>({
 }: SavedRowProps<Item>): ReactElement {
   const { title, subtitle, body, description, image, icon, iconColor, leading, trailing, timestamp, href } =
     getContent(record);
-  const { isNarrow, isWide, isTablet } = useBreakpoints();
+  const { isNarrow, isWide } = useBreakpoints();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipedRef = useRef(false);
-  const hasDescription = isWide && !isTablet && description !== undefined && body === undefined;
+  const hasDescription = isWide && isSelected === undefined && description !== undefined && body === undefined;
   const hasChevron = href !== undefined && isSelected === undefined && !hasDeleteButton;
 
   function openSource(): void {

@@ -30,7 +30,7 @@ function ReviewSection({ title, questions }: { title: string; questions: Answere
 export function AttemptReview({ attempt }: { attempt: QuizAttempt }): ReactElement {
   const missedQuestions = getMissedQuestions(attempt);
   const correctQuestions = getAnsweredQuestions(attempt).filter(({ correct }) => correct);
-  const [isExpanded, setIsExpanded] = useRetainedState('isReviewExpanded', false);
+  const [isExpanded, setIsExpanded] = useRetainedState(`isReviewExpanded/${attempt.id}`, false);
   const isCollapsed = !isExpanded && missedQuestions.length > 0 && correctQuestions.length > 0;
 
   return (

@@ -2,7 +2,15 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { InMemoryStorage } from '@test/in-memory-storage';
 import { advanceTime, renderRoute, setScreenSize } from '@test/render';
-import { createCollectionItem, createNotes, NOTE_DRAFTS_KEY, NOTES_KEY, VERSION_1_ITEMS } from '@test/stored-items';
+import {
+  BOOKMARKS_KEY,
+  createCollectionItem,
+  createNotes,
+  getStoredRecords,
+  NOTE_DRAFTS_KEY,
+  NOTES_KEY,
+  VERSION_1_ITEMS,
+} from '@test/stored-items';
 import { pressButton } from '@test/user-actions';
 
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/double-tap-guard';
@@ -58,6 +66,18 @@ test('Saved opens on the first segment that has records', async () => {
   await renderRoute('/saved', new InMemoryStorage(createCollectionItem(NOTES_KEY, createNotes(1))));
 
   expect(screen.getByRole('tab', { name: 'Notes' })).toBeSelected();
+});
+
+test('Saved opens on Notes when there is only a draft', async () => {
+  await renderRoute('/saved', new InMemoryStorage(createCollectionItem(NOTE_DRAFTS_KEY, createNotes(1))));
+
+  expect(screen.getByRole('tab', { name: 'Notes' })).toBeSelected();
+});
+
+test('Saved does not skip a segment that reports corrupt data', async () => {
+  await renderRoute('/saved', new InMemoryStorage({ ...VERSION_1_ITEMS, [BOOKMARKS_KEY]: '{' }));
+
+  expect(screen.getByText("Your earlier bookmarks can't be opened")).toBeOnTheScreen();
 });
 
 describe('the version 1 fixture', () => {
@@ -135,6 +155,17 @@ describe('on a tablet', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/saved');
+  });
+
+  test('a double tap on Remove bookmark leaves the next bookmark', async () => {
+    const { storage } = await renderSaved('bookmarks');
+    const initialCount = getStoredRecords(storage, BOOKMARKS_KEY).length;
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+
+    await pressButton('Remove bookmark');
+    await pressButton('Remove bookmark');
+
+    expect(getStoredRecords(storage, BOOKMARKS_KEY)).toHaveLength(initialCount - 1);
   });
 
   test('closing an attempt that was resumed from the history returns to Saved', async () => {

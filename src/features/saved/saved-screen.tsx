@@ -2,6 +2,7 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useBreakpoints } from '@/components/breakpoints';
 import { IconButton } from '@/components/icon-button';
@@ -11,9 +12,10 @@ import { sizes, spacing } from '@/components/theme';
 import { useIsTextLarge } from '@/components/use-is-text-large';
 import { useBookmarkStore } from '@/features/bookmarks/bookmark-store';
 import { useScenarioStore } from '@/features/calculators/scenarios/scenario-store';
+import { useNoteDraftStore } from '@/features/notes/note-draft-store';
 import { useNoteStore } from '@/features/notes/note-store';
 import { useQuizAttemptStore } from '@/features/quiz/quiz-attempt-store';
-import { useRecords } from '@/utils/storage/use-records';
+import type { CollectionState } from '@/utils/storage/persisted-collection';
 
 import { BookmarkList } from './bookmark-list';
 import { NoteList } from './note-list';
@@ -29,14 +31,21 @@ const SEGMENTS = [
 
 type Segment = (typeof SEGMENTS)[number];
 
+/** Whether the list of a collection shows a record, or a notice about its stored data. */
+function hasListContent(state: CollectionState<unknown>): boolean {
+  const { status, records, invalidRecords, hasCorruptionNotice = false } = state;
+  return records.length > 0 || invalidRecords.length > 0 || status !== 'ready' || hasCorruptionNotice;
+}
+
 function useNonEmptySegments(): Segment[] {
-  const recordsBySegment = {
-    bookmarks: useRecords(useBookmarkStore()),
-    notes: useRecords(useNoteStore()),
-    scenarios: useRecords(useScenarioStore()),
-    'quiz-history': useRecords(useQuizAttemptStore()),
+  const hasDrafts = useStore(useNoteDraftStore(), ({ drafts }) => drafts.length > 0);
+  const hasContentBySegment = {
+    bookmarks: useStore(useBookmarkStore(), hasListContent),
+    notes: useStore(useNoteStore(), hasListContent) || hasDrafts,
+    scenarios: useStore(useScenarioStore(), hasListContent),
+    'quiz-history': useStore(useQuizAttemptStore(), hasListContent),
   };
-  return SEGMENTS.filter(({ value }) => recordsBySegment[value].length > 0);
+  return SEGMENTS.filter(({ value }) => hasContentBySegment[value]);
 }
 
 /**
