@@ -2,9 +2,9 @@ import { components } from '@/features/catalog/components';
 import type { SceneLabel } from '@/features/scene/labels/scene-label';
 import { onSiteDevices } from '@/features/station/devices';
 
-const AREAS: Pick<SceneLabel, 'tag' | 'text' | 'position'>[] = [
+const AREAS: Pick<SceneLabel, 'tag' | 'text' | 'position' | 'prefersBelow'>[] = [
   { tag: 'T2', text: 'Transformers', position: [23.5, 8, -12] },
-  { tag: 'BLDG-1', text: 'Control building' },
+  { tag: 'BLDG-1', text: 'Control building', position: [8.5, 4.2, 26.5], prefersBelow: true },
   { tag: 'BUS-B', text: '230 kV bus', position: [-9, 9, -9] },
   // Line 2 lies nearer the header, with fewer positions for its label, so it goes first.
   { tag: 'L2', text: 'Line 2', position: [-62, 21, -19.2] },

@@ -15,6 +15,7 @@ const ROWS_BY_KIND: Record<SceneLabel['kind'], number[]> = {
   device: [0],
   pinned: [0, -1, 1, -2, 2, -3, 3],
 };
+const BELOW_FIRST_ROWS = [-1, 0];
 
 export interface LabelPosition extends ScreenRect {
   id: string;
@@ -47,7 +48,7 @@ export function findLabelPosition(
 
   const centeredX = Math.round(anchor.x - width / 2);
   const x = clamp(centeredX, minX, maxX);
-  for (const row of ROWS_BY_KIND[label.kind]) {
+  for (const row of label.prefersBelow ? BELOW_FIRST_ROWS : ROWS_BY_KIND[label.kind]) {
     const leaderOffset = row < 0 ? LEADER_LENGTH : LABEL_GAP - LEADER_LENGTH;
     const y = Math.round(anchor.y) + leaderOffset - (row + 1) * (height + LABEL_GAP);
     const anchorOffset = { x: centeredX + width / 2 - x, y: Math.round(anchor.y) - y };

@@ -29,4 +29,6 @@ export interface SceneLabel {
   isMinor?: boolean;
   /** Replaces the device's anchor. */
   position?: Vector;
+  /** Tries the row below the anchor first, for a device with equipment behind it. */
+  prefersBelow?: boolean;
 }
