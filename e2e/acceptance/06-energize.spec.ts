@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getDeviceClip } from '../support/camera';
+import { getDeviceCenter, getDeviceClip } from '../support/camera';
 import { openExplore } from '../support/explore';
 import { expect, test } from '../support/fixtures';
 import { capturePixels, findChangedPixels } from '../support/pixels';
@@ -18,6 +18,7 @@ async function isAnimated(page: Page, tag: string) {
 test('Energize animates the bus, and hiding a feeder stops its animation', async ({ page }) => {
   await emulateScreen(page, 'phoneLandscape');
   await openExplore(page);
+  const feederCenter = await getDeviceCenter(page, 'F1-LOAD');
   await page.getByRole('switch', { name: 'Energize' }).tap();
   await expect.poll(() => isAnimated(page, 'BUS-A')).toBe(true);
   await expect.poll(() => isAnimated(page, 'F1-LOAD')).toBe(true);
@@ -26,6 +27,8 @@ test('Energize animates the bus, and hiding a feeder stops its animation', async
   await page.getByRole('button', { name: /^Transmission Feeders/ }).tap();
   await page.getByRole('switch', { name: /Overhead Feeder/ }).tap();
   await page.getByRole('button', { name: 'Close filters' }).tap();
+  // The picture slides back as the panel closes.
+  await expect.poll(() => getDeviceCenter(page, 'F1-LOAD')).toEqual(feederCenter);
 
   await expect.poll(() => isAnimated(page, 'F1-LOAD')).toBe(false);
   await expect.poll(() => isAnimated(page, 'BUS-A')).toBe(true);
